@@ -1,0 +1,59 @@
+import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils';
+import { normalizePastedText, removeSeparators } from '../../../domain/pastedText';
+import { parsePhone } from './phone';
+import { parseTaxId } from './taxId';
+
+export const PIX_KEY_TYPES = ['cpf', 'cnpj', 'phone', 'email', 'random'] as const;
+export type PixKeyType = (typeof PIX_KEY_TYPES)[number];
+
+/** `value` is in the form that the Central Bank's key directory (DICT) stores. */
+export interface PixKey {
+  type: PixKeyType;
+  value: string;
+}
+
+export type PixKeyResult = { valid: true; candidates: PixKey[] } | { valid: false };
+
+/** Matches `529.982.247-25` and `529982247-25`. */
+const CPF_GROUPING = /^(\d{3}\D\d{3}|\d{9})\D/;
+/** Matches `21 998765432` and `2199876-5432`. */
+const PHONE_GROUPING = /^\d{2}\D|\D\d{4}$/;
+const UUID_GROUPS = /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})$/;
+
+/**
+ * Returns every key that `text` can mean. Eleven bare digits can be both a CPF and a mobile number.
+ * Grouped digits mean only one, so a mistyped CPF is never read as someone's phone.
+ */
+export function parsePixKey(text: string): PixKeyResult {
+  const normalizedText = normalizePastedText(text);
+  const candidates = [parseTaxIdKey, parsePhoneKey, parseEmailKey, parseRandomKey]
+    .map(parseKey => parseKey(normalizedText))
+    .filter(key => key !== null);
+  return candidates.length > 0 ? { valid: true, candidates } : { valid: false };
+}
+
+function parseTaxIdKey(text: string): PixKey | null {
+  const taxId = parseTaxId(text);
+  if (!taxId.valid) {
+    return null;
+  }
+  if (taxId.taxType === 'CNPJ') {
+    return { type: 'cnpj', value: taxId.normalized };
+  }
+  return PHONE_GROUPING.test(text) ? null : { type: 'cpf', value: taxId.normalized };
+}
+
+function parsePhoneKey(text: string): PixKey | null {
+  const phone = parsePhone(text);
+  return phone && !CPF_GROUPING.test(text) ? { type: 'phone', value: phone } : null;
+}
+
+function parseEmailKey(text: string): PixKey | null {
+  const key = getPixKeyInfo(text);
+  return key?.type === 'email' ? { type: 'email', value: key.value } : null;
+}
+
+function parseRandomKey(text: string): PixKey | null {
+  const match = UUID_GROUPS.exec(removeSeparators(text).toLowerCase());
+  return match && { type: 'random', value: match.slice(1).join('-') };
+}
