@@ -1,0 +1,56 @@
+/// <reference lib="dom" />
+import type { ClipboardService, StorageService } from '../../../src/services/device/types';
+import { createFakeCamera, createFakeGallery } from '../camera';
+import { createFakeDeviceServices, type FakeDeviceServices } from '../createFakeDeviceServices';
+import { createFakeBiometricLock, createFakeKeychain } from '../keychain';
+import type { FakeDeviceSettings } from '../settings';
+import { showBanner } from './banner';
+import { createBrowserPhoto } from './browserPhoto';
+import { createBrowserSharing } from './browserSharing';
+
+declare global {
+  interface Window {
+    /** Set before the page loads to launch on a different phone. */
+    fakeDeviceSettings?: Partial<FakeDeviceSettings>;
+    fakeDevice: FakeDeviceServices;
+  }
+}
+
+const browserStorage: StorageService = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+const browserClipboard: ClipboardService = {
+  getText: () => navigator.clipboard.readText(),
+  setText: text => navigator.clipboard.writeText(text),
+};
+
+/** The fake phone backed by the browser, and published as `window.fakeDevice`. */
+export function createPreviewDeviceServices(): FakeDeviceServices {
+  const device = createFakeDeviceServices({
+    locale: navigator.language,
+    isOnline: navigator.onLine,
+    ...window.fakeDeviceSettings,
+  });
+  const { files, network, notifications, settings, sharing } = device;
+
+  window.addEventListener('online', () => network.setOnline(true));
+  window.addEventListener('offline', () => network.setOnline(false));
+  notifications.subscribeToDisplays(notification =>
+    showBanner(notification.title, notification.body, () => notifications.press(notification)),
+  );
+
+  window.fakeDevice = {
+    ...device,
+    biometricLock: createFakeBiometricLock(browserStorage, settings),
+    camera: createFakeCamera(settings, createBrowserPhoto),
+    clipboard: browserClipboard,
+    gallery: createFakeGallery(settings, createBrowserPhoto),
+    keychain: createFakeKeychain(browserStorage),
+    sharing: createBrowserSharing(sharing, files),
+    storage: browserStorage,
+  };
+  return window.fakeDevice;
+}
