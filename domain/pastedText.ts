@@ -29,11 +29,11 @@ export function normalizeTaxId(text: string): string {
 }
 
 /**
- * Returns the 11 unvalidated digits of area code and mobile number, without mask, country code or
- * trunk prefix, or null when `text` has another shape. 55 is also an area code, so the length
+ * Returns the unvalidated area code and the 9 digits of a mobile number, without mask, country code
+ * or trunk prefix, or null when `text` has another shape. 55 is also an area code, so the length
  * decides whether a leading 55 is the country code.
  */
 export function normalizeMobileNumber(text: string): string | null {
   const compactText = removeSeparators(text).replace(/[()]/g, '');
-  return /^(?:(?:\+|00)?55)?0?(\d{11})$/.exec(compactText)?.[1] ?? null;
+  return /^(?:(?:\+|00)?55)?0?(\d{2}9\d{8})$/.exec(compactText)?.[1] ?? null;
 }

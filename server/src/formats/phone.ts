@@ -4,7 +4,5 @@ import { normalizeMobileNumber } from '../../../domain/pastedText';
 /** Returns a Brazilian mobile number in E.164 form, or null for a landline or any other text. */
 export function parsePhone(text: string): string | null {
   const mobileNumber = normalizeMobileNumber(text);
-  return mobileNumber && isValidMobilePhone(mobileNumber, { version: 2 })
-    ? `+55${mobileNumber}`
-    : null;
+  return mobileNumber && isValidMobilePhone(mobileNumber) ? `+55${mobileNumber}` : null;
 }
