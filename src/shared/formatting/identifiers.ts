@@ -1,0 +1,11 @@
+/** Punctuates a bare CPF or CNPJ. Any other text, such as a masked CPF, is returned unchanged. */
+export function formatTaxId(taxId: string): string {
+  return taxId
+    .replace(/^(\d{3})(\d{3})(\d{3})(\d{2})$/, '$1.$2.$3-$4')
+    .replace(/^(\w{2})(\w{3})(\w{3})(\w{4})(\d{2})$/, '$1.$2.$3/$4-$5');
+}
+
+/** Punctuates a Brazilian number, with or without `+55`. Any other text is returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(?:\+55)?(\d{2})(\d{4,5})(\d{4})$/, '($1) $2-$3');
+}

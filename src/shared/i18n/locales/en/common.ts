@@ -1,0 +1,21 @@
+export const common = {
+  back: 'Back',
+  backToHome: 'Back to Home',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  deleteDigit: 'Delete',
+  loadFailed: "We couldn't load this",
+  loading: 'Loading',
+  offline: 'Offline',
+  offlineReason: 'Connect to the internet to continue.',
+  retry: 'Try again',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  updatedAtTime: 'Updated at {{time}}',
+  updatedOnDate: 'Updated {{date}}, {{time}}',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your money is safe. Try again to go back to the app.',
+  },
+} as const;

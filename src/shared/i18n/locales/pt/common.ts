@@ -1,0 +1,24 @@
+import type { Translation } from '../../Translation';
+import type * as en from '../en';
+
+export const common: Translation<typeof en.common> = {
+  back: 'Voltar',
+  backToHome: 'Voltar ao início',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  continue: 'Continuar',
+  deleteDigit: 'Apagar',
+  loadFailed: 'Não foi possível carregar',
+  loading: 'Carregando',
+  offline: 'Sem conexão',
+  offlineReason: 'Conecte-se à internet para continuar.',
+  retry: 'Tentar de novo',
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  updatedAtTime: 'Atualizado às {{time}}',
+  updatedOnDate: 'Atualizado em {{date}}, {{time}}',
+  crash: {
+    title: 'Algo deu errado',
+    message: 'Seu dinheiro está seguro. Tente de novo para voltar ao app.',
+  },
+};

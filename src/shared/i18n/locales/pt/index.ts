@@ -1,0 +1,9 @@
+export { account } from './account';
+export { charge } from './charge';
+export { common } from './common';
+export { home } from './home';
+export { movements } from './movements';
+export { performance } from './performance';
+export { sales } from './sales';
+export { tabs } from './tabs';
+export { welcome } from './welcome';

@@ -1,0 +1,24 @@
+import type { Translation } from '../../Translation';
+import type * as en from '../en';
+
+export const movements: Translation<typeof en.movements> = {
+  type: {
+    pix_in: 'Pix recebido',
+    pix_out: 'Pix enviado',
+    ted_out: 'TED',
+    p2p_in: 'Transferência recebida',
+    p2p_out: 'Transferência enviada',
+    bill: 'Pagamento de conta',
+    sale_settlement: 'Depósito de vendas',
+    fee: 'Taxas das vendas',
+    refund: 'Devolução de Pix',
+  },
+  status: {
+    pending: 'Pendente',
+    scheduled: 'Agendada',
+    completed: 'Concluída',
+    failed: 'Falhou',
+    reversed: 'Devolvida',
+    canceled: 'Cancelada',
+  },
+};
