@@ -33,5 +33,6 @@ export function createFakeFiles(): FakeFiles {
       contentByUri.set(uri, content);
       return uri;
     },
+    clearCache: async () => contentByUri.clear(),
   };
 }

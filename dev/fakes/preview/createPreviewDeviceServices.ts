@@ -7,6 +7,7 @@ import type { FakeDeviceSettings } from '../settings';
 import { showBanner } from './banner';
 import { createBrowserPhoto } from './browserPhoto';
 import { createBrowserSharing } from './browserSharing';
+import { browserViewCapture } from './browserViewCapture';
 
 declare global {
   interface Window {
@@ -51,6 +52,7 @@ export function createPreviewDeviceServices(): FakeDeviceServices {
     keychain: createFakeKeychain(browserStorage),
     sharing: createBrowserSharing(sharing, files),
     storage: browserStorage,
+    viewCapture: browserViewCapture,
   };
   return window.fakeDevice;
 }

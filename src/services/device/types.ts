@@ -30,7 +30,10 @@ export interface BiometricLockService {
   /** Resolves to false, with the lock left off, when the user does not pass the prompt. */
   enable(prompt: BiometricPrompt): Promise<boolean>;
   disable(): Promise<void>;
-  /** Resolves to whether the user passed the prompt. */
+  /**
+   * Resolves to whether the user passed the prompt. Removing the phone's screen lock can make it
+   * false for good, so the caller must also offer to sign out.
+   */
   unlock(prompt: BiometricPrompt): Promise<boolean>;
 }
 
@@ -84,6 +87,8 @@ export interface SharingService {
 export interface FileService {
   /** Writes `content` to the cache directory, replacing any such file, and resolves to its URI. */
   writeCacheFile(fileName: string, content: ArrayBuffer): Promise<string>;
+  /** Deletes the exports, view captures and photos that the cache directory holds. */
+  clearCache(): Promise<void>;
 }
 
 export interface ViewCaptureService {
@@ -109,7 +114,7 @@ export interface DatePickerService {
   Dialog: ComponentType<DatePickerDialogProps>;
 }
 
-/** A JPEG image. */
+/** A JPEG image, or a PNG when one is picked from the gallery. */
 export interface Photo {
   /** The source of an `Image`. */
   uri: string;
