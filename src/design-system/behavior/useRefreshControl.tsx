@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+export type RefreshHandler = () => Promise<unknown>;
+
+/** Returns a pull-to-refresh control that spins until the promise of `onRefresh` settles. */
+export function useRefreshControl(
+  onRefresh: RefreshHandler | undefined,
+  topOffset: number,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  if (!onRefresh) {
+    return undefined;
+  }
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+      progressViewOffset={topOffset}
+    />
+  );
+}

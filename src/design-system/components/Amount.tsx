@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import styled from 'styled-components/native';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../tokens';
+import { Text, type TextProps } from './Text';
+
+// Upper bounds of the advance widths in DM Sans Bold.
+const NARROW_GLYPHS = /[\s.,1]/g;
+const NARROW_GLYPH_EM = 0.37;
+const WIDE_GLYPH_EM = 0.71;
+
+const SELF_ALIGNMENT = { left: 'auto', center: 'center', right: 'flex-end' } as const;
+
+const Bounds = styled.View`
+  max-width: 100%;
+  flex-shrink: 1;
+`;
+
+function estimateWidth(text: string, fontSize: number): number {
+  const narrowCount = text.match(NARROW_GLYPHS)?.length ?? 0;
+  const widthEm = narrowCount * NARROW_GLYPH_EM + (text.length - narrowCount) * WIDE_GLYPH_EM;
+  return Math.ceil(widthEm * fontSize);
+}
+
+interface AmountProps extends Omit<TextProps, 'style'> {
+  children: string;
+}
+
+/**
+ * A formatted amount on one line, which shrinks to the available width. The size is computed here
+ * because `adjustsFontSizeToFit` does not combine reliably with a fixed line height.
+ */
+export function Amount({
+  variant = 'amount',
+  align = 'left',
+  children,
+  ...textProps
+}: AmountProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [maxWidth, setMaxWidth] = useState(Infinity);
+  const { fontSize } = TYPOGRAPHY[variant];
+  const fullWidth = estimateWidth(children, fontSize * Math.min(fontScale, MAX_FONT_SCALE));
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isConstrained = layout.width > 0 && layout.width < fullWidth - 1;
+    setMaxWidth(isConstrained ? layout.width : Infinity);
+  }
+
+  return (
+    <Bounds style={{ width: fullWidth, alignSelf: SELF_ALIGNMENT[align] }} onLayout={handleLayout}>
+      <Text
+        variant={variant}
+        align={align}
+        numberOfLines={1}
+        style={{ fontSize: fontSize * Math.min(1, maxWidth / fullWidth) }}
+        {...textProps}
+      >
+        {children}
+      </Text>
+    </Bounds>
+  );
+}

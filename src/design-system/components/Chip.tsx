@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import styled from 'styled-components/native';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { cardSurface } from '../surfaces/Card';
+import { RADIUS, SIZES, SPACING } from '../tokens';
+import type { Action } from './Button';
+import { WrappingText } from './Text';
+import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 38;
+
+const Container = styled(Touchable)<{ $isSelected: boolean }>`
+  ${cardSurface}
+  flex-direction: row;
+  flex-shrink: 1;
+  align-items: center;
+  gap: ${SPACING.xs}px;
+  min-height: ${CHIP_HEIGHT}px;
+  padding: 0 14px;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ $isSelected, theme }) => theme.colors[$isSelected ? 'accent' : 'card']};
+`;
+
+interface ChipProps extends Action {
+  icon?: IconComponent;
+  isSelected?: boolean;
+  /** Adds a chevron, for a chip that opens a sheet. */
+  isDropdown?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isDisabled,
+  isSelected = false,
+  isDropdown = false,
+}: ChipProps): ReactElement {
+  const color = isSelected ? 'onAccent' : 'text';
+
+  return (
+    <Container
+      $isSelected={isSelected}
+      aria-selected={isSelected}
+      hitSlop={(SIZES.touchTarget - CHIP_HEIGHT) / 2}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      {icon && <Icon icon={icon} size={15} color={color} />}
+      <WrappingText variant="label" color={color} numberOfLines={1}>
+        {label}
+      </WrappingText>
+      {isDropdown && <Icon icon={ChevronDown} size={15} color={color} />}
+    </Container>
+  );
+}

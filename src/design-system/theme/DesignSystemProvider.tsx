@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { RootSiblingParent } from 'react-native-root-siblings';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider } from 'styled-components/native';
+import { THEMES, type ColorScheme } from './themes';
+
+interface DesignSystemProviderProps {
+  colorScheme: ColorScheme;
+  children: ReactNode;
+}
+
+/** Sheets render at this level, so every context that their content reads must be above it. */
+export function DesignSystemProvider({
+  colorScheme,
+  children,
+}: DesignSystemProviderProps): ReactElement {
+  const theme = THEMES[colorScheme];
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider theme={theme}>
+            <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+            <RootSiblingParent>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </RootSiblingParent>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
