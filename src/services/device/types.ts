@@ -173,7 +173,7 @@ export interface NfcService {
 export type NotificationData = Record<string, string>;
 
 export interface LocalNotification {
-  /** A notification replaces an earlier one with the same ID. */
+  /** Unique to this notification. */
   id: string;
   title: string;
   body: string;
