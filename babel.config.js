@@ -1,5 +1,23 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod 4 uses `export * as`, which the preset does not transform. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+function assertReleaseApiUrl(apiUrl) {
+  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
+    throw new Error(`TILIM_API_URL must be an https URL in a release build, received ${apiUrl}`);
+  }
+}
+
+module.exports = api => {
+  // Metro sets this environment for every bundle built with `--dev false`.
+  if (api.env('production')) {
+    assertReleaseApiUrl(process.env.TILIM_API_URL);
+  }
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['transform-inline-environment-variables', { include: ['TILIM_API_URL'] }],
+      // zod 4 uses `export * as`, which the preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
+      // This plugin must be last.
+      'react-native-worklets/plugin',
+    ],
+  };
 };
