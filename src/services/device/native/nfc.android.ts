@@ -18,6 +18,16 @@ const READER_STOP_DELAY_MS = 1000;
 /** The library's message for any failed exchange, which is how a lost tag is reported. */
 const TRANSCEIVE_FAILURE_MESSAGE = 'transceive fail';
 
+interface Session {
+  isReleased: boolean;
+}
+
+function assertNotReleased(session: Session): void {
+  if (session.isReleased) {
+    throw new NfcError('canceled');
+  }
+}
+
 function convertToNfcError(error: unknown): NfcError {
   const message = error instanceof Error ? error.message : String(error);
   const code = message === TRANSCEIVE_FAILURE_MESSAGE ? 'card_removed' : 'reader_failed';
@@ -29,22 +39,39 @@ async function stopReader(): Promise<void> {
   await Promise.all([NfcManager.unregisterTagEvent(), NfcManager.cancelTechnologyRequest()]);
 }
 
-export function createNfc(): NfcService {
-  let releaseCount = 0;
-  let stopTimer: ReturnType<typeof setTimeout> | undefined;
-
-  /** Settles as `operation` does, unless the reader is released in the meantime. */
-  async function awaitInSession<Result>(operation: Promise<Result>): Promise<Result> {
-    const releaseCountAtStart = releaseCount;
-    const [outcome] = await Promise.allSettled([operation]);
-    if (releaseCount !== releaseCountAtStart) {
-      throw new NfcError('canceled');
-    }
-    if (outcome.status === 'rejected') {
-      throw convertToNfcError(outcome.reason);
-    }
-    return outcome.value;
+/** Runs `operation`, and rejects as `canceled` if `session` is released before it settles. */
+async function runInSession<Result>(
+  session: Session,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    assertNotReleased(session);
+    const result = await operation();
+    assertNotReleased(session);
+    return result;
+  } catch (error) {
+    assertNotReleased(session);
+    throw convertToNfcError(error);
   }
+}
+
+async function connectCard(session: Session): Promise<void> {
+  await runInSession(session, () => NfcManager.start());
+  await runInSession(session, () => NfcManager.cancelTechnologyRequest());
+  // Left to `requestTechnology`, the registration would end on a timer that a retry cannot stop.
+  await runInSession(session, () => NfcManager.registerTagEvent(READER_OPTIONS));
+  const technology = await runInSession(session, () =>
+    NfcManager.requestTechnology(NfcTech.IsoDep),
+  );
+  if (!technology) {
+    throw new NfcError('card_removed', 'The tag left the field or does not support IsoDep');
+  }
+  await runInSession(session, () => NfcManager.setTimeout(TRANSCEIVE_TIMEOUT_MS));
+}
+
+export function createNfc(): NfcService {
+  let session: Session = { isReleased: true };
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
   return {
     isSupported: () => NfcManager.isSupported(),
@@ -52,24 +79,17 @@ export function createNfc(): NfcService {
     async openSettings() {
       await NfcManager.goToNfcSetting();
     },
-    async connect() {
+    connect() {
       clearTimeout(stopTimer);
-      await awaitInSession(NfcManager.start());
-      await awaitInSession(NfcManager.cancelTechnologyRequest());
-      // Left to `requestTechnology`, the registration would end on a timer that a retry cannot stop.
-      await awaitInSession(NfcManager.registerTagEvent(READER_OPTIONS));
-      const technology = await awaitInSession(NfcManager.requestTechnology(NfcTech.IsoDep));
-      if (!technology) {
-        throw new NfcError('card_removed', 'The tag left the field or does not support IsoDep');
-      }
-      await awaitInSession(NfcManager.setTimeout(TRANSCEIVE_TIMEOUT_MS));
+      session = { isReleased: false };
+      return connectCard(session);
     },
-    async transceive(command) {
-      const response = NfcManager.isoDepHandler.transceive(Array.from(command));
-      return Uint8Array.from(await awaitInSession(response));
-    },
+    transceive: command =>
+      runInSession(session, async () =>
+        Uint8Array.from(await NfcManager.isoDepHandler.transceive(Array.from(command))),
+      ),
     async release() {
-      releaseCount += 1;
+      session.isReleased = true;
       clearTimeout(stopTimer);
       stopTimer = setTimeout(stopReader, READER_STOP_DELAY_MS);
       await NfcManager.cancelTechnologyRequest();
