@@ -5,9 +5,15 @@ import { MAX_FONT_SCALE, TYPOGRAPHY } from '../tokens';
 import { Text, type TextProps } from './Text';
 
 // Upper bounds of the advance widths in DM Sans Bold.
-const NARROW_GLYPHS = /[\s.,1]/g;
-const NARROW_GLYPH_EM = 0.37;
-const WIDE_GLYPH_EM = 0.71;
+const GLYPH_WIDTHS_EM: Record<string, number> = {
+  '0': 0.71,
+  '1': 0.37,
+  '.': 0.26,
+  ',': 0.26,
+  ' ': 0.24,
+  '\u00a0': 0.24,
+};
+const DEFAULT_GLYPH_WIDTH_EM = 0.66;
 
 const SELF_ALIGNMENT = { left: 'auto', center: 'center', right: 'flex-end' } as const;
 
@@ -17,8 +23,10 @@ const Bounds = styled.View`
 `;
 
 function estimateWidth(text: string, fontSize: number): number {
-  const narrowCount = text.match(NARROW_GLYPHS)?.length ?? 0;
-  const widthEm = narrowCount * NARROW_GLYPH_EM + (text.length - narrowCount) * WIDE_GLYPH_EM;
+  const widthEm = Array.from(text).reduce(
+    (sum, glyph) => sum + (GLYPH_WIDTHS_EM[glyph] ?? DEFAULT_GLYPH_WIDTH_EM),
+    0,
+  );
   return Math.ceil(widthEm * fontSize);
 }
 
