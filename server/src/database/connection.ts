@@ -1,0 +1,41 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg, { type Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './schema.generated';
+
+export type Database = Kysely<DB>;
+export type DatabaseTransaction = Transaction<DB>;
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): { pool: Pool; database: Database } {
+  const types = new pg.TypeOverrides();
+  // Amounts in cents stay far below Number.MAX_SAFE_INTEGER.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // The default parser would turn a date into an instant in the time zone of the process.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+    pipeline: true,
+    types,
+  });
+  // Without a listener on the pool and on each client, a lost connection would end the process.
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ error }, 'database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+
+  const database = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { pool, database };
+}
