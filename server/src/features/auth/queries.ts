@@ -1,0 +1,65 @@
+import type { Insertable } from 'kysely';
+import type { Pool } from 'pg';
+import type { Database } from '../../database/connection';
+import type { MerchantStatus, Sessions } from '../../database/schema.generated';
+
+/** The caller of an authenticated route. */
+export interface SessionMerchant {
+  id: string;
+  userId: string;
+  accountId: string;
+  sessionId: string;
+  status: MerchantStatus;
+  legalName: string;
+  taxId: string;
+  pinHash: string | null;
+}
+
+export async function findSessionMerchant(
+  pool: Pool,
+  tokenHash: string,
+  now: Date,
+): Promise<SessionMerchant | undefined> {
+  const { rows } = await pool.query<SessionMerchant>({
+    name: 'findSessionMerchant',
+    text: `
+      select merchants.id, users.id as "userId", accounts.id as "accountId",
+        sessions.id as "sessionId", status, legal_name as "legalName", tax_id as "taxId",
+        pin_hash as "pinHash"
+      from sessions
+        join users on users.id = sessions.user_id
+        join merchants on merchants.user_id = users.id
+        join accounts on accounts.merchant_id = merchants.id
+      where token_hash = $1 and expires_at > $2`,
+    values: [tokenHash, now],
+  });
+  return rows[0];
+}
+
+export function findCredentials(
+  database: Database,
+  email: string,
+): Promise<{ userId: string; passwordHash: string } | undefined> {
+  return database
+    .selectFrom('merchants')
+    .innerJoin('users', 'users.id', 'merchants.userId')
+    .select(['users.id as userId', 'passwordHash'])
+    .where('email', '=', email)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
+}
+
+export async function insertSession(
+  database: Database,
+  session: Insertable<Sessions>,
+): Promise<void> {
+  await database.insertInto('sessions').values(session).execute();
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+}

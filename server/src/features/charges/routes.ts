@@ -1,0 +1,31 @@
+import { defineMerchantRoute } from '../auth/merchantRoute';
+import { IDEMPOTENCY_ERROR_CODES } from '../idempotency/service';
+import { saleSchema } from '../sales/schemas';
+import { chargeRequestSchema } from './schemas';
+import { createCharge } from './service';
+
+export const chargeRoutes = [
+  defineMerchantRoute({
+    operationId: 'createCharge',
+    summary: 'Create a sale. It is pending while its outcome is unknown; a decline is not an error',
+    method: 'post',
+    path: '/charges',
+    body: chargeRequestSchema,
+    successStatus: 201,
+    response: saleSchema,
+    errorCodes: [
+      ...IDEMPOTENCY_ERROR_CODES,
+      'merchant_not_active',
+      'method_disabled',
+      'amount_out_of_range',
+      'installments_not_allowed',
+      'installment_below_minimum',
+      'net_not_positive',
+      'buyer_total_changed',
+      'invalid_card_number',
+      'invalid_card_expiry',
+      'invalid_card_cvv',
+    ],
+    handleRequest: ({ dependencies, merchant, body }) => createCharge(dependencies, merchant, body),
+  }),
+];

@@ -1,0 +1,111 @@
+import { enqueueJobs } from '../../database/jobQueue';
+import { executeStatement, type Statement } from '../../database/statements';
+import type { Dependencies } from '../../dependencies';
+import type { MovementRow } from '../../ledger/movement';
+import { buildCompletion, buildRelease, buildReversal } from '../../ledger/postings';
+import {
+  createPayout,
+  findPayout,
+  type PayoutRequest,
+  type PayoutResult,
+} from '../../processor/payouts';
+import { callWithRecovery } from '../../processor/recovery';
+import { lockMovement } from '../movements/queries';
+import { buildNotificationInsert } from '../notifications/queries';
+import { findPendingPayout, listPendingPayoutIds, type Payout } from './queries';
+
+export function buildFailureNotification(
+  movement: MovementRow,
+  type: 'transfer_failed' | 'transfer_reversed',
+  now: Date,
+): Statement {
+  return buildNotificationInsert({
+    accountId: movement.accountId,
+    type,
+    subjectId: movement.id,
+    amountCents: -movement.amountCents,
+    label: movement.counterpartyName,
+    createdAt: now,
+  });
+}
+
+/** Returns the statements that take `movement` to `result`; none for a repeated or stale result. */
+function buildTransition(movement: MovementRow, result: PayoutResult, now: Date): Statement[] {
+  const isPending = movement.status === 'pending';
+  if (result.status === 'completed' && isPending) {
+    return [buildCompletion(movement, now)];
+  }
+  if (result.status === 'failed' && isPending) {
+    return [
+      buildRelease(movement, 'failed', result.failureReason),
+      buildFailureNotification(movement, 'transfer_failed', now),
+    ];
+  }
+  if (result.status === 'reversed' && (isPending || movement.status === 'completed')) {
+    return [
+      // A reversal can arrive ahead of the completion that it implies.
+      ...(isPending ? [buildCompletion(movement, now)] : []),
+      ...buildReversal(movement, result.failureReason, now),
+      buildFailureNotification(movement, 'transfer_reversed', now),
+    ];
+  }
+  return [];
+}
+
+/** Records a result from a response, a status lookup or a webhook. */
+export async function applyPayoutResult(
+  { database, clock }: Dependencies,
+  result: PayoutResult,
+): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    const movement = await lockMovement(transaction, result.reference);
+    // Only an outgoing movement to another bank has a result at the processor.
+    if (!movement?.destination || movement.counterpartyAccountId) {
+      return;
+    }
+    for (const statement of buildTransition(movement, result, clock.now())) {
+      await executeStatement(transaction, statement);
+    }
+  });
+}
+
+function buildPayoutRequest(payout: Payout): PayoutRequest {
+  const { id, merchantId, amountCents, description, endToEndId, destination } = payout;
+  return {
+    reference: id,
+    merchantId,
+    amountCents: -amountCents,
+    description,
+    endToEndId,
+    destination,
+  };
+}
+
+/** Sends a payout whose amount is already held, and records the result. */
+export async function submitPayout(dependencies: Dependencies, payout: Payout): Promise<void> {
+  await callWithRecovery(
+    dependencies,
+    { name: 'resolvePayout', subjectId: payout.id },
+    async () => {
+      const result = await createPayout(dependencies.processor, buildPayoutRequest(payout));
+      await applyPayoutResult(dependencies, result);
+    },
+  );
+}
+
+/** Asks for the result of a pending payout, and sends it again if the processor never got it. */
+export async function resolvePayout(dependencies: Dependencies, movementId: string): Promise<void> {
+  const { database, processor } = dependencies;
+  const payout = await findPendingPayout(database, movementId);
+  if (!payout) {
+    return;
+  }
+  const result =
+    (await findPayout(processor, movementId)) ??
+    (await createPayout(processor, buildPayoutRequest(payout)));
+  await applyPayoutResult(dependencies, result);
+}
+
+export async function enqueuePendingPayouts({ database }: Dependencies): Promise<void> {
+  await enqueueJobs(database, 'resolvePayout', await listPendingPayoutIds(database));
+}

@@ -1,0 +1,141 @@
+import type { MovementType } from '../../database/schema.generated';
+import { executeAtomically, violatesConstraint, type Statement } from '../../database/statements';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
+import { buildMovement, type MovementRow } from '../../ledger/movement';
+import { buildHold, buildTransfer } from '../../ledger/postings';
+import type { SessionMerchant } from '../auth/queries';
+import { buildKeyInsert, type KeyClaim } from '../idempotency/queries';
+import { runIdempotently } from '../idempotency/service';
+import { requireActiveMerchant } from '../merchants/service';
+import type { Movement } from '../movements/schemas';
+import { getMovement } from '../movements/service';
+import { buildNotificationInsert } from '../notifications/queries';
+import { verifyPin } from '../pin/service';
+import { describeAccountHolder, type Payee } from './payee';
+import { submitPayout } from './payoutService';
+import type { Confirmation } from './schemas';
+
+export interface OutgoingPayment {
+  amountCents: number;
+  payee: Payee;
+  description?: string;
+  endToEndId?: string;
+  /** When set, the amount is held until a job sends the payment at that time. */
+  scheduledFor?: Date | null;
+  originalMovementId?: string;
+}
+
+interface OutgoingOperation {
+  type: Extract<MovementType, 'pix_out' | 'ted_out' | 'p2p_out' | 'bill' | 'refund'>;
+  /** Everything but the PIN identifies the request under its idempotency key. */
+  request: Confirmation;
+  /** Called only for a new key, after the PIN is verified. */
+  resolvePayment(): Promise<OutgoingPayment>;
+}
+
+export function requireOtherAccount(
+  merchant: SessionMerchant,
+  accountId: string | undefined,
+): void {
+  if (accountId === merchant.accountId) {
+    throw new ApiError('transfer_to_self', "the recipient is the sender's own account");
+  }
+}
+
+function buildInternalTransfer(
+  sender: SessionMerchant,
+  debit: MovementRow,
+  recipientAccountId: string,
+): Statement[] {
+  const credit = buildMovement({
+    ...describeAccountHolder(sender),
+    counterpartyAccountId: sender.accountId,
+    accountId: recipientAccountId,
+    type: debit.type === 'p2p_out' ? 'p2p_in' : 'pix_in',
+    amountCents: -debit.amountCents,
+    description: debit.description,
+    endToEndId: debit.endToEndId,
+    createdAt: debit.createdAt,
+  });
+  const notification = buildNotificationInsert({
+    accountId: recipientAccountId,
+    type: 'money_received',
+    subjectId: credit.id,
+    amountCents: credit.amountCents,
+    label: credit.counterpartyName,
+    createdAt: credit.createdAt,
+  });
+  return [...buildTransfer(debit, credit), notification];
+}
+
+/** The balance is checked by a constraint under the account's row lock, never by a prior read. */
+function translateConstraintError(error: unknown): never {
+  if (violatesConstraint(error, 'accounts_sufficient_balance')) {
+    throw new ApiError('insufficient_balance', 'amountCents exceeds the available balance');
+  }
+  if (violatesConstraint(error, 'accounts_empty_when_closed')) {
+    throw new ApiError('recipient_not_found', "the recipient's account is closed");
+  }
+  if (violatesConstraint(error, 'movements_deduplication')) {
+    throw new ApiError('already_paid', 'a pending or completed movement already pays this');
+  }
+  throw error;
+}
+
+async function executePayment(
+  dependencies: Dependencies,
+  merchant: SessionMerchant,
+  { type, claim, payment }: { type: MovementType; claim: KeyClaim; payment: OutgoingPayment },
+): Promise<Movement> {
+  const internalAccountId = payment.payee.counterpartyAccountId;
+  requireOtherAccount(merchant, internalAccountId);
+  const debit = buildMovement({
+    ...payment.payee,
+    accountId: merchant.accountId,
+    type,
+    status: internalAccountId ? 'completed' : 'pending',
+    amountCents: -payment.amountCents,
+    description: payment.description || null,
+    endToEndId: payment.endToEndId ?? null,
+    scheduledFor: payment.scheduledFor ?? null,
+    originalMovementId: payment.originalMovementId ?? null,
+    idempotencyKey: claim.key,
+    createdAt: dependencies.clock.now(),
+  });
+  const postings = internalAccountId
+    ? buildInternalTransfer(merchant, debit, internalAccountId)
+    : [buildHold(debit)];
+  const statements = [buildKeyInsert(claim, { movementId: debit.id }), ...postings];
+  await executeAtomically(dependencies.pool, statements).catch(translateConstraintError);
+
+  if (debit.status === 'completed' || debit.scheduledFor) {
+    return { ...debit, saleCount: null };
+  }
+  await submitPayout(dependencies, { ...debit, merchantId: merchant.id });
+  return getMovement(dependencies.database, merchant.accountId, debit.id);
+}
+
+/** The one path of every outgoing payment. */
+export function sendPayment(
+  dependencies: Dependencies,
+  merchant: SessionMerchant,
+  { type, request, resolvePayment }: OutgoingOperation,
+): Promise<Movement> {
+  const { idempotencyKey, pin, ...terms } = request;
+  return runIdempotently(dependencies, {
+    merchantId: merchant.id,
+    idempotencyKey,
+    requestIdentity: { type, terms },
+    loadResult: movementId => getMovement(dependencies.database, merchant.accountId, movementId),
+    createResult: async claim => {
+      requireActiveMerchant(merchant);
+      await verifyPin(dependencies, merchant, pin);
+      return executePayment(dependencies, merchant, {
+        type,
+        claim,
+        payment: await resolvePayment(),
+      });
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { systemClock } from './clock';
+import { loadConfig, serverConfigSchema } from './config';
+import { createApp } from './createApp';
+import { connectDatabase } from './database/connection';
+import type { Dependencies } from './dependencies';
+import { bindServer, closeServer } from './http/server';
+import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
+import { createProcessorClient } from './processor/client';
+
+const config = loadConfig(serverConfigSchema);
+const logger = createLogger(config.LOG_LEVEL);
+const dependencies: Dependencies = {
+  ...connectDatabase(config.DATABASE_URL, logger),
+  processor: createProcessorClient({
+    url: config.PROCESSOR_URL,
+    apiKey: config.PROCESSOR_API_KEY,
+    webhookSecret: config.PROCESSOR_WEBHOOK_SECRET,
+    timeoutMs: config.PROCESSOR_TIMEOUT_MS,
+  }),
+  clock: systemClock,
+  logger,
+  pinKeys: config.PIN_KEYS,
+  institutionCode: config.INSTITUTION_CODE,
+  publicUrl: config.PUBLIC_URL,
+};
+
+const app = createApp(dependencies).set('trust proxy', config.TRUSTED_PROXY_COUNT);
+const worker = await startWorker(dependencies);
+const { server, url } = await bindServer(config.HOST, config.PORT);
+server.on('request', app);
+logger.info({ url }, 'server started');
+
+await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+await Promise.all([closeServer(server), worker.stop()]);
+await dependencies.pool.end();
+logger.info('server stopped');
