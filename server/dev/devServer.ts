@@ -1,0 +1,79 @@
+import type { Logger } from 'pino';
+import type { Clock } from '../src/clock';
+import { createApp } from '../src/createApp';
+import { connectDatabase } from '../src/database/connection';
+import type { Dependencies } from '../src/dependencies';
+import { bindServer, closeServer } from '../src/http/server';
+import { createProcessorClient } from '../src/processor/client';
+import { createSimulator, type ProcessorRecords } from './processor-simulator/createSimulator';
+import {
+  postWebhook,
+  SIMULATOR_CREDENTIALS,
+  type Simulator,
+} from './processor-simulator/Simulator';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  port: number;
+  processorPort: number;
+  clock: Clock;
+  logger: Logger;
+  /** Runs before the first request is served. */
+  seedData?(dependencies: Dependencies): Promise<void>;
+}
+
+export interface DevServer {
+  url: string;
+  simulatorUrl: string;
+  dependencies: Dependencies;
+  simulator: Simulator;
+  processorRecords: ProcessorRecords;
+  stop(): Promise<void>;
+}
+
+const LOOPBACK_HOST = '127.0.0.1';
+const PROCESSOR_TIMEOUT_MS = 5_000;
+
+/** Starts the production app and processor client against the simulator, for development and tests. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const api = await bindServer(LOOPBACK_HOST, options.port);
+  const processor = await bindServer(LOOPBACK_HOST, options.processorPort);
+  const dependencies: Dependencies = {
+    ...connectDatabase(options.databaseUrl, options.logger),
+    processor: createProcessorClient({
+      ...SIMULATOR_CREDENTIALS,
+      url: processor.url,
+      timeoutMs: PROCESSOR_TIMEOUT_MS,
+    }),
+    clock: options.clock,
+    logger: options.logger,
+    pinKeys: {
+      currentVersion: 'dev',
+      secretByVersion: { dev: 'development-only-pin-secret-0001' },
+    },
+    institutionCode: '99999999',
+    publicUrl: api.url,
+  };
+  const { simulator, processorRecords } = createSimulator(dependencies, {
+    deliverWebhook: event => postWebhook(api.url, event),
+  });
+
+  const seeding = options.seedData?.(dependencies) ?? Promise.resolve();
+  const app = createApp(dependencies);
+  api.server.on('request', (request, response) => seeding.then(() => app(request, response)));
+  processor.server.on('request', simulator.app);
+  await seeding;
+
+  return {
+    url: api.url,
+    simulatorUrl: processor.url,
+    dependencies,
+    simulator,
+    processorRecords,
+    stop: async () => {
+      await closeServer(api.server);
+      await closeServer(processor.server);
+      await dependencies.pool.end();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import testLogins from '../../../dev/testLogins.json' with { type: 'json' };
+import { addDays, getBusinessDate } from '../../../domain/isoDate';
+import { getStartOfDay } from '../../src/clock';
+import type { Dependencies } from '../../src/dependencies';
+import { listFeeRates } from '../../src/features/settings/queries';
+import { listExpenseEvents } from './expenses';
+import { listSaleEvents } from './sales';
+import { createSampleMerchant } from './sampleMerchant';
+import { replayEvents } from './timeline';
+
+const HISTORY_DAY_COUNT = 110;
+
+async function seedActiveMerchant(dependencies: Dependencies): Promise<void> {
+  const firstDate = addDays(getBusinessDate(dependencies.clock.now()), 1 - HISTORY_DAY_COUNT);
+  const merchant = await createSampleMerchant(
+    { ...dependencies, clock: { now: () => getStartOfDay(firstDate) } },
+    {
+      ...testLogins.activeMerchant,
+      legalName: "Marina D'Ávila Confecções Ltda.",
+      phone: '+5548991230001',
+      balanceCents: 500_000,
+    },
+  );
+  const feeRates = await listFeeRates(dependencies.database);
+  const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => addDays(firstDate, index));
+  const events = dates.flatMap(date => [
+    ...listSaleEvents(merchant.id, feeRates, date),
+    ...listExpenseEvents(merchant.id, date),
+  ]);
+  await replayEvents(dependencies, events);
+}
+
+/** Creates the test logins, unless the database already has a merchant. */
+export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  if (
+    await dependencies.database.selectFrom('merchants').select('id').limit(1).executeTakeFirst()
+  ) {
+    return;
+  }
+  await createSampleMerchant(dependencies, {
+    ...testLogins.emptyMerchant,
+    legalName: 'João Pedro Siqueira',
+    tradeName: 'Café da Esquina',
+    phone: '+5548991230002',
+  });
+  await createSampleMerchant(dependencies, {
+    ...testLogins.pendingMerchant,
+    legalName: 'Beatriz Ramos Leal',
+    tradeName: 'Flores da Bia',
+    status: 'pending_review',
+    pin: null,
+  });
+  await createSampleMerchant(dependencies, {
+    ...testLogins.rejectedMerchant,
+    legalName: 'Rafael Couto Pires',
+    tradeName: 'Oficina do Rafa',
+    status: 'rejected',
+    rejectReason: 'A foto do documento ficou desfocada. Envie outra, com boa iluminação.',
+    pin: null,
+  });
+  await seedActiveMerchant(dependencies);
+}
