@@ -1,3 +1,5 @@
+import cors from 'cors';
+import express from 'express';
 import type { Logger } from 'pino';
 import type { Clock } from '../src/clock';
 import { createApp } from '../src/createApp';
@@ -34,6 +36,13 @@ export interface DevServer {
 const LOOPBACK_HOST = '127.0.0.1';
 const PROCESSOR_TIMEOUT_MS = 5_000;
 
+/** The phone app needs no CORS, so the production server has none. */
+const allowBrowserPreview = cors({
+  origin: /^http:\/\/(127\.0\.0\.1|localhost):\d+$/,
+  exposedHeaders: ['Content-Disposition'],
+  maxAge: 600,
+});
+
 /** Starts the production app and processor client against the simulator, for development and tests. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const api = await bindServer(LOOPBACK_HOST, options.port);
@@ -59,7 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
 
   const seeding = options.seedData?.(dependencies) ?? Promise.resolve();
-  const app = createApp(dependencies);
+  const app = express().use(allowBrowserPreview, createApp(dependencies));
   api.server.on('request', (request, response) => seeding.then(() => app(request, response)));
   processor.server.on('request', simulator.app);
   await seeding;
