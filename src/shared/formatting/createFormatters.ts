@@ -2,7 +2,7 @@ import { addDays, getBusinessDate, type IsoDate } from '../../../domain/isoDate'
 import { i18n } from '../i18n/i18n';
 import type { Language } from '../i18n/language';
 import { formatDate, formatTime, type DateStyle } from './dates';
-import { formatPhone, formatTaxId } from './identifiers';
+import { formatPhone, formatPublicTaxId, formatTaxId } from './identifiers';
 import { formatInteger, formatMoney, formatRate, formatSignedMoney } from './numbers';
 
 /** Dates and times are always those of America/Sao_Paulo. */
@@ -20,6 +20,8 @@ export interface Formatters {
   /** `Today, 2:28 PM` */
   formatRelativeDateTime(timestamp: string): string;
   formatTaxId(taxId: string): string;
+  /** Masks a CPF, for receipts and other text that leaves the phone. */
+  formatPublicTaxId(taxId: string): string;
   formatPhone(phone: string): string;
 }
 
@@ -53,6 +55,7 @@ export function createFormatters(language: Language): Formatters {
       return `${formatRelativeDate(date, language)}, ${formatTime(timestamp, language)}`;
     },
     formatTaxId,
+    formatPublicTaxId,
     formatPhone,
   };
 }

@@ -1,0 +1,35 @@
+import type { ErrorCode, Problem } from './schema.generated';
+
+/** The server's codes, and two for a request that received no response. */
+export type ApiErrorCode = ErrorCode | 'network_error' | 'timeout';
+
+type ApiErrorDetails = Partial<Omit<Problem, 'code'>>;
+
+/** A failed request. It holds nothing of the request, whose body may contain a PIN or a card. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  /** Undefined when there was no response. */
+  readonly status: number | undefined;
+  readonly fieldErrors: NonNullable<Problem['fieldErrors']>;
+  readonly remainingAttempts: number | undefined;
+  readonly lockedUntil: string | undefined;
+
+  constructor(code: ApiErrorCode, details: ApiErrorDetails = {}) {
+    super(`request failed with code ${code}`);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = details.status;
+    this.fieldErrors = details.fieldErrors ?? [];
+    this.remainingAttempts = details.remainingAttempts;
+    this.lockedUntil = details.lockedUntil;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True for a 4xx response, which had no effect. After any other error the outcome is unknown. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}

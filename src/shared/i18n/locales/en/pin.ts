@@ -1,0 +1,23 @@
+export const pin = {
+  title: 'Transaction PIN',
+  enterTitle: 'Enter your 6-digit PIN',
+  progress: '{{filledCount}} of {{length}} digits entered',
+  wrongPin_one: 'Wrong PIN. {{count}} attempt left.',
+  wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
+  mismatch: "The PINs don't match. Start again.",
+  privacyNote: 'Tilim never asks for it by phone or message.',
+  create: {
+    title: 'Create your PIN',
+    description: 'Choose 6 digits. They approve every payment that leaves your account.',
+  },
+  confirm: {
+    title: 'Confirm your PIN',
+    description: 'Enter the same 6 digits once more, to be sure that they are right.',
+  },
+  locked: {
+    title: 'PIN locked',
+    message: 'After three wrong PINs, outgoing money is locked for 30 minutes. You can still sell.',
+    retryIn: 'Try again in',
+    dismiss: 'Got it',
+  },
+} as const;

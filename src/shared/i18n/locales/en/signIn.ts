@@ -1,0 +1,12 @@
+export const signIn = {
+  title: 'Sign in',
+  heading: 'Good to see you again',
+  description: 'Use the e-mail of your Tilim account.',
+  email: 'E-mail',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  invalidEmail: 'Enter an e-mail such as name@example.com.',
+  missingPassword: 'Enter your password.',
+  submit: 'Sign in',
+} as const;

@@ -1,0 +1,19 @@
+import type { Translation } from '../../Translation';
+import type * as en from '../en';
+
+export const paymentStatus: Translation<typeof en.paymentStatus> = {
+  title: 'Verificando…',
+  canceledTitle: 'Pagamento cancelado',
+  resend: 'Enviar de novo',
+  cancel: 'Cancelar pagamento',
+  messages: {
+    checking: 'Estamos confirmando este pagamento. Não faça outro.',
+    processing:
+      'Está demorando mais que o normal. Não repita o pagamento: o resultado vai aparecer aqui.',
+    unreachable:
+      'Ainda não conseguimos confirmar este pagamento. Não faça outro: vamos verificar quando a conexão voltar.',
+    notFound:
+      'Este pagamento ainda não chegou até nós. Você pode enviar de novo, sem risco de duplicar, ou cancelar.',
+    canceled: 'Nenhum valor foi movimentado, e este pagamento não pode mais acontecer.',
+  },
+};

@@ -1,0 +1,50 @@
+import { revokeToken } from '../../services/api/auth';
+import { setApiSession } from '../../services/api/client';
+import { merchantQuery } from '../query/merchantQuery';
+import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
+import type { AppDispatch, AppThunk } from './store';
+
+function authorizeRequests(token: string, dispatch: AppDispatch): void {
+  setApiSession({ token, onUnauthorized: () => dispatch(endSession('expired')) });
+}
+
+/** Continues the session of an earlier launch from the cache, without waiting for a request. */
+export function resumeSession(token: string): AppThunk<void> {
+  return (dispatch, _getState, { queryClient }) => {
+    authorizeRequests(token, dispatch);
+    queryClient.prefetchQuery(merchantQuery);
+    dispatch(sessionStarted());
+  };
+}
+
+/** Starts a session with a token that the server has just issued. */
+export function startSession(token: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { deviceServices, queryClient }) => {
+    await deviceServices.keychain.setToken(token);
+    // A response that arrived after the previous sign out may have been cached.
+    queryClient.clear();
+    dispatch(resumeSession(token));
+  };
+}
+
+/** Removes the token and every cached figure from the phone. */
+export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { deviceServices, queryClient, queryPersister }) => {
+    setApiSession(null);
+    dispatch(sessionEnded(reason));
+    queryClient.clear();
+    await Promise.all([
+      deviceServices.keychain.clearToken(),
+      deviceServices.biometricLock.disable(),
+      deviceServices.files.clearCache(),
+      queryPersister.removeClient(),
+    ]);
+  };
+}
+
+/** Also signs out while offline. A token that could not be revoked expires on the server. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.allSettled([revokeToken(), dispatch(endSession('signedOut'))]);
+  };
+}
