@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Amount, Column, Note, Text } from '../../design-system';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface AmountDisplayProps {
+  label: string;
+  amountCents: number;
+  error?: string;
+}
+
+/** The amount that an `AmountKeypad` edits. */
+export function AmountDisplay({ label, amountCents, error }: AmountDisplayProps): ReactElement {
+  const { formatMoney } = useFormatters();
+  return (
+    <Column>
+      <Text color="textSecondary" align="center">
+        {label}
+      </Text>
+      <Amount
+        variant="keypad"
+        align="center"
+        color={amountCents === 0 ? 'placeholder' : 'text'}
+        aria-live="polite"
+      >
+        {formatMoney(amountCents)}
+      </Amount>
+      {error ? (
+        <Note tone="error" align="center">
+          {error}
+        </Note>
+      ) : null}
+    </Column>
+  );
+}

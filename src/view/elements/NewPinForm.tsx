@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageTitle } from '../../design-system';
+import type { AsyncAction } from '../../hooks/useAsyncAction';
+import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
+import { PinPad } from './PinPad';
+
+/** Asks for a new PIN twice, and runs `savePin` when both entries match. */
+export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> }): ReactElement {
+  const { t } = useTranslation();
+  const [firstEntry, setFirstEntry] = useState<string | null>(null);
+  const [isMismatch, setIsMismatch] = useState(false);
+  const step = firstEntry === null ? 'create' : 'confirm';
+  const saveError = savePin.error ? getErrorMessage(savePin.error, t) : undefined;
+
+  function handleEntry(pin: string): void {
+    savePin.clearError();
+    setIsMismatch(firstEntry !== null && pin !== firstEntry);
+    setFirstEntry(firstEntry === null ? pin : null);
+    if (pin === firstEntry) {
+      savePin.run(pin);
+    }
+  }
+
+  return (
+    <>
+      <PageTitle
+        title={t(`pin.${step}.title`)}
+        description={t(`pin.${step}.description`)}
+        align="center"
+      />
+      <PinPad
+        onComplete={handleEntry}
+        isPending={savePin.isPending}
+        error={isMismatch ? t('pin.mismatch') : saveError}
+      />
+    </>
+  );
+}

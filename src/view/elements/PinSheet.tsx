@@ -1,0 +1,66 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Illustration, Sheet, Text, Button } from '../../design-system';
+import { usePinLock } from '../../hooks/pin/usePinLock';
+import type { PinPrompt } from '../../hooks/pin/usePinPrompt';
+import { formatCountdown } from '../../shared/formatting/dates';
+import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
+import { PinPad } from './PinPad';
+
+function LockCountdown({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column align="center">
+      <Illustration name="locked" />
+      <Text color="textSecondary">{t('pin.locked.retryIn')}</Text>
+      <Text role="timer" variant="amount">
+        {formatCountdown(remainingSeconds)}
+      </Text>
+    </Column>
+  );
+}
+
+interface PinSheetProps {
+  prompt: PinPrompt;
+  /** What the PIN authorizes, such as "R$480.00 to Carla Tavares". */
+  subtitle: string;
+  onSubmit: (pin: string) => void;
+}
+
+export function PinSheet({ prompt, subtitle, onSubmit }: PinSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { isLocked, remainingSeconds } = usePinLock();
+  const { pinError, clearError } = prompt;
+
+  // The countdown replaces the error, which would be out of date when the lock ends.
+  useEffect(() => {
+    if (isLocked && pinError) {
+      clearError();
+    }
+  }, [isLocked, pinError, clearError]);
+
+  return (
+    <Sheet
+      isOpen={prompt.isOpen}
+      onClose={prompt.close}
+      title={isLocked ? t('pin.locked.title') : t('pin.enterTitle')}
+      subtitle={isLocked ? t('pin.locked.message') : subtitle}
+      closeLabel={t('common.close')}
+      isLocked={prompt.isPending}
+      isCentered
+    >
+      {isLocked ? (
+        <>
+          <LockCountdown remainingSeconds={remainingSeconds} />
+          <Button label={t('pin.locked.dismiss')} variant="outline" onPress={prompt.close} />
+        </>
+      ) : (
+        <PinPad
+          onComplete={onSubmit}
+          isPending={prompt.isPending}
+          error={pinError ? getErrorMessage(pinError, t) : undefined}
+        />
+      )}
+    </Sheet>
+  );
+}

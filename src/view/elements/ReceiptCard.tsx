@@ -1,0 +1,56 @@
+import { Fragment, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { DetailRow, Divider, ResultCard, type ResultStatus } from '../../design-system';
+
+export interface ReceiptRow {
+  label: string;
+  /** A row without a value is left out. */
+  value: string | null | undefined;
+}
+
+/** Translated and formatted text. A receipt leaves the phone, so it never holds net or balance. */
+export interface Receipt {
+  status: ResultStatus;
+  title: string;
+  amount: string;
+  caption: string;
+  sections: ReceiptRow[][];
+}
+
+function getFilledSections({ sections }: Receipt): { label: string; value: string }[][] {
+  return sections
+    .map(rows => rows.flatMap(({ label, value }) => (value ? [{ label, value }] : [])))
+    .filter(rows => rows.length > 0);
+}
+
+export function formatReceiptText(receipt: Receipt): string {
+  const heading = [receipt.title, receipt.amount, receipt.caption];
+  const sections = getFilledSections(receipt).map(rows =>
+    rows.map(({ label, value }) => `${label}: ${value}`),
+  );
+  return [heading, ...sections, ['Tilim']].map(lines => lines.join('\n')).join('\n\n');
+}
+
+interface ReceiptCardProps {
+  receipt: Receipt;
+  /** The view that `ShareReceiptButton` captures. */
+  ref?: Ref<View>;
+}
+
+export function ReceiptCard({ receipt, ref }: ReceiptCardProps): ReactElement {
+  const { status, title, amount, caption } = receipt;
+  return (
+    <View ref={ref} collapsable={false}>
+      <ResultCard status={status} title={title} amount={amount} caption={caption}>
+        {getFilledSections(receipt).map((rows, sectionIndex) => (
+          <Fragment key={sectionIndex}>
+            {sectionIndex > 0 && <Divider isDashed />}
+            {rows.map(row => (
+              <DetailRow key={row.label} {...row} />
+            ))}
+          </Fragment>
+        ))}
+      </ResultCard>
+    </View>
+  );
+}
