@@ -1,0 +1,64 @@
+import type { Account, Merchant, Movement } from '../../src/services/api/schema.generated';
+
+export function buildMerchant(overrides: Partial<Merchant> = {}): Merchant {
+  return {
+    id: 'merchant-1',
+    legalName: 'Ateliê Maré Ltda.',
+    tradeName: 'Ateliê Maré',
+    taxId: '12ABC34501DE35',
+    taxType: 'CNPJ',
+    birthOrOpeningDate: '2019-03-14',
+    phone: '+5511987654321',
+    email: 'marina@example.com',
+    address: {
+      postalCode: '01310100',
+      street: 'Avenida Paulista',
+      number: '1000',
+      district: 'Bela Vista',
+      city: 'São Paulo',
+      state: 'SP',
+    },
+    status: 'active',
+    rejectReason: null,
+    hasPin: true,
+    pinLockedUntil: null,
+    createdAt: '2026-06-01T12:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildAccount(overrides: Partial<Account> = {}): Account {
+  return {
+    id: 'account-1',
+    branch: '0001',
+    number: '104382-7',
+    balanceCents: 100_000,
+    blockedCents: 0,
+    availableCents: 100_000,
+    ...overrides,
+  };
+}
+
+export function buildMovement(overrides: Partial<Movement> = {}): Movement {
+  return {
+    id: 'movement-1',
+    type: 'pix_out',
+    status: 'completed',
+    amountCents: -8_000,
+    counterpartyName: 'Carla Tavares',
+    counterpartyDoc: '***.777.888-**',
+    counterpartyBank: 'Banco do Brasil',
+    description: null,
+    endToEndId: null,
+    destination: null,
+    idempotencyKey: null,
+    settlementId: null,
+    saleCount: null,
+    originalMovementId: null,
+    failureReason: null,
+    scheduledFor: null,
+    createdAt: '2027-01-08T17:28:00.000Z',
+    occurredAt: '2027-01-08T17:28:00.000Z',
+    ...overrides,
+  };
+}

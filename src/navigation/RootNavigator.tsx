@@ -1,0 +1,33 @@
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useAppSelector } from '../shared/redux/hooks';
+import { RootStack } from './RootStack';
+
+const Navigation = createStaticNavigation(RootStack);
+
+const SIGN_IN_STATE: InitialState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator(): ReactElement {
+  const sessionStatus = useAppSelector(state => state.session.status);
+  return (
+    <Navigation
+      // Unmounts a finished session's screens at once. Their data is gone, so they cannot animate out.
+      key={sessionStatus}
+      initialState={sessionStatus === 'expired' ? SIGN_IN_STATE : undefined}
+      theme={useNavigationTheme()}
+    />
+  );
+}

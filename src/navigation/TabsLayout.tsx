@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useResumePaymentAttempts } from '../hooks/payments/useResumePaymentAttempts';
+
+interface TabsLayoutProps {
+  children: ReactElement;
+}
+
+/** Mounted for as long as an active merchant is signed in: the place for session-wide hooks. */
+function TabsLayout({ children }: TabsLayoutProps): ReactElement {
+  useResumePaymentAttempts();
+  return children;
+}
+
+export function renderTabsLayout({ children }: TabsLayoutProps): ReactElement {
+  return <TabsLayout>{children}</TabsLayout>;
+}

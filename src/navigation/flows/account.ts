@@ -1,0 +1,5 @@
+import { MovementReceiptScreen } from '../../view/screens/receipt/MovementReceiptScreen';
+
+export const accountScreens = {
+  MovementReceipt: MovementReceiptScreen,
+};

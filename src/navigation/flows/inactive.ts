@@ -1,0 +1,5 @@
+import { StatusScreen } from '../../view/screens/status/StatusScreen';
+
+export const inactiveScreens = {
+  Status: StatusScreen,
+};

@@ -1,0 +1,5 @@
+import { PixRecipientScreen } from '../../view/screens/pix/PixRecipientScreen';
+
+export const pixScreens = {
+  PixRecipient: PixRecipientScreen,
+};

@@ -1,0 +1,5 @@
+import { ProfileScreen } from '../../view/screens/profile/ProfileScreen';
+
+export const profileScreens = {
+  Profile: ProfileScreen,
+};

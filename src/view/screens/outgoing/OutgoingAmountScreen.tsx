@@ -1,0 +1,64 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Column, ListCard, Note, Screen } from '../../../design-system';
+import type { OutgoingDraft } from '../../../hooks/outgoing/outgoingPayment';
+import { useBalanceCheck } from '../../../hooks/outgoing/useBalanceCheck';
+import { useOutgoingDetails } from '../../../hooks/outgoing/useOutgoingDetails';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { AmountDisplay } from '../../elements/AmountDisplay';
+import { AmountKeypad } from '../../elements/AmountKeypad';
+import { OnlineButton } from '../../elements/OnlineButton';
+import { RecipientRow } from '../../elements/RecipientRow';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+
+const AmountArea = styled(Column)`
+  flex-grow: 1;
+`;
+
+export function OutgoingAmountScreen({
+  route,
+}: StaticScreenProps<{ draft: OutgoingDraft }>): ReactElement {
+  const { draft } = route.params;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const navigation = useNavigation();
+  const { title } = useOutgoingDetails(draft.target);
+  const [amountCents, setAmountCents] = useState(0);
+  const { availableCents, isInsufficient } = useBalanceCheck(amountCents);
+
+  return (
+    <Screen
+      width="form"
+      header={<ScreenHeader title={title} />}
+      footer={
+        <OnlineButton
+          label={amountCents === 0 ? t('outgoing.enterAmount') : t('common.continue')}
+          isDisabled={amountCents === 0 || isInsufficient}
+          onPress={() =>
+            navigation.navigate('OutgoingReview', { payment: { ...draft, amountCents } })
+          }
+        />
+      }
+    >
+      <ListCard>
+        <RecipientRow recipient={draft.recipient} />
+      </ListCard>
+      <AmountArea justify="center" gap="xs">
+        <AmountDisplay
+          label={t('outgoing.amount')}
+          amountCents={amountCents}
+          error={isInsufficient ? t('errors.insufficient_balance') : undefined}
+        />
+        {availableCents !== undefined && (
+          <Note icon={Wallet} align="center">
+            {t('outgoing.available', { amount: formatMoney(availableCents) })}
+          </Note>
+        )}
+      </AmountArea>
+      <AmountKeypad amountCents={amountCents} onChange={setAmountCents} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { CardSkeleton, Note, Screen } from '../../../design-system';
+import { getMovementState } from '../../../hooks/account/getMovementState';
+import { useMovement } from '../../../hooks/account/useMovement';
+import { useMerchant } from '../../../hooks/session/useMerchant';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useResultVibration } from '../../../hooks/useResultVibration';
+import { BackToHomeButton } from '../../elements/BackToHomeButton';
+import { OfflineBanner } from '../../elements/OfflineBanner';
+import { QueryError } from '../../elements/QueryError';
+import { ReceiptCard } from '../../elements/ReceiptCard';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { ShareReceiptButton } from '../../elements/ShareReceiptButton';
+import { buildMovementReceipt } from './buildMovementReceipt';
+
+const SKELETON_HEIGHT = 440;
+
+type MovementReceiptScreenProps = StaticScreenProps<{
+  movementId: string;
+  /** True at the end of a payment, and absent when the receipt is opened from a list. */
+  isNewPayment?: boolean;
+}>;
+
+export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): ReactElement {
+  const { movementId, isNewPayment = false } = route.params;
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const merchant = useMerchant();
+  const { data: movement, dataUpdatedAt, error, refetch } = useMovement(movementId);
+  const cardRef = useRef<View>(null);
+  const receipt = movement && buildMovementReceipt(movement, merchant, t, formatters);
+  const header = <ScreenHeader title={t('receipt.title')} />;
+  useResultVibration(isNewPayment ? receipt?.status : undefined);
+
+  if (!movement || !receipt) {
+    return (
+      <Screen width="form" header={header} isCentered={error !== null}>
+        {error ? (
+          <QueryError error={error} onRetry={refetch} />
+        ) : (
+          <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+        )}
+      </Screen>
+    );
+  }
+
+  const state = getMovementState(movement);
+  return (
+    <Screen
+      width="form"
+      banner={<OfflineBanner updatedAt={dataUpdatedAt} />}
+      header={isNewPayment ? undefined : header}
+      footer={
+        <>
+          <ShareReceiptButton
+            receipt={receipt}
+            cardRef={cardRef}
+            variant={state === 'completed' ? 'primary' : 'outline'}
+          />
+          {isNewPayment && <BackToHomeButton />}
+        </>
+      }
+    >
+      <ReceiptCard ref={cardRef} receipt={receipt} />
+      {state !== 'completed' && <Note align="center">{t(`receipt.notes.${state}`)}</Note>}
+    </Screen>
+  );
+}
