@@ -67,7 +67,12 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       // The app is one bundle, as on the phone.
       chunkSizeWarningLimit: 5000,
-      rolldownOptions: { moduleTypes: MODULE_TYPES, external: NATIVE_GRADIENTS },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        external: NATIVE_GRADIENTS,
+        // The libraries' "use client" directives have no meaning without server rendering.
+        checks: { moduleLevelDirective: false },
+      },
     },
     server: listenOptions,
     preview: listenOptions,

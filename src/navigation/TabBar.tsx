@@ -15,7 +15,7 @@ import {
   SIZES,
   SPACING,
 } from '../design-system';
-import { TabBarItem } from './TabBarItem';
+import { TabBarItem, type TabName } from './TabBarItem';
 
 const BAR_PADDING = 5;
 
@@ -54,12 +54,7 @@ function Capsule({ tabIndex, width }: { tabIndex: number; width: number }): Reac
 }
 
 /** The floating tab bar. It reports its height, which screens use as their bottom padding. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [rowWidth, setRowWidth] = useState(0);
 
@@ -86,7 +81,7 @@ export function TabBar({
           {state.routes.map((route, index) => (
             <TabBarItem
               key={route.key}
-              options={descriptors[route.key]?.options ?? {}}
+              name={route.name as TabName}
               isSelected={index === state.index}
               onPress={() => selectTab(route)}
             />

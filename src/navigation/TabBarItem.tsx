@@ -1,9 +1,20 @@
 import type { ReactElement } from 'react';
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import styled, { useTheme } from 'styled-components/native';
-import { SPACING, Text, Touchable } from '../design-system';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Icon, SPACING, Text, Touchable } from '../design-system';
 
-const ICON_SIZE = 21;
+const TABS = {
+  Home: { icon: House, labelKey: 'tabs.home' },
+  Sales: { icon: ReceiptText, labelKey: 'tabs.sales' },
+  Performance: { icon: ChartColumn, labelKey: 'tabs.performance' },
+  Account: { icon: Wallet, labelKey: 'tabs.account' },
+} as const;
+
+export type TabName = keyof typeof TABS;
 
 const Container = styled(Touchable)`
   flex: 1;
@@ -13,28 +24,30 @@ const Container = styled(Touchable)`
 `;
 
 interface TabBarItemProps {
-  options: BottomTabNavigationOptions;
+  name: TabName;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps): ReactElement {
-  const { colors } = useTheme();
+export function TabBarItem({ name, isSelected, onPress }: TabBarItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { icon, labelKey } = TABS[name];
+  const label = t(labelKey);
   const color = isSelected ? 'onAccent' : 'textSecondary';
 
   // As in the system tab bar, labels keep their size and iOS magnifies them on a long press.
   return (
     <Container
       role="tab"
-      aria-label={options.title}
+      aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={options.title}
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
     >
-      {options.tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
+      <Icon icon={icon} size={21} color={color} />
       <Text variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
-        {options.title}
+        {label}
       </Text>
     </Container>
   );

@@ -1,1 +1,5 @@
-export const salesScreens = {};
+import { SaleDetailScreen } from '../../view/screens/sales/SaleDetailScreen';
+
+export const salesScreens = {
+  SaleDetail: SaleDetailScreen,
+};

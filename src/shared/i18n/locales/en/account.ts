@@ -1,1 +1,10 @@
-export const account = {} as const;
+export const account = {
+  branchAndNumber: 'Branch {{branch}} · Account {{number}}',
+  available: 'Available balance',
+  blocked: 'Blocked',
+  closingBalance: 'Balance {{amount}}',
+  empty: {
+    title: 'Your statement is empty',
+    message: 'Sales deposits and transfers will show up here.',
+  },
+} as const;

@@ -1,1 +1,15 @@
-export const home = {} as const;
+export const home = {
+  greeting: 'Hello, {{name}}',
+  companyGreeting: 'Hello',
+  profile: 'Profile',
+  hideBalance: 'Hide balance',
+  showBalance: 'Show balance',
+  grossToday: 'Sales today',
+  netToday: 'Net today',
+  latestSales: 'Latest sales',
+  seeAll: 'See all',
+  actions: {
+    charge: 'Charge',
+    pix: 'Pix',
+  },
+} as const;

@@ -1,1 +1,6 @@
-export const tabs = {} as const;
+export const tabs = {
+  home: 'Home',
+  sales: 'Sales',
+  performance: 'Performance',
+  account: 'Account',
+} as const;

@@ -1,1 +1,8 @@
-export const welcome = {} as const;
+export const welcome = {
+  headline: 'Sell your way.',
+  headlineAccent: 'Get paid in one place.',
+  description: 'Cards, Pix, links and bank slips, with a digital account for your business.',
+  signIn: 'Sign in',
+  artworkTitle: 'Sale approved',
+  artworkSubtitle: 'Just now',
+} as const;

@@ -1,4 +1,13 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const performance: Translation<typeof en.performance> = {};
+export const performance: Translation<typeof en.performance> = {
+  emptyMessage: 'Suas vendas dos últimos 7 dias viram gráficos aqui.',
+  grossSales: 'Vendas brutas',
+  saleCount: 'Vendas pagas',
+  thousands: '{{value}} mil',
+  millions: '{{value}} mi',
+  chartDay: '{{date}}: bruto {{gross}}, líquido {{net}}',
+  saleUnit_one: 'venda',
+  saleUnit_other: 'vendas',
+};

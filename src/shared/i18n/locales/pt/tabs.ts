@@ -1,4 +1,9 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const tabs: Translation<typeof en.tabs> = {};
+export const tabs: Translation<typeof en.tabs> = {
+  home: 'Início',
+  sales: 'Vendas',
+  performance: 'Desempenho',
+  account: 'Conta',
+};

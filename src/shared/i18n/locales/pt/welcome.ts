@@ -1,4 +1,11 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const welcome: Translation<typeof en.welcome> = {};
+export const welcome: Translation<typeof en.welcome> = {
+  headline: 'Venda do seu jeito.',
+  headlineAccent: 'Receba num só lugar.',
+  description: 'Cartão, Pix, link e boleto, com uma conta digital para o seu negócio.',
+  signIn: 'Entrar',
+  artworkTitle: 'Venda aprovada',
+  artworkSubtitle: 'Agora mesmo',
+};

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import type { Action, IconComponent } from '../design-system';
+import { useIsOffline } from './useIsOffline';
+
+type QuickActions = Record<'charge' | 'pix', Action & { icon: IconComponent }>;
+
+/** The entry points of the money flows, all disabled while offline. */
+export function useQuickActions(): QuickActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDisabled = useIsOffline();
+
+  return {
+    charge: {
+      label: t('home.actions.charge'),
+      icon: HandCoins,
+      isDisabled,
+      onPress: () => navigation.navigate('ChargeMethod'),
+    },
+    pix: {
+      label: t('home.actions.pix'),
+      icon: QrCode,
+      isDisabled,
+      onPress: () => navigation.navigate('PixRecipient'),
+    },
+  };
+}

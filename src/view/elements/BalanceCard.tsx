@@ -1,0 +1,72 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getBusinessDate } from '../../../domain/isoDate';
+import {
+  Amount,
+  Column,
+  Divider,
+  HeroCard,
+  IconButton,
+  Row,
+  Skeleton,
+  StatPair,
+  Text,
+  TYPOGRAPHY,
+} from '../../design-system';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useQueryAmountFormatter } from '../../hooks/useQueryAmountFormatter';
+import type { Account, SalesSummary } from '../../services/api/schema.generated';
+import { MASKED_AMOUNT } from './maskedAmount';
+
+interface BalanceCardProps {
+  accountQuery: UseQueryResult<Account>;
+  summaryQuery: UseQueryResult<SalesSummary>;
+}
+
+export function BalanceCard({ accountQuery, summaryQuery }: BalanceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatQueryAmount = useQueryAmountFormatter();
+  const { preferences, updatePreferences } = usePreferences();
+  const { isBalanceMasked } = preferences;
+  const formatAmount = isBalanceMasked ? () => MASKED_AMOUNT : formatQueryAmount;
+  const today = getBusinessDate(new Date());
+  const todayTotals = summaryQuery.data?.series.find(day => day.startDate === today);
+  const balance = formatAmount(accountQuery, accountQuery.data?.availableCents);
+
+  return (
+    <HeroCard gap="md">
+      <Row gap="sm">
+        <Column flex gap="xxs">
+          <Text variant="section" color="textSecondary">
+            {t('account.available')}
+          </Text>
+          {balance === undefined ? (
+            <Skeleton width="70%" height={TYPOGRAPHY.amount.lineHeight} />
+          ) : (
+            <Amount>{balance}</Amount>
+          )}
+        </Column>
+        <IconButton
+          icon={isBalanceMasked ? EyeOff : Eye}
+          label={t(isBalanceMasked ? 'home.showBalance' : 'home.hideBalance')}
+          color="accent"
+          onPress={() => updatePreferences({ isBalanceMasked: !isBalanceMasked })}
+        />
+      </Row>
+      <Divider />
+      <StatPair
+        left={{
+          label: t('home.grossToday'),
+          value: formatAmount(summaryQuery, todayTotals?.grossCents),
+        }}
+        right={{
+          label: t('home.netToday'),
+          value: formatAmount(summaryQuery, todayTotals?.netCents),
+        }}
+      />
+    </HeroCard>
+  );
+}

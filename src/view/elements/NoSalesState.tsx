@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, type IllustrationName } from '../../design-system';
+import { useQuickActions } from '../../hooks/useQuickActions';
+
+interface NoSalesStateProps {
+  illustration?: IllustrationName;
+  message?: string;
+}
+
+export function NoSalesState({ illustration, message }: NoSalesStateProps): ReactElement {
+  const { t } = useTranslation();
+  const { onPress, isDisabled } = useQuickActions().charge;
+
+  return (
+    <EmptyState
+      illustration={illustration}
+      title={t('sales.empty.title')}
+      message={message ?? t('sales.empty.message')}
+      action={{ label: t('sales.empty.action'), onPress, isDisabled }}
+    />
+  );
+}

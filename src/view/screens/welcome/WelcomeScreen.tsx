@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Screen, Text, useIsCompactHeight } from '../../../design-system';
+import { WelcomeArtwork } from './WelcomeArtwork';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const headlineVariant = useIsCompactHeight() ? 'title' : 'display';
+
+  return (
+    <Screen
+      width="form"
+      isCentered
+      footer={<Button label={t('welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />}
+    >
+      <WelcomeArtwork />
+      <Column gap="sm" paddingY="lg">
+        <Column accessible role="heading">
+          <Text variant={headlineVariant} align="center">
+            {t('welcome.headline')}
+          </Text>
+          <Text variant={headlineVariant} color="accentBright" align="center">
+            {t('welcome.headlineAccent')}
+          </Text>
+        </Column>
+        <Column paddingX="xl">
+          <Text variant="bodyLarge" color="textSecondary" align="center">
+            {t('welcome.description')}
+          </Text>
+        </Column>
+      </Column>
+    </Screen>
+  );
+}
