@@ -18,7 +18,8 @@ import {
   type Tone,
 } from '../../design-system';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Movement, MovementStatus, MovementType } from '../../services/api/schema.generated';
+import type { Movement, MovementType } from '../../services/api/schema.generated';
+import { getMovementState, type MovementState } from '../../hooks/account/getMovementState';
 
 const TYPE_ICONS: Record<MovementType, IconComponent> = {
   pix_in: ArrowDownLeft,
@@ -32,8 +33,9 @@ const TYPE_ICONS: Record<MovementType, IconComponent> = {
   refund: Undo2,
 };
 
-const STATUS_TONES: Record<MovementStatus, Tone> = {
+const STATE_TONES: Record<MovementState, Tone> = {
   pending: 'warning',
+  scheduled: 'warning',
   completed: 'success',
   failed: 'error',
   reversed: 'neutral',
@@ -51,9 +53,9 @@ export function MovementRow({ movement }: { movement: Movement }): ReactElement 
   const { t } = useTranslation();
   const { formatSignedMoney, formatTime } = useFormatters();
   const navigation = useNavigation();
-  const { counterpartyName, saleCount, status } = movement;
+  const { counterpartyName, saleCount } = movement;
   const typeName = t(`movements.type.${movement.type}`);
-  const statusKey = status === 'pending' && movement.scheduledFor ? 'scheduled' : status;
+  const state = getMovementState(movement);
   const details = [
     formatTime(movement.occurredAt),
     counterpartyName && typeName,
@@ -71,8 +73,8 @@ export function MovementRow({ movement }: { movement: Movement }): ReactElement 
           <Text variant="rowTitle" color={getAmountColor(movement)}>
             {formatSignedMoney(movement.amountCents)}
           </Text>
-          {status !== 'completed' && (
-            <Badge label={t(`movements.status.${statusKey}`)} tone={STATUS_TONES[status]} />
+          {state !== 'completed' && (
+            <Badge label={t(`movements.status.${state}`)} tone={STATE_TONES[state]} />
           )}
         </>
       }

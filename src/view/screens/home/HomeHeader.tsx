@@ -8,7 +8,7 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { legalName, tradeName, taxType } = useMerchant();
-  const [firstName] = legalName.split(' ');
+  const [firstName = legalName] = legalName.split(' ');
 
   return (
     <Header
