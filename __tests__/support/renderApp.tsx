@@ -1,36 +1,33 @@
-import { createNavigationContainerRef, createStaticNavigation } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { App } from '../../src/App';
-import { AppProviders } from '../../src/AppProviders';
-import { RootStack } from '../../src/navigation/RootStack';
-import './apiMock';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { apiMock } from './apiMock';
 
-const API_URL = 'https://api.tilim.test';
+async function launchApp(device) {
+  render(<App deviceServices={device} apiUrl="https://api.tilim.test" />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
 
-/** Launches the app. Pass the `device` of an earlier, unmounted render to restart it. */
 export async function renderApp({ device = createFakeDeviceServices(), isSignedIn = true } = {}) {
   if (isSignedIn) {
     await device.keychain.setToken('session-token');
   }
-  render(<App deviceServices={device} apiUrl={API_URL} />);
-  await screen.findAllByRole('button');
-  return { device };
+  await launchApp(device);
+  return { device, navigation: navigationRef };
 }
 
-/** Launches the app for an active merchant, and opens the route `name` over the tabs. */
+export async function restartApp(device) {
+  screen.unmount();
+  await launchApp(device);
+}
+
+/** Launches the app for a signed-in merchant, and opens the route `name`. */
 export async function renderScreen(name, params = undefined, device = createFakeDeviceServices()) {
-  const Navigation = createStaticNavigation(RootStack);
-  const navigation = createNavigationContainerRef();
-  await device.keychain.setToken('session-token');
-  render(
-    <AppProviders deviceServices={device} apiUrl={API_URL}>
-      <Navigation ref={navigation} />
-    </AppProviders>,
-  );
-  await waitFor(() => expect(navigation.current?.getRootState()?.routeNames).toContain(name));
-  await act(async () => navigation.navigate(name, params));
-  return { device, navigation };
+  const app = await renderApp({ device });
+  await waitFor(() => expect(navigationRef.getRootState().routeNames).toContain(name));
+  await act(async () => navigationRef.navigate(name, params));
+  return app;
 }
 
 export async function pressButton(name: string | RegExp) {
@@ -45,4 +42,11 @@ export async function pressDigits(digits: string) {
   for (const digit of digits) {
     await pressButton(digit);
   }
+}
+
+export async function submitSignIn() {
+  apiMock.onPost('/auth/login').reply(200, { token: 'new-session-token' });
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'marina@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await pressButton('Sign in');
 }

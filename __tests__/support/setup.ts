@@ -1,4 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -8,6 +9,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
+// Longer than the polling intervals that tests wait for.
+configure({ asyncUtilTimeout: 15_000 });
 
 // The query cache's garbage collection timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

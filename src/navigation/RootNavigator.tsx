@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppSelector } from '../shared/redux/hooks';
+import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
     <Navigation
       // Unmounts a finished session's screens at once. Their data is gone, so they cannot animate out.
       key={sessionStatus}
+      ref={navigationRef}
       initialState={sessionStatus === 'expired' ? SIGN_IN_STATE : undefined}
       theme={useNavigationTheme()}
     />
