@@ -1,0 +1,34 @@
+import { beforeAll, expect, it } from 'vitest';
+import testLogins from '../../../dev/testLogins.json';
+import { seedDatabase } from '../../dev/seed/seedDatabase';
+import { getAccount, getResource } from '../support/requests';
+import { database, dependencies, requestAs } from '../support/server';
+
+async function signIn(loginName) {
+  return (await requestAs().post('/auth/login').send(testLogins[loginName])).body;
+}
+
+beforeAll(() => seedDatabase(dependencies));
+
+it.each([
+  ['activeMerchant', 'active'],
+  ['emptyMerchant', 'active'],
+  ['pendingMerchant', 'pending_review'],
+  ['rejectedMerchant', 'rejected'],
+])('creates %s with the status %s', async (loginName, expectedStatus) => {
+  expect((await getResource(await signIn(loginName), '/me')).status).toBe(expectedStatus);
+});
+
+it('leaves the active merchant several thousand reais', async () => {
+  const account = await getAccount(await signIn('activeMerchant'));
+
+  expect(account.availableCents).toBeGreaterThan(300_000);
+});
+
+it('adds nothing on a second run', async () => {
+  const sales = await database.selectFrom('sales').select('id').execute();
+
+  await seedDatabase(dependencies);
+
+  expect(await database.selectFrom('sales').select('id').execute()).toHaveLength(sales.length);
+});
