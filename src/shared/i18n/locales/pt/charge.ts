@@ -1,4 +1,109 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const charge: Translation<typeof en.charge> = {};
+export const charge: Translation<typeof en.charge> = {
+  title: 'Cobrar',
+  step: 'Etapa {{step}} de 2',
+  buyerPays: 'Cliente paga {{summary}}',
+  method: {
+    question: 'Como o cliente vai pagar?',
+    sections: { inPerson: 'Aqui na loja', remote: 'A distância' },
+    fromRate: 'A partir de {{rate}}',
+    fixedFee: '{{amount}} por venda paga',
+    noFee: 'Sem taxa',
+    emptyTitle: 'Nenhuma forma de pagamento ativa',
+    emptyMessage: 'Ative pelo menos uma forma de pagamento para começar a cobrar.',
+  },
+  amount: {
+    label: 'Valor da venda',
+    fundings: { credit: 'Crédito', debit: 'Débito' },
+    description: 'Descrição',
+    descriptionPlaceholder: 'O que você está vendendo?',
+    passThrough: 'Repassar taxa ao cliente',
+    passThroughShort: 'Repassar taxa',
+    buyerTotal: 'Cliente paga',
+    netOnDate: 'Você recebe em {{date}}',
+    netAtOnce: 'Você recebe na hora',
+    netAfterPayment: 'Você recebe se pago',
+    enterMinimum: 'Digite {{amount}} ou mais',
+    submit: 'Cobrar {{amount}}',
+  },
+  installments: {
+    label: 'Parcelas',
+    last: 'última de {{amount}}',
+    equal_one: 'à vista',
+    equal_other: 'parcelas iguais',
+    question: 'Em quantas vezes?',
+    withPassThrough: 'Com a taxa repassada, você recebe',
+    withoutPassThrough: 'A taxa sai do valor que você recebe.',
+    rate: 'Taxa de {{rate}}',
+    rateAndNet: 'Taxa {{rate}} · líquido {{amount}}',
+    buyerTotal: 'cliente paga',
+  },
+  card: {
+    title: 'Dados do cartão',
+    number: 'Número do cartão',
+    expiry: 'Validade',
+    expiryPlaceholder: 'MM/AA',
+    expiryErrors: { malformed: 'Confira a data.', expired: 'Cartão vencido.' },
+    cvv: 'CVV',
+    cvvPlaceholder: '{{length}} dígitos',
+    cvvCaption: 'Código de segurança',
+    cvvError: 'Use 3 ou 4 dígitos.',
+    holderName: 'Nome no cartão',
+    holderNameError: 'Digite o nome como está no cartão.',
+    required: {
+      number: 'Digite um número de cartão válido para continuar.',
+      expiry: 'Digite a validade correta para continuar.',
+      cvv: 'Digite o código de segurança para continuar.',
+      holderName: 'Digite o nome do titular para continuar.',
+    },
+    privacy: 'O número completo e o CVV nunca são salvos.',
+    submit: 'Confirmar venda',
+    discard: {
+      title: 'Descartar este cartão?',
+      message: 'Os dados do cartão não ficam salvos, então será preciso digitar de novo.',
+      confirm: 'Descartar',
+      cancel: 'Continuar digitando',
+    },
+  },
+  receipt: {
+    errorTitle: 'Erro ao processar o cartão',
+    shop: 'Loja',
+    card: 'Cartão',
+    refundedAt: 'Estornada em',
+    notCharged: 'O cliente não foi cobrado',
+    newSale: 'Nova venda',
+    tryAnotherCard: 'Tentar outro cartão',
+  },
+  declines: {
+    insufficient_funds: {
+      reason: 'Limite ou saldo insuficiente',
+      advice: 'Peça outro cartão ou outra forma de pagamento.',
+    },
+    card_expired: {
+      reason: 'O cartão está vencido',
+      advice: 'Peça um cartão dentro da validade.',
+    },
+    invalid_card: {
+      reason: 'Dados do cartão incorretos',
+      advice: 'Confira os dados com o cliente ou peça outro cartão.',
+    },
+    card_blocked: {
+      reason: 'O cartão está bloqueado',
+      advice: 'O cliente pode desbloquear com o banco ou usar outro cartão.',
+    },
+    pin_required: {
+      reason: 'O cartão exige senha',
+      advice: 'Use a maquininha ou peça outro cartão.',
+    },
+    issuer_declined: {
+      reason: 'O banco do cartão recusou',
+      advice: 'O cliente pode falar com o banco ou usar outro cartão.',
+    },
+    processing_error: {
+      reason: 'Falha na rede de cartões',
+      advice: 'O problema não é do cartão. Você pode tentar de novo.',
+    },
+  },
+};

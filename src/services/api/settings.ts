@@ -1,0 +1,6 @@
+import { apiClient } from './client';
+import type { PaymentSettings } from './schema.generated';
+
+export async function getSettings(): Promise<PaymentSettings> {
+  return (await apiClient.get('/settings')).data;
+}

@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '../../design-system';
+
+interface DiscardPromptProps {
+  isEnabled: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Asks before the user leaves a screen with unsent input. `useReplaceFlow` leaves unasked. */
+export function DiscardPrompt({ isEnabled, ...texts }: DiscardPromptProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isEnabled, ({ data: { action } }) => {
+    if (action.type === 'RESET') {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...texts}
+      isDestructive
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      onConfirm={leaveScreen}
+    />
+  );
+}

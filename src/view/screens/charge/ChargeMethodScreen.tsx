@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  ListCard,
+  ListRow,
+  PageTitle,
+  Screen,
+  SectionLabel,
+} from '../../../design-system';
+import type { Pricing } from '../../../hooks/charge/chargeQuote';
+import { usePricing } from '../../../hooks/charge/usePricing';
+import { chargeDraftStarted } from '../../../shared/redux/chargeDraftSlice';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { OfflineBanner } from '../../elements/OfflineBanner';
+import { SALE_METHOD_ICONS } from '../../elements/saleDisplay';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { CHARGE_SECTIONS, type ChargeMethod } from './methods/ChargeMethod';
+import { useAvailableMethods } from './methods/useAvailableMethods';
+import { PricingPlaceholder } from './PricingPlaceholder';
+
+function MethodRow({ method, pricing }: { method: ChargeMethod; pricing: Pricing }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const subtitle = method.useSubtitle(pricing);
+
+  function startCharge(): void {
+    const feePassThrough = pricing.settings.feePassThroughDefault;
+    dispatch(chargeDraftStarted({ method: method.id, feePassThrough }));
+    navigation.navigate('ChargeAmount');
+  }
+
+  return (
+    <ListRow
+      icon={SALE_METHOD_ICONS[method.id]}
+      title={t(`sales.method.${method.id}`)}
+      subtitle={subtitle}
+      hasChevron
+      onPress={startCharge}
+    />
+  );
+}
+
+interface MethodListProps {
+  methods: ChargeMethod[];
+  pricing: Pricing;
+}
+
+function MethodList({ methods, pricing }: MethodListProps): ReactElement {
+  const { t } = useTranslation();
+  if (methods.length === 0) {
+    return (
+      <EmptyState title={t('charge.method.emptyTitle')} message={t('charge.method.emptyMessage')} />
+    );
+  }
+  const sections = CHARGE_SECTIONS.filter(name => methods.some(({ section }) => section === name));
+  return (
+    <>
+      <PageTitle title={t('charge.method.question')} />
+      {sections.map(section => (
+        <Fragment key={section}>
+          <SectionLabel label={t(`charge.method.sections.${section}`)} />
+          <ListCard>
+            {methods
+              .filter(method => method.section === section)
+              .map(method => (
+                <MethodRow key={method.id} method={method} pricing={pricing} />
+              ))}
+          </ListCard>
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+export function ChargeMethodScreen(): ReactElement {
+  const { t } = useTranslation();
+  const pricingQuery = usePricing();
+  const methods = useAvailableMethods();
+
+  return (
+    <Screen
+      width="form"
+      header={<ScreenHeader title={t('charge.title')} subtitle={t('charge.step', { step: 1 })} />}
+      banner={<OfflineBanner />}
+      isCentered={methods?.length === 0}
+      onRefresh={pricingQuery.refetch}
+    >
+      {pricingQuery.pricing && methods ? (
+        <MethodList methods={methods} pricing={pricingQuery.pricing} />
+      ) : (
+        <PricingPlaceholder query={pricingQuery} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../../../design-system';
+import type { PricingQuery } from '../../../hooks/charge/usePricing';
+import { QueryError } from '../../elements/QueryError';
+
+/** Stands for a screen's content until the rates and the settings have loaded. */
+export function PricingPlaceholder({ query }: { query: PricingQuery }): ReactElement {
+  const { t } = useTranslation();
+  if (query.error) {
+    return <QueryError error={query.error} onRetry={query.refetch} />;
+  }
+  return <ListSkeleton label={t('common.loading')} rowCount={3} />;
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DividedList, RadioRow, Sheet, Text, type SheetProps } from '../../../../design-system';
+import type { ChargeQuote } from '../../../../hooks/charge/chargeQuote';
+import { useChargeTexts } from '../../../../hooks/charge/useChargeTexts';
+import { useFormatters } from '../../../../hooks/useFormatters';
+
+interface InstallmentOptionProps {
+  option: ChargeQuote;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function InstallmentOption({ option, ...rowProps }: InstallmentOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatRate } = useFormatters();
+  const title = useChargeTexts().formatInstallmentPlan(option);
+
+  if (option.violation) {
+    return (
+      <RadioRow {...rowProps} title={title} subtitle={t(`errors.${option.violation}`)} isDisabled />
+    );
+  }
+  const rate = formatRate(option.rateBasisPoints);
+  return (
+    <RadioRow
+      {...rowProps}
+      title={title}
+      subtitle={
+        option.feePassThrough
+          ? t('charge.installments.rate', { rate })
+          : t('charge.installments.rateAndNet', { rate, amount: formatMoney(option.netCents) })
+      }
+      trailing={
+        <>
+          <Text variant="bodyStrong">{formatMoney(option.buyerTotalCents)}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {t('charge.installments.buyerTotal')}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+interface InstallmentSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  quote: ChargeQuote;
+  options: ChargeQuote[];
+  onSelect: (installments: number) => void;
+}
+
+export function InstallmentSheet({
+  quote,
+  options,
+  onSelect,
+  ...sheetProps
+}: InstallmentSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const subtitle = quote.feePassThrough ? (
+    <>
+      {t('charge.installments.withPassThrough')}{' '}
+      <Text variant="bodyStrong" color="success">
+        {formatMoney(quote.netCents)}
+      </Text>
+      .
+    </>
+  ) : (
+    t('charge.installments.withoutPassThrough')
+  );
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('charge.installments.question')}
+      subtitle={subtitle}
+      closeLabel={t('common.close')}
+    >
+      <DividedList>
+        {options.map(option => (
+          <InstallmentOption
+            key={option.installments}
+            option={option}
+            isSelected={option.installments === quote.installments}
+            onPress={() => onSelect(option.installments)}
+          />
+        ))}
+      </DividedList>
+    </Sheet>
+  );
+}

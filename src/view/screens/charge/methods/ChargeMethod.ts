@@ -1,0 +1,18 @@
+import type { SaleMethod } from '../../../../../domain/saleMethods';
+import type { ChargeQuote, Pricing } from '../../../../hooks/charge/chargeQuote';
+import type { RootRoute } from '../../../../hooks/useReplaceFlow';
+import type { DeviceServices } from '../../../../services/device/types';
+
+export const CHARGE_SECTIONS = ['inPerson', 'remote'] as const;
+
+/** One way to get paid. Its name and icon are those of its sales. */
+export interface ChargeMethod {
+  id: SaleMethod;
+  section: (typeof CHARGE_SECTIONS)[number];
+  /** A hook, so that a subtitle can read a query of its own. */
+  useSubtitle(pricing: Pricing): string | undefined;
+  /** Omitted for a method that every phone supports. */
+  isSupported?(deviceServices: DeviceServices): Promise<boolean>;
+  /** The screen after the amount. A declined sale is retried there too. */
+  getNextRoute(quote: ChargeQuote): RootRoute;
+}
