@@ -1,4 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,6 +12,9 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
 // Longer than the polling intervals that tests wait for.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The default scheduler is a timer, whose renders would fall outside `act`.
+notifyManager.setScheduler(queueMicrotask);
 
 // The query cache's garbage collection timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -1,5 +1,6 @@
 import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { hasErrorCode } from '../services/api/ApiError';
 import { setApiUrl, subscribeToResponses } from '../services/api/client';
 import type { DeviceServices, Unsubscribe } from '../services/device/types';
 import { i18n } from './i18n/i18n';
@@ -61,6 +62,15 @@ function syncPinLockFromErrors({ store }: AppRuntime): Unsubscribe {
   });
 }
 
+/** These refusals show that the cached merchant, which selects the screens, is out of date. */
+function refetchMerchantOnRefusal({ queryClient }: AppRuntime): Unsubscribe {
+  return subscribeToResponses(error => {
+    if (hasErrorCode(error, 'merchant_not_active', 'pin_not_set')) {
+      queryClient.invalidateQueries({ queryKey: merchantQuery.queryKey });
+    }
+  });
+}
+
 async function restoreSession(
   { store, deviceServices }: AppRuntime,
   queryRestoration: Promise<void>,
@@ -92,6 +102,7 @@ export function startAppRuntime(runtime: AppRuntime, apiUrl: string): Unsubscrib
     syncLanguage(runtime),
     syncPinLockFromErrors(runtime),
     syncPinLockFromMerchant(runtime),
+    refetchMerchantOnRefusal(runtime),
   ];
   restoreSession(runtime, queryRestoration);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -18,6 +18,15 @@ export interface PaymentAttemptStore {
   removeAttempt(idempotencyKey: string): Promise<void>;
 }
 
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** Runs operations in call order, so that a screen never reads an attempt that is being removed. */
+function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(operation, operation);
+  lastOperation = result;
+  return result;
+}
+
 /** Attempts outlive the session, so that the same merchant resumes them after a new sign-in. */
 export function createPaymentAttemptStore(
   storage: StorageService,
@@ -25,23 +34,24 @@ export function createPaymentAttemptStore(
 ): PaymentAttemptStore {
   const storageKey = `paymentAttempts.${merchantId}`;
 
-  async function listAttempts(): Promise<StoredAttempt[]> {
+  async function readAttempts(): Promise<StoredAttempt[]> {
     return JSON.parse((await storage.getItem(storageKey)) ?? '[]');
   }
 
-  async function listOtherAttempts(idempotencyKey: string): Promise<StoredAttempt[]> {
-    const storedAttempts = await listAttempts();
-    return storedAttempts.filter(({ attempt }) => attempt.idempotencyKey !== idempotencyKey);
+  async function replaceAttempt(
+    idempotencyKey: string,
+    replacements: StoredAttempt[],
+  ): Promise<void> {
+    const otherAttempts = (await readAttempts()).filter(
+      ({ attempt }) => attempt.idempotencyKey !== idempotencyKey,
+    );
+    await storage.setItem(storageKey, JSON.stringify([...otherAttempts, ...replacements]));
   }
 
   return {
-    listAttempts,
-    async saveAttempt(storedAttempt) {
-      const otherAttempts = await listOtherAttempts(storedAttempt.attempt.idempotencyKey);
-      await storage.setItem(storageKey, JSON.stringify([...otherAttempts, storedAttempt]));
-    },
-    async removeAttempt(idempotencyKey) {
-      await storage.setItem(storageKey, JSON.stringify(await listOtherAttempts(idempotencyKey)));
-    },
+    listAttempts: () => enqueueOperation(readAttempts),
+    saveAttempt: storedAttempt =>
+      enqueueOperation(() => replaceAttempt(storedAttempt.attempt.idempotencyKey, [storedAttempt])),
+    removeAttempt: idempotencyKey => enqueueOperation(() => replaceAttempt(idempotencyKey, [])),
   };
 }

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_DESCRIPTION_LENGTH } from '../../../../domain/chargeLimits';
 import { normalizePastedText } from '../../../../domain/pastedText';
 import {
   Amount,
@@ -29,8 +30,6 @@ import { OnlineButton } from '../../elements/OnlineButton';
 import { PinSheet } from '../../elements/PinSheet';
 import { RecipientRow } from '../../elements/RecipientRow';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-
-const MAX_DESCRIPTION_LENGTH = 140;
 
 function PaymentCard({ payment }: { payment: OutgoingPayment }): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakeDeviceServices } from '../dev/fakes/createFakeDeviceServices';
+import { apiMock, buildProblem } from './support/apiMock';
+import { buildAccount, buildMerchant } from './support/fixtures';
+import { confirmPayment, renderPixReview } from './support/outgoingPayment';
+import { renderApp, restartApp } from './support/renderApp';
+
+async function renderAppUntilCached() {
+  const { device } = await renderApp();
+  await waitFor(() => expect(device.storage.items.get('queryCache')).toContain('availableCents'));
+  return device;
+}
+
+it('draws Home from the cache while no request has answered', async () => {
+  const device = await renderAppUntilCached();
+  apiMock.reset();
+  apiMock.onAny().reply(() => new Promise(() => {}));
+
+  await restartApp(device);
+
+  expect(await screen.findByText('R$1,000.00')).toBeOnTheScreen();
+});
+
+it('returns to Sign in on a 401, without the token or any cached figure', async () => {
+  const device = await renderAppUntilCached();
+  apiMock.onGet('/me').reply(...buildProblem(401, 'unauthorized'));
+
+  await restartApp(device);
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+  expect(await device.keychain.getToken()).toBeNull();
+  expect([...device.storage.items.values()].join()).not.toContain('availableCents');
+});
+
+it.each([
+  [{ status: 'pending_review' }, 'Under review'],
+  [{ status: 'blocked' }, 'Account blocked'],
+  [{ hasPin: false }, 'Create your PIN'],
+])('opens a merchant with %j on "%s"', async (overrides, expectedHeading) => {
+  apiMock.onGet('/me').reply(200, buildMerchant(overrides));
+
+  await renderApp();
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+it('opens Status when the merchant is blocked during a session', async () => {
+  await renderPixReview();
+  apiMock.onGet('/me').reply(200, buildMerchant({ status: 'blocked' }));
+  apiMock.onPost('/pix').reply(...buildProblem(403, 'merchant_not_active'));
+
+  await confirmPayment();
+
+  expect(await screen.findByRole('heading', { name: 'Account blocked' })).toBeOnTheScreen();
+});
+
+it('uses Portuguese on a Portuguese phone', async () => {
+  await renderApp({ device: createFakeDeviceServices({ locale: 'pt-BR' }) });
+
+  expect(await screen.findByText('R$ 1.000,00')).toBeOnTheScreen();
+});
+
+it('shows the crash screen when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  apiMock.onGet('/account').reply(200, buildAccount({ availableCents: 0.5 }));
+
+  await renderApp();
+
+  expect(await screen.findByText(/Your money is safe/)).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
