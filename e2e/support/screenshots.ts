@@ -1,0 +1,66 @@
+import path from 'node:path';
+import { expect, test, type Page, type Project } from '@playwright/test';
+import { LOCALE_BY_LANGUAGE } from '../../src/shared/i18n/language';
+import { SCREENSHOT_DIRECTORY } from './environment';
+
+const VARIANTS = [
+  { colorScheme: 'light', language: 'pt', width: 390, height: 844 },
+  { colorScheme: 'dark', language: 'en', width: 390, height: 844 },
+  { colorScheme: 'light', language: 'en', width: 360, height: 640 },
+  { colorScheme: 'dark', language: 'pt', width: 360, height: 640 },
+] as const;
+
+const LOADING_INDICATOR = ':not([aria-valuenow]):visible';
+const HIDE_FAKE_DEVICE_STYLE =
+  '[data-testid=card-picker], [data-testid=system-banner] { display: none !important }';
+const MAX_CAPTURE_COUNT = 5;
+
+export const SCREENSHOT_PROJECTS: Project[] = VARIANTS.map(variant => {
+  const { colorScheme, language, width, height } = variant;
+  const variantName = `${colorScheme}-${language}-${width}x${height}`;
+  return {
+    name: `screenshots-${variantName}`,
+    testMatch: 'screenshots/*.screens.ts',
+    timeout: 240_000,
+    metadata: { variantName },
+    use: {
+      colorScheme,
+      locale: LOCALE_BY_LANGUAGE[language],
+      viewport: { width, height },
+      deviceScaleFactor: 2,
+      contextOptions: { reducedMotion: 'reduce' },
+    },
+  };
+});
+
+export interface CaptureOptions {
+  /** Captures a skeleton or spinner instead of waiting for it to disappear. */
+  isLoading?: boolean;
+}
+
+/** Writes `output/screenshots/VARIANT/NAME.png`. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { isLoading = false }: CaptureOptions = {},
+): Promise<void> {
+  if (!isLoading) {
+    await expect(page.getByRole('progressbar').and(page.locator(LOADING_INDICATOR))).toHaveCount(0);
+  }
+  const { variantName } = test.info().project.metadata;
+  const imagePath = path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`);
+
+  // Two equal images mean that transitions have ended. A countdown never ends, hence the limit.
+  let previousImage: Buffer | undefined;
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    const image = await page.screenshot({
+      path: imagePath,
+      animations: 'disabled',
+      style: HIDE_FAKE_DEVICE_STYLE,
+    });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
