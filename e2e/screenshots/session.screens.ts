@@ -1,0 +1,43 @@
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+import { submitSignIn } from '../support/signIn';
+
+test.use({ merchantOptions: { pin: null } });
+
+test('sign in, PIN creation and Profile', async ({ page, t, merchant, keypad, captureScreen }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: t('welcome.signIn') }).click();
+  await submitSignIn(page, t, { email: 'marina@', password: '' });
+  await captureScreen('sign-in-invalid');
+  await submitSignIn(page, t, { email: 'marina@example.com', password: 'wrong-password' });
+  await page.getByText(t('errors.invalid_credentials')).waitFor();
+  await captureScreen('sign-in-refused');
+
+  await submitSignIn(page, t, merchant);
+  await keypad.enterPin('135');
+  await captureScreen('pin-create');
+  await keypad.pressDigits('790');
+  await keypad.enterPin('135790');
+
+  await page.getByRole('button', { name: t('profile.title') }).click();
+  await captureScreen('profile');
+  await page.getByRole('button', { name: t('profile.signOut') }).click();
+  await captureScreen('profile-sign-out');
+});
+
+test('a session that cannot load, then its status', async ({
+  page,
+  t,
+  simulator,
+  device,
+  captureScreen,
+}) => {
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await device.launchSignedIn(await simulator.createMerchant({ status: 'pending_review' }));
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('launch-offline');
+
+  await page.unrouteAll();
+  await page.getByRole('heading', { name: t('status.underReview.title') }).waitFor();
+  await captureScreen('status-under-review');
+});
