@@ -8,8 +8,9 @@ import { getColor } from '../theme/themes';
 import { SIZES, SPACING } from '../tokens';
 import { GlowBackground } from './GlowBackground';
 
-/** How far the body extends behind the header, so that content scrolls out of sight under it. */
+// The body extends halfway behind each floating bar, so content scrolls out of sight under it.
 export const HEADER_OVERLAP = SIZES.header / 2;
+const TAB_BAR_OVERLAP = SIZES.tabBar / 2;
 
 const Root = styled.View`
   flex: 1;
@@ -54,7 +55,8 @@ function useHorizontalPadding(width: ScreenSlots['width']): number {
 /** Returns the padding that keeps a screen's body clear of the header, tab bar and home bar. */
 export function useBodyPadding({ header, footer, width }: ScreenSlots): ViewStyle {
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? TAB_BAR_OVERLAP : insets.bottom;
 
   return {
     paddingHorizontal: useHorizontalPadding(width),
@@ -78,6 +80,8 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingHorizontal = useHorizontalPadding(width);
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const marginBottom = Math.max(0, tabBarHeight - TAB_BAR_OVERLAP);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
   return (
@@ -87,7 +91,9 @@ export function ScreenFrame({
         {banner}
         {header}
       </HeaderSlot>
-      <Body $hasHeader={Boolean(header)}>{children}</Body>
+      <Body $hasHeader={Boolean(header)} style={{ marginBottom }}>
+        {children}
+      </Body>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <FooterSlot

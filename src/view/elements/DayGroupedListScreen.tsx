@@ -13,10 +13,11 @@ import {
 } from '../../design-system';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { ScreenRefresh } from '../../hooks/useScreenRefresh';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 import { groupRowsByDay, type DatedItem, type DayRow } from './groupRowsByDay';
-import { OfflineBanner } from './OfflineBanner';
 import { QueryError } from './QueryError';
+import { StaleDataBanner } from './StaleDataBanner';
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
@@ -48,7 +49,7 @@ interface DayGroupedListScreenProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Returns the text opposite a day's heading. */
   getDayCaption: (date: IsoDate) => string | undefined;
-  onRefresh: () => Promise<unknown>;
+  refresh: ScreenRefresh;
 }
 
 /** A paged list with one card for each day, and its loading, empty, error and offline states. */
@@ -59,7 +60,7 @@ export function DayGroupedListScreen<Item extends DatedItem>({
   emptyState,
   renderItem,
   getDayCaption,
-  onRefresh,
+  refresh,
 }: DayGroupedListScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
@@ -90,7 +91,7 @@ export function DayGroupedListScreen<Item extends DatedItem>({
   return (
     <ListScreen
       header={header}
-      banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
+      banner={<StaleDataBanner refresh={refresh} />}
       data={rows}
       keyExtractor={row => row.item.id}
       getItemType={row => (row.isFirst ? 'rowWithHeading' : 'row')}
@@ -99,13 +100,15 @@ export function DayGroupedListScreen<Item extends DatedItem>({
       ListEmptyComponent={
         <Column paddingY="lg">
           {query.isPending && <ListSkeleton label={t('common.loading')} rowCount={6} />}
-          {query.isLoadingError && <QueryError error={query.error} onRetry={onRefresh} />}
+          {query.isLoadingError && (
+            <QueryError error={query.error} onRetry={refresh.refetchQueries} />
+          )}
           {pages && emptyState}
         </Column>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
-      onRefresh={onRefresh}
+      onRefresh={refresh.refetchQueries}
     />
   );
 }

@@ -5,17 +5,18 @@ import { useQuickActions } from '../../hooks/useQuickActions';
 
 interface NoSalesStateProps {
   illustration?: IllustrationName;
+  title?: string;
   message?: string;
 }
 
-export function NoSalesState({ illustration, message }: NoSalesStateProps): ReactElement {
+export function NoSalesState({ illustration, title, message }: NoSalesStateProps): ReactElement {
   const { t } = useTranslation();
   const { onPress, isDisabled } = useQuickActions().charge;
 
   return (
     <EmptyState
       illustration={illustration}
-      title={t('sales.empty.title')}
+      title={title ?? t('sales.empty.title')}
       message={message ?? t('sales.empty.message')}
       action={{ label: t('sales.empty.action'), onPress, isDisabled }}
     />

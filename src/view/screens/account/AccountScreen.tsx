@@ -15,7 +15,7 @@ export function AccountScreen(): ReactElement {
   const { formatMoney } = useFormatters();
   const accountQuery = useAccount();
   const statementQuery = useStatement();
-  const refreshScreen = useScreenRefresh([accountQuery, statementQuery]);
+  const refresh = useScreenRefresh([accountQuery, statementQuery]);
   const account = accountQuery.data;
   const subtitle =
     account && t('account.branchAndNumber', { branch: account.branch, number: account.number });
@@ -36,7 +36,7 @@ export function AccountScreen(): ReactElement {
       }
       renderItem={movement => <MovementRow movement={movement} />}
       getDayCaption={formatClosingBalance}
-      onRefresh={refreshScreen}
+      refresh={refresh}
     />
   );
 }

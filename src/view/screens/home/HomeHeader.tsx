@@ -9,20 +9,20 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const { legalName, tradeName, taxType } = useMerchant();
   const [firstName = legalName] = legalName.split(' ');
+  const shopName = tradeName ?? legalName;
+  const isPerson = taxType === 'CPF';
 
   return (
     <Header
-      title={
-        taxType === 'CPF' ? t('home.greeting', { name: firstName }) : t('home.companyGreeting')
-      }
-      subtitle={tradeName ?? legalName}
+      title={t('home.greeting', { name: isPerson ? firstName : shopName })}
+      subtitle={isPerson ? shopName : legalName}
       leading={
         <Touchable
           aria-label={t('home.profile')}
           hitSlop={SPACING.sm}
           onPress={() => navigation.navigate('Profile')}
         >
-          <Avatar name={legalName} />
+          <Avatar name={isPerson ? legalName : shopName} />
         </Touchable>
       }
     />

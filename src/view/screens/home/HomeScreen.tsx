@@ -6,8 +6,8 @@ import { useSales } from '../../../hooks/sales/useSales';
 import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import { BalanceCard } from '../../elements/BalanceCard';
-import { OfflineBanner } from '../../elements/OfflineBanner';
 import { QueryError } from '../../elements/QueryError';
+import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { HomeHeader } from './HomeHeader';
 import { LatestSales } from './LatestSales';
 
@@ -15,14 +15,14 @@ export function HomeScreen(): ReactElement {
   const accountQuery = useAccount();
   const summaryQuery = useRecentSalesSummary();
   const salesQuery = useSales();
-  const refreshScreen = useScreenRefresh([accountQuery, summaryQuery, salesQuery]);
+  const refresh = useScreenRefresh([accountQuery, summaryQuery, salesQuery]);
   const actions = useQuickActions();
 
   return (
     <Screen
       header={<HomeHeader />}
-      banner={<OfflineBanner updatedAt={accountQuery.dataUpdatedAt} />}
-      onRefresh={refreshScreen}
+      banner={<StaleDataBanner refresh={refresh} />}
+      onRefresh={refresh.refetchQueries}
     >
       <BalanceCard accountQuery={accountQuery} summaryQuery={summaryQuery} />
       <Row gap="sm">
@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
         <ActionTile {...actions.pix} />
       </Row>
       {salesQuery.isLoadingError ? (
-        <QueryError error={salesQuery.error} onRetry={refreshScreen} />
+        <QueryError error={salesQuery.error} onRetry={refresh.refetchQueries} />
       ) : (
         <LatestSales sales={salesQuery.data?.pages[0]?.items} />
       )}

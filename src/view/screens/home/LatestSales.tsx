@@ -7,7 +7,7 @@ import { usePreferences } from '../../../hooks/usePreferences';
 import type { Sale } from '../../../services/api/schema.generated';
 import { SaleRow } from '../../elements/SaleRow';
 
-const LATEST_SALE_COUNT = 4;
+const LATEST_SALE_COUNT = 5;
 
 /** `sales` is undefined while it loads. */
 export function LatestSales({ sales }: { sales: Sale[] | undefined }): ReactElement {

@@ -1,24 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Amount,
-  Card,
-  CardSkeleton,
-  Column,
-  Header,
-  Screen,
-  StatPair,
-  Text,
-} from '../../../design-system';
+import { Amount, Card, Column, Header, Screen, StatPair, Text } from '../../../design-system';
 import { useRecentSalesSummary } from '../../../hooks/sales/useRecentSalesSummary';
+import { useSales } from '../../../hooks/sales/useSales';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { NoSalesState } from '../../elements/NoSalesState';
-import { OfflineBanner } from '../../elements/OfflineBanner';
 import { QueryError } from '../../elements/QueryError';
+import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { MethodSplitCard } from './MethodSplitCard';
+import { PerformanceSkeleton } from './PerformanceSkeleton';
 import { SalesBarChart } from './SalesBarChart';
+
+function EmptyPeriod(): ReactElement {
+  const { t } = useTranslation();
+  const hasEarlierSales = useSales().data?.pages[0]?.items.some(sale => sale.paidAt !== null);
+
+  return (
+    <NoSalesState
+      illustration="chart"
+      title={t(hasEarlierSales ? 'performance.noRecentSales' : 'sales.empty.title')}
+      message={t('performance.emptyMessage')}
+    />
+  );
+}
 
 function PerformanceCards({ summary }: { summary: SalesSummary }): ReactElement {
   const { t } = useTranslation();
@@ -42,11 +48,7 @@ function PerformanceCards({ summary }: { summary: SalesSummary }): ReactElement 
           right={{ label: t('performance.saleCount'), value: formatInteger(summary.saleCount) }}
         />
       </Card>
-      {hasSales ? (
-        <MethodSplitCard summary={summary} />
-      ) : (
-        <NoSalesState illustration="chart" message={t('performance.emptyMessage')} />
-      )}
+      {hasSales ? <MethodSplitCard summary={summary} /> : <EmptyPeriod />}
     </>
   );
 }
@@ -54,22 +56,17 @@ function PerformanceCards({ summary }: { summary: SalesSummary }): ReactElement 
 export function PerformanceScreen(): ReactElement {
   const { t } = useTranslation();
   const summaryQuery = useRecentSalesSummary();
-  const refreshScreen = useScreenRefresh([summaryQuery]);
+  const refresh = useScreenRefresh([summaryQuery]);
 
   return (
     <Screen
       header={<Header title={t('tabs.performance')} subtitle={t('sales.lastSevenDays')} />}
-      banner={<OfflineBanner updatedAt={summaryQuery.dataUpdatedAt} />}
-      onRefresh={refreshScreen}
+      banner={<StaleDataBanner refresh={refresh} />}
+      onRefresh={refresh.refetchQueries}
     >
-      {summaryQuery.isPending && (
-        <>
-          <CardSkeleton label={t('common.loading')} height={290} />
-          <CardSkeleton label={t('common.loading')} height={76} />
-        </>
-      )}
+      {summaryQuery.isPending && <PerformanceSkeleton />}
       {summaryQuery.isLoadingError && (
-        <QueryError error={summaryQuery.error} onRetry={refreshScreen} />
+        <QueryError error={summaryQuery.error} onRetry={refresh.refetchQueries} />
       )}
       {summaryQuery.data && <PerformanceCards summary={summaryQuery.data} />}
     </Screen>

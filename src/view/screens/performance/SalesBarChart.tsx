@@ -1,21 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-gifted-charts';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
+import type { IsoDate } from '../../../../domain/isoDate';
 import { Column, Row, Text, TYPOGRAPHY } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { getChartAxis, type ChartAxis } from './getChartAxis';
 import { LegendLabel } from './LegendLabel';
 
-const PLOT_HEIGHT = 140;
+const PLOT_HEIGHT = 168;
 const AXIS_WIDTH = 44;
 const BAR_GAP = 2;
 const BAR_WIDTH_RATIO = 0.32;
-
-const DayLabels = styled(Row)`
-  padding-left: ${AXIS_WIDTH}px;
-`;
 
 type Series = SalesSummary['series'];
 
@@ -36,6 +33,18 @@ function useAxisLabels({ stepCents, sectionCount }: ChartAxis): string[] {
   return Array.from({ length: sectionCount + 1 }, (_, index) => formatTick(index * stepReais));
 }
 
+function DayLabel({ date }: { date: IsoDate }): ReactElement {
+  const { formatDate } = useFormatters();
+
+  return (
+    <Column flex>
+      <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+        {formatDate(date, 'weekdayShort')}
+      </Text>
+    </Column>
+  );
+}
+
 function Plot({ series, width }: { series: Series; width: number }): ReactElement {
   const { colors } = useTheme();
   const axis = getChartAxis(Math.max(...series.map(day => day.grossCents)));
@@ -49,27 +58,34 @@ function Plot({ series, width }: { series: Series; width: number }): ReactElemen
   ]);
 
   return (
-    <BarChart
-      data={bars}
-      width={width}
-      height={PLOT_HEIGHT}
-      barWidth={barWidth}
-      barBorderTopLeftRadius={5}
-      barBorderTopRightRadius={5}
-      initialSpacing={dayGap / 2}
-      endSpacing={0}
-      maxValue={axis.stepCents * axis.sectionCount}
-      noOfSections={axis.sectionCount}
-      yAxisLabelTexts={axisLabels}
-      yAxisLabelWidth={AXIS_WIDTH}
-      yAxisTextStyle={{ ...TYPOGRAPHY.caption, color: colors.textSecondary }}
-      yAxisThickness={0}
-      xAxisColor={colors.divider}
-      xAxisLabelsHeight={0}
-      rulesColor={colors.divider}
-      disablePress
-      disableScroll
-    />
+    <Column>
+      <BarChart
+        data={bars}
+        width={width}
+        height={PLOT_HEIGHT}
+        barWidth={barWidth}
+        barBorderTopLeftRadius={5}
+        barBorderTopRightRadius={5}
+        initialSpacing={0}
+        endSpacing={0}
+        maxValue={axis.stepCents * axis.sectionCount}
+        noOfSections={axis.sectionCount}
+        yAxisLabelTexts={axisLabels}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={{ ...TYPOGRAPHY.caption, color: colors.textSecondary }}
+        yAxisThickness={0}
+        xAxisColor={colors.divider}
+        xAxisLabelsHeight={0}
+        rulesColor={colors.divider}
+        disablePress
+        disableScroll
+      />
+      <Row style={{ width, marginLeft: AXIS_WIDTH - dayGap / 2 }}>
+        {series.map(day => (
+          <DayLabel key={day.startDate} date={day.startDate} />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -94,18 +110,7 @@ export function SalesBarChart({ series }: { series: Series }): ReactElement {
       gap="md"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <Column>
-        {width > 0 && <Plot series={series} width={width - AXIS_WIDTH} />}
-        <DayLabels>
-          {series.map(day => (
-            <Column key={day.startDate} flex>
-              <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
-                {formatDate(day.startDate, 'weekdayShort')}
-              </Text>
-            </Column>
-          ))}
-        </DayLabels>
-      </Column>
+      {width > 0 && <Plot series={series} width={width - AXIS_WIDTH} />}
       <Row gap="lg" justify="center">
         <LegendLabel color={colors.chartPrimary} label={t('sales.gross')} />
         <LegendLabel color={colors.chartSecondary} label={t('sales.net')} />

@@ -11,6 +11,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Sale } from '../../../services/api/schema.generated';
 import { SALE_STATUS_TONES } from '../../elements/saleDisplay';
 
+/** Portuguese weekday names are lowercase. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function SaleTimeline({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDateTime } = useFormatters();
@@ -45,7 +50,7 @@ export function SaleTimeline({ sale }: { sale: Sale }): ReactElement {
           icon={isSettled ? Wallet : CalendarClock}
           tone={isSettled ? 'success' : 'accent'}
           title={t(isSettled ? 'sales.detail.deposited' : 'sales.detail.deposit')}
-          subtitle={formatDate(settlementDate, 'weekdayDayMonth')}
+          subtitle={capitalizeText(formatDate(settlementDate, 'weekdayDayMonth'))}
           trailing={!isSettled && <Badge label={t('sales.detail.expected')} tone="warning" />}
         />
       )}

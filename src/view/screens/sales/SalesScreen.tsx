@@ -16,7 +16,7 @@ export function SalesScreen(): ReactElement {
   const { formatMoney } = useFormatters();
   const salesQuery = useSales();
   const summaryQuery = useRecentSalesSummary();
-  const refreshScreen = useScreenRefresh([salesQuery, summaryQuery]);
+  const refresh = useScreenRefresh([salesQuery, summaryQuery]);
   const dayTotals = salesQuery.data?.pages.flatMap(page => page.dayTotals);
 
   function formatDayTotal(date: IsoDate): string | undefined {
@@ -32,7 +32,7 @@ export function SalesScreen(): ReactElement {
       emptyState={<NoSalesState />}
       renderItem={sale => <SaleRow sale={sale} />}
       getDayCaption={formatDayTotal}
-      onRefresh={refreshScreen}
+      refresh={refresh}
     />
   );
 }

@@ -5,6 +5,6 @@ export const account = {
   closingBalance: 'Balance {{amount}}',
   empty: {
     title: 'Your statement is empty',
-    message: 'Sales deposits and transfers will show up here.',
+    message: 'Sales deposits and transfers appear here.',
   },
 } as const;

@@ -1,6 +1,5 @@
 export const home = {
   greeting: 'Hello, {{name}}',
-  companyGreeting: 'Hello',
   profile: 'Profile',
   hideBalance: 'Hide balance',
   showBalance: 'Show balance',

@@ -1,5 +1,6 @@
 export const performance = {
-  emptyMessage: 'Your sales of the last 7 days turn into charts here.',
+  noRecentSales: 'No sales in the last 7 days',
+  emptyMessage: 'Make a charge to see your charts here.',
   grossSales: 'Gross sales',
   saleCount: 'Paid sales',
   thousands: '{{value}}K',

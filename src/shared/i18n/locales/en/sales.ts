@@ -61,7 +61,7 @@ export const sales = {
     lastInstallment: 'Last installment',
     authorization: 'Authorization',
     timeline: 'Timeline',
-    deposit: 'Arrives in your account',
+    deposit: 'Account deposit',
     deposited: 'Deposited in your account',
     expected: 'Expected',
     event: {

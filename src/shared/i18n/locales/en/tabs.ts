@@ -3,4 +3,5 @@ export const tabs = {
   sales: 'Sales',
   performance: 'Performance',
   account: 'Account',
+  updateFailed: "We couldn't update this",
 } as const;

@@ -3,7 +3,6 @@ import type * as en from '../en';
 
 export const home: Translation<typeof en.home> = {
   greeting: 'Olá, {{name}}',
-  companyGreeting: 'Olá',
   profile: 'Perfil',
   hideBalance: 'Ocultar saldo',
   showBalance: 'Mostrar saldo',

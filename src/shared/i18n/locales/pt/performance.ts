@@ -2,7 +2,8 @@ import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
 export const performance: Translation<typeof en.performance> = {
-  emptyMessage: 'Suas vendas dos últimos 7 dias viram gráficos aqui.',
+  noRecentSales: 'Nenhuma venda nos últimos 7 dias',
+  emptyMessage: 'Faça uma cobrança para ver seus gráficos aqui.',
   grossSales: 'Vendas brutas',
   saleCount: 'Vendas pagas',
   thousands: '{{value}} mil',

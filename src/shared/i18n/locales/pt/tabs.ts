@@ -6,4 +6,5 @@ export const tabs: Translation<typeof en.tabs> = {
   sales: 'Vendas',
   performance: 'Desempenho',
   account: 'Conta',
+  updateFailed: 'Não foi possível atualizar',
 };
