@@ -1,6 +1,7 @@
 import AxiosMockAdapter from 'axios-mock-adapter';
 import { apiClient } from '../../src/services/api/client';
 import type { ErrorCode, Problem } from '../../src/services/api/schema.generated';
+import { buildSalesSummary } from './buildSalesSummary';
 import { buildAccount, buildMerchant } from './fixtures';
 
 /** Answers the app's requests. A later handler for a URL replaces an earlier one; others get 404. */
@@ -22,6 +23,7 @@ beforeEach(() => {
   apiMock.onGet('/health').reply(200);
   apiMock.onGet('/me').reply(200, buildMerchant());
   apiMock.onGet('/account').reply(200, buildAccount());
-  apiMock.onGet('/sales').reply(200, { items: [], nextCursor: null });
+  apiMock.onGet('/sales').reply(200, { items: [], nextCursor: null, dayTotals: [] });
+  apiMock.onGet('/sales/summary').reply(200, buildSalesSummary());
   apiMock.onGet('/movements').reply(200, { items: [], nextCursor: null, closingBalances: [] });
 });

@@ -1,4 +1,4 @@
-import type { Account, Merchant, Movement } from '../../src/services/api/schema.generated';
+import type { Account, Merchant, Movement, Sale } from '../../src/services/api/schema.generated';
 
 export function buildMerchant(overrides: Partial<Merchant> = {}): Merchant {
   return {
@@ -59,6 +59,41 @@ export function buildMovement(overrides: Partial<Movement> = {}): Movement {
     scheduledFor: null,
     createdAt: '2027-01-08T17:28:00.000Z',
     occurredAt: '2027-01-08T17:28:00.000Z',
+    ...overrides,
+  };
+}
+
+/** R$900.00 on a typed card, in 12 installments with pass-through. */
+export function buildSale(overrides: Partial<Sale> = {}): Sale {
+  return {
+    id: 'sale-1',
+    method: 'typed',
+    status: 'approved',
+    cardFunding: 'credit',
+    installments: 12,
+    installmentCents: 8_333,
+    lastInstallmentCents: 8_337,
+    feePassThrough: true,
+    rateBasisPoints: 1_000,
+    fixedFeeCents: 0,
+    grossCents: 90_000,
+    buyerTotalCents: 100_000,
+    feeCents: 10_000,
+    netCents: 90_000,
+    description: null,
+    cardBrand: 'mastercard',
+    last4: '4444',
+    authorizationCode: '482913',
+    declineReason: null,
+    processorRef: 'payment-1',
+    settlementDate: '2027-01-11',
+    settlementId: null,
+    refundStatus: null,
+    refundedAt: null,
+    paidAt: '2027-01-08T17:28:00.000Z',
+    createdAt: '2027-01-08T17:28:00.000Z',
+    occurredAt: '2027-01-08T17:28:00.000Z',
+    charge: null,
     ...overrides,
   };
 }

@@ -50,3 +50,10 @@ export async function submitSignIn() {
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
   await pressButton('Sign in');
 }
+
+export async function pressTab(name: string) {
+  const tab = await screen.findByRole('tab', { name });
+  await act(async () => {
+    fireEvent.press(tab);
+  });
+}

@@ -1,8 +1,10 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Amount,
+  Button,
   CardSkeleton,
   Column,
   HeroCard,
@@ -52,6 +54,19 @@ function SaleSections({ sale }: { sale: Sale }): ReactElement {
   );
 }
 
+function ReceiptButton({ saleId }: { saleId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      icon={ReceiptText}
+      label={t('sales.detail.viewReceipt')}
+      onPress={() => navigation.navigate('SaleReceipt', { saleId })}
+    />
+  );
+}
+
 export function SaleDetailScreen({ route }: StaticScreenProps<{ saleId: string }>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
@@ -66,6 +81,7 @@ export function SaleDetailScreen({ route }: StaticScreenProps<{ saleId: string }
           subtitle={sale && formatRelativeDateTime(sale.occurredAt)}
         />
       }
+      footer={sale?.paidAt && <ReceiptButton saleId={sale.id} />}
       banner={<OfflineBanner />}
       onRefresh={saleQuery.refetch}
     >

@@ -19,7 +19,7 @@ function capitalizeText(text: string): string {
 export function SaleTimeline({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDateTime } = useFormatters();
-  const { status, paidAt, refundedAt, settlementDate } = sale;
+  const { status, declineReason, paidAt, refundedAt, settlementDate } = sale;
   const isSettled = sale.settlementId !== null;
 
   return (
@@ -35,6 +35,7 @@ export function SaleTimeline({ sale }: { sale: Sale }): ReactElement {
           icon={status === 'pending' ? Clock : X}
           tone={SALE_STATUS_TONES[status]}
           title={t(`sales.detail.event.${status}`)}
+          subtitle={declineReason ? t(`charge.declines.${declineReason}.reason`) : undefined}
         />
       )}
       {refundedAt && (

@@ -43,6 +43,7 @@ export const sales = {
   },
   detail: {
     title: 'Sale detail',
+    viewReceipt: 'View receipt',
     amounts: 'Amounts',
     gross: 'Sale amount',
     passedOn: 'Passed on to the customer',

@@ -46,6 +46,7 @@ export const sales: Translation<typeof en.sales> = {
   },
   detail: {
     title: 'Detalhe da venda',
+    viewReceipt: 'Ver comprovante',
     amounts: 'Valores',
     gross: 'Valor da venda',
     passedOn: 'Repassado ao cliente',
