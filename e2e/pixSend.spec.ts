@@ -1,6 +1,6 @@
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { enterPixAmount, listOutgoingMovements, openPixPinSheet } from './support/pixFlow';
+import { enterPixAmount, listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
 
 const WRONG_PIN = '000000';
 
@@ -49,7 +49,7 @@ test('a Pix with a message ends in its receipt and lowers the balance', async ({
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Message (optional)').fill('Linen, order 42');
   await page.getByRole('button', { name: 'Confirm' }).click();
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByRole('heading', { name: 'Pix sent' })).toBeVisible();
   await expect(page.getByText('Linen, order 42')).toBeVisible();
@@ -71,7 +71,7 @@ test('a dropped response and a restart end in one receipt and one movement', asy
     await route.abort();
   });
   await page.route(/idempotencyKey=/, route => route.abort());
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   await expect(page.getByText('Checking status…')).toBeVisible();
 
   await device.restartApp();
@@ -92,7 +92,7 @@ test('a delayed request cannot pay after the user canceled it', async ({
   await openPixPinSheet(page, t, 1_000);
   await page.route(`${API_URL}/pix`, route => route.abort());
   const delayedRequest = page.waitForRequest(`${API_URL}/pix`);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
 
   await page.getByRole('button', { name: 'Cancel payment' }).click();
 
@@ -111,10 +111,10 @@ test('a resend and the delayed request make one movement', async ({
   await openPixPinSheet(page, t, 1_000);
   await page.route(`${API_URL}/pix`, route => route.abort(), { times: 1 });
   const delayedRequest = page.waitForRequest(`${API_URL}/pix`);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
 
   await page.getByRole('button', { name: 'Send again' }).click();
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   await expect(page.getByRole('heading', { name: 'Pix sent' })).toBeVisible();
   await api.post('/pix', (await delayedRequest).postDataJSON());
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { submitSignIn } from './support/signIn';
+import { submitSignIn } from './flows/signIn';
 
 test.describe('a merchant without a PIN', () => {
   test.use({ merchantOptions: { pin: null } });

@@ -1,6 +1,6 @@
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { openPixPinSheet, submitPixKey } from '../support/pixFlow';
+import { openPixPinSheet, submitPixKey } from '../flows/pixSend';
 
 const AMBIGUOUS_PIX_KEY = '11987654374';
 const LONG_NAME_PIX_KEY = '7d9f0335-8dcc-4054-9bf9-0dbd61d36906';
@@ -43,19 +43,19 @@ test('Pix status and receipt', async ({
 }) => {
   await page.route(`${API_URL}/pix`, route => route.abort(), { times: 2 });
   await openPixPinSheet(page, t, 48_000);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   await page.getByRole('button', { name: t('paymentStatus.cancel') }).click();
   await page.getByText(t('paymentStatus.canceledTitle')).waitFor();
   await captureScreen('payment-status-canceled');
   await page.getByRole('button', { name: t('common.backToHome') }).click();
 
   await openPixPinSheet(page, t, 48_000);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   const resendButton = page.getByRole('button', { name: t('paymentStatus.resend') });
   await resendButton.waitFor();
   await captureScreen('payment-status-not-found');
   await resendButton.click();
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   const shareButton = page.getByRole('button', { name: t('receipt.share') });
   await shareButton.waitFor();
   await captureScreen('movement-receipt');
@@ -72,16 +72,16 @@ test('Pix that fails or stays pending', async ({
   captureScreen,
 }) => {
   const homeButton = page.getByRole('button', { name: t('common.backToHome') });
-  await simulator.queueFault(merchant.merchantId, 'decline');
+  await simulator.queueFault(merchant.id, 'decline');
   await openPixPinSheet(page, t, 48_000);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   await homeButton.waitFor();
   await captureScreen('movement-receipt-failed');
   await homeButton.click();
 
-  await simulator.queueFault(merchant.merchantId, 'pending');
+  await simulator.queueFault(merchant.id, 'pending');
   await openPixPinSheet(page, t, 48_000);
-  await keypad.enterPin(merchant.pin!);
+  await keypad.enterPin(merchant.pin);
   await homeButton.waitFor();
   await captureScreen('payment-status-processing');
   await homeButton.click();

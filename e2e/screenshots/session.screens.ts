@@ -1,6 +1,6 @@
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { submitSignIn } from '../support/signIn';
+import { submitSignIn } from '../flows/signIn';
 
 test.use({ merchantOptions: { pin: null } });
 

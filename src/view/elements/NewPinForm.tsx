@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PageTitle } from '../../design-system';
+import { CoinMark, Column, PageTitle, useIsCompactHeight } from '../../design-system';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 import { PinPad } from './PinPad';
@@ -8,6 +8,7 @@ import { PinPad } from './PinPad';
 /** Asks for a new PIN twice, and runs `savePin` when both entries match. */
 export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> }): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [isMismatch, setIsMismatch] = useState(false);
   const step = firstEntry === null ? 'create' : 'confirm';
@@ -24,6 +25,11 @@ export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> })
 
   return (
     <>
+      {!isCompactHeight && (
+        <Column align="center" paddingY="sm">
+          <CoinMark size={64} />
+        </Column>
+      )}
       <PageTitle
         title={t(`pin.${step}.title`)}
         description={t(`pin.${step}.description`)}

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Illustration, Sheet, Text, Button } from '../../design-system';
+import { Button, Column, Illustration, Sheet, Text } from '../../design-system';
 import { usePinLock } from '../../hooks/pin/usePinLock';
 import type { PinPrompt } from '../../hooks/pin/usePinPrompt';
 import { formatCountdown } from '../../shared/formatting/dates';
@@ -10,12 +10,15 @@ import { PinPad } from './PinPad';
 function LockCountdown({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column align="center">
+    <Column align="center" gap="md">
       <Illustration name="locked" />
-      <Text color="textSecondary">{t('pin.locked.retryIn')}</Text>
-      <Text role="timer" variant="amount">
-        {formatCountdown(remainingSeconds)}
-      </Text>
+      <Column align="center">
+        {' '}
+        <Text color="textSecondary">{t('pin.locked.retryIn')}</Text>
+        <Text role="timer" variant="amount">
+          {formatCountdown(remainingSeconds)}
+        </Text>
+      </Column>
     </Column>
   );
 }

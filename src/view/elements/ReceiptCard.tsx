@@ -1,6 +1,13 @@
 import { Fragment, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import { DetailRow, Divider, ResultCard, type ResultStatus } from '../../design-system';
+import {
+  Column,
+  DetailRow,
+  Divider,
+  ResultCard,
+  Text,
+  type ResultStatus,
+} from '../../design-system';
 
 export interface ReceiptRow {
   label: string;
@@ -15,6 +22,8 @@ export interface Receipt {
   amount: string;
   caption: string;
   sections: ReceiptRow[][];
+  /** Small print under the sections, for an identifier that is too long for a row. */
+  footnote?: string | null;
 }
 
 function getFilledSections({ sections }: Receipt): { label: string; value: string }[][] {
@@ -28,7 +37,8 @@ export function formatReceiptText(receipt: Receipt): string {
   const sections = getFilledSections(receipt).map(rows =>
     rows.map(({ label, value }) => `${label}: ${value}`),
   );
-  return [heading, ...sections, ['Tilim']].map(lines => lines.join('\n')).join('\n\n');
+  const paragraphs = [heading, ...sections].map(lines => lines.join('\n'));
+  return [...paragraphs, receipt.footnote, 'Tilim'].filter(Boolean).join('\n\n');
 }
 
 interface ReceiptCardProps {
@@ -38,7 +48,7 @@ interface ReceiptCardProps {
 }
 
 export function ReceiptCard({ receipt, ref }: ReceiptCardProps): ReactElement {
-  const { status, title, amount, caption } = receipt;
+  const { status, title, amount, caption, footnote } = receipt;
   return (
     <View ref={ref} collapsable={false}>
       <ResultCard status={status} title={title} amount={amount} caption={caption}>
@@ -50,6 +60,13 @@ export function ReceiptCard({ receipt, ref }: ReceiptCardProps): ReactElement {
             ))}
           </Fragment>
         ))}
+        {footnote ? (
+          <Column paddingY="xs">
+            <Text variant="secondary" color="textSecondary" align="center" selectable>
+              {footnote}
+            </Text>
+          </Column>
+        ) : null}
       </ResultCard>
     </View>
   );

@@ -91,6 +91,7 @@ export function OutgoingReviewScreen({
         <Card>
           <TextField
             label={t('outgoing.description')}
+            placeholder={t('outgoing.descriptionPlaceholder')}
             icon={MessageSquareText}
             value={description}
             onChangeText={setDescription}

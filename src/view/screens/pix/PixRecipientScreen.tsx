@@ -68,6 +68,7 @@ export function PixRecipientScreen(): ReactElement {
               onPaste={text => setValue('pixKeyOrCode', text, { shouldValidate: true })}
             />
           }
+          autoFocus
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"

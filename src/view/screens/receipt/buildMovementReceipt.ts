@@ -28,7 +28,7 @@ export function buildMovementReceipt(
   t: TFunction,
   { formatDateTime, formatInteger, formatMoney, formatPublicTaxId }: Formatters,
 ): Receipt {
-  const { amountCents, failureReason, saleCount, scheduledFor } = movement;
+  const { amountCents, endToEndId, failureReason, saleCount, scheduledFor } = movement;
   const [counterpartyLabel, merchantLabel] =
     amountCents < 0 ? [t('receipt.to'), t('receipt.from')] : [t('receipt.from'), t('receipt.to')];
 
@@ -58,8 +58,8 @@ export function buildMovementReceipt(
         { label: t('receipt.type'), value: t(`receipt.types.${movement.type}`) },
         { label: t('receipt.saleCount'), value: saleCount ? formatInteger(saleCount) : null },
         { label: t('receipt.message'), value: movement.description },
-        { label: t('receipt.endToEndId'), value: movement.endToEndId },
       ],
     ],
+    footnote: endToEndId && `${t('receipt.endToEndId')}\n${endToEndId}`,
   };
 }

@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, PageTitle, Screen } from '../../../design-system';
+import { Banner, Button, Card, CoinMark, PageTitle, Screen } from '../../../design-system';
 import { useSignIn } from '../../../hooks/session/useSignIn';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorBanner } from '../../elements/ErrorBanner';
@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       width="form"
-      header={<ScreenHeader title={t('signIn.title')} />}
+      header={<ScreenHeader title={t('signIn.title')} trailing={<CoinMark size={36} />} />}
       footer={
         <Button label={t('signIn.submit')} isLoading={signIn.isPending} onPress={submitForm} />
       }

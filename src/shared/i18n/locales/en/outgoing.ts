@@ -7,6 +7,7 @@ export const outgoing = {
   when: 'When',
   now: 'Now',
   description: 'Message (optional)',
+  descriptionPlaceholder: 'What is it for?',
   confirm: 'Confirm',
   summary: '{{amount}} to {{name}}',
 } as const;

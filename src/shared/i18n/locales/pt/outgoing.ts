@@ -10,6 +10,7 @@ export const outgoing: Translation<typeof en.outgoing> = {
   when: 'Quando',
   now: 'Agora',
   description: 'Mensagem (opcional)',
+  descriptionPlaceholder: 'Referente a quê?',
   confirm: 'Confirmar',
   summary: '{{amount}} para {{name}}',
 };

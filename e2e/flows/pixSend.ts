@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Movement, MovementPage } from '../../src/services/api/schema.generated';
-import type { ApiClient } from './ApiClient';
-import { Keypad } from './Keypad';
+import type { ApiClient } from '../support/ApiClient';
+import { Keypad } from '../support/Keypad';
 
 /** Carla Tavares's key in the simulator's directory. */
 export const EXTERNAL_PIX_KEY = 'carla.tavares@example.com';
