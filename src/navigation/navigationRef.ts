@@ -1,4 +1,5 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, type StaticParamList } from '@react-navigation/native';
+import type { RootStack } from './RootStack';
 
 /** Navigates from outside a screen. */
-export const navigationRef = createNavigationContainerRef();
+export const navigationRef = createNavigationContainerRef<StaticParamList<typeof RootStack>>();

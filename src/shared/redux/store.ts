@@ -31,6 +31,11 @@ export function createStore(dependencies: StoreDependencies): AppStore {
   return configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // The state is a few fields, so a slow development check only means a busy machine.
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
   });
 }

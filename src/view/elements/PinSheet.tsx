@@ -13,7 +13,6 @@ function LockCountdown({ remainingSeconds }: { remainingSeconds: number }): Reac
     <Column align="center" gap="md">
       <Illustration name="locked" />
       <Column align="center">
-        {' '}
         <Text color="textSecondary">{t('pin.locked.retryIn')}</Text>
         <Text role="timer" variant="amount">
           {formatCountdown(remainingSeconds)}
