@@ -22,7 +22,7 @@ const SKELETON_HEIGHT = 440;
 
 function NextChargeActions({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
-  const restartCharge = useRestartCharge(sale);
+  const { isLoading, restartCharge } = useRestartCharge(sale);
   const { declineReason } = sale;
   const retryLabel =
     declineReason === 'processing_error' ? t('common.retry') : t('charge.receipt.tryAnotherCard');
@@ -39,6 +39,7 @@ function NextChargeActions({ sale }: { sale: Sale }): ReactElement {
       )}
       <Button
         label={sale.status === 'declined' ? retryLabel : t('charge.receipt.newSale')}
+        isLoading={isLoading}
         onPress={restartCharge}
       />
       <BackToHomeButton />

@@ -15,17 +15,20 @@ function getSaleDraft(sale: Sale): ChargeDraft {
   return { method, cardFunding, grossCents, installments, feePassThrough, description };
 }
 
-/**
- * Returns a function that starts the next charge with the method of `sale`: with the same terms if
- * it was declined, and with an empty amount otherwise.
- */
-export function useRestartCharge(sale: Sale): () => void {
+interface ChargeRestart {
+  isLoading: boolean;
+  /** Keeps the method. A declined sale keeps its terms too; any other starts from an empty amount. */
+  restartCharge(): void;
+}
+
+export function useRestartCharge(sale: Sale): ChargeRestart {
   const dispatch = useAppDispatch();
   const replaceFlow = useReplaceFlow();
-  const { pricing } = usePricing();
-  const method = useAvailableMethods()?.find(({ id }) => id === sale.method);
+  const { pricing, error } = usePricing();
+  const methods = useAvailableMethods();
 
-  return () => {
+  function restartCharge(): void {
+    const method = methods?.find(({ id }) => id === sale.method);
     if (!pricing || !method) {
       replaceFlow(METHOD_ROUTE);
       return;
@@ -42,5 +45,7 @@ export function useRestartCharge(sale: Sale): () => void {
     const feePassThrough = pricing.settings.feePassThroughDefault;
     dispatch(chargeDraftStarted({ method: sale.method, feePassThrough }));
     replaceFlow(METHOD_ROUTE, AMOUNT_ROUTE);
-  };
+  }
+
+  return { isLoading: !error && !(pricing && methods), restartCharge };
 }

@@ -1,0 +1,113 @@
+import {
+  APPROVED_CARD_NUMBER,
+  DECLINED_CARD_NUMBER,
+  enterChargeAmount,
+  fillCard,
+  getChargeButton,
+  getInstallmentOption,
+  listSales,
+  openCardForm,
+  openInstallmentSheet,
+  selectInstallments,
+  submitCard,
+} from './support/chargeFlow';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+test('acceptance check 4: fee pass-through preview', async ({ signedInPage: page, t }) => {
+  await enterChargeAmount(page, t, 'typed', 90_000);
+  await selectInstallments(page, t, 12);
+  await page.getByRole('switch', { name: 'Pass the fee on' }).click();
+
+  await expect(page.getByText(/^Customer pays\s*R\$1,000\.00$/)).toBeVisible();
+  await expect(page.getByText(/^You receive on [\d/]+\s*R\$900\.00$/)).toBeVisible();
+  await expect(page.getByText('12 × R$83.33')).toBeVisible();
+  await expect(page.getByText('last one R$83.37')).toBeVisible();
+});
+
+test('acceptance check 5: installment limit', async ({ signedInPage: page, t }) => {
+  await enterChargeAmount(page, t, 'typed', 10_000);
+  await openInstallmentSheet(page, t);
+
+  const option = getInstallmentOption(page, 24);
+  await expect(option).toBeDisabled();
+  await expect(option).toContainText('Each installment must be at least R$5.00.');
+});
+
+test('acceptance check 7: typed card number check', async ({ signedInPage: page, t }) => {
+  await openCardForm(page, t, 10_000);
+  await fillCard(page, t, '5555555555554445');
+
+  await expect(page.getByText('Check the card number.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('a declined sale is charged again on another card', async ({ signedInPage: page, t, api }) => {
+  await openCardForm(page, t, 10_000);
+  await submitCard(page, t, DECLINED_CARD_NUMBER);
+  await expect(page.getByText('Not enough limit or balance')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Try another card' }).click();
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+
+  await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
+  expect(await listSales(api)).toMatchObject([
+    { status: 'approved', grossCents: 10_000 },
+    { status: 'declined', grossCents: 10_000 },
+  ]);
+});
+
+test('a processor timeout shows "Checking status…" until the sale is confirmed', async ({
+  signedInPage: page,
+  t,
+  api,
+  merchant,
+  simulator,
+}) => {
+  await simulator.queueFault(merchant.id, 'timeout_after');
+  await openCardForm(page, t, 10_000);
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+
+  await expect(page.getByRole('heading', { name: 'Checking status…' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
+  expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
+});
+
+test('a dropped response and a restart end in one receipt and one sale', async ({
+  signedInPage: page,
+  t,
+  api,
+  device,
+}) => {
+  await openCardForm(page, t, 10_000);
+  await page.route(`${API_URL}/charges`, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.route(/idempotencyKey=/, route => route.abort());
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+  await expect(page.getByRole('heading', { name: 'Checking status…' })).toBeVisible();
+
+  await device.restartApp();
+  await expect(page.getByRole('heading', { name: 'Checking status…' })).toBeVisible();
+  await page.unrouteAll();
+
+  await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
+  expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
+});
+
+test('a dropped request is sent again with the card typed anew', async ({
+  signedInPage: page,
+  t,
+  api,
+}) => {
+  await openCardForm(page, t, 10_000);
+  await page.route(`${API_URL}/charges`, route => route.abort(), { times: 1 });
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+
+  await page.getByRole('button', { name: 'Send again' }).click();
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+
+  await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
+  expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
+});
