@@ -31,7 +31,7 @@ test('acceptance check 5: installment limit', async ({ signedInPage: page, t }) 
 
   const option = getInstallmentOption(page, 24);
   await expect(option).toBeDisabled();
-  await expect(option).toContainText('Each installment must be at least R$5.00.');
+  await expect(option).toContainText('Below the R$5.00 minimum installment');
 });
 
 test('acceptance check 7: typed card number check', async ({ signedInPage: page, t }) => {

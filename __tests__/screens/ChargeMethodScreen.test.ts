@@ -8,7 +8,9 @@ it("shows a method's starting rate", async () => {
   mockPricing();
   await renderScreen('ChargeMethod');
 
-  expect(await screen.findByRole('button', { name: /Typed card/ })).toHaveTextContent(/From 3\.49%/);
+  expect(await screen.findByRole('button', { name: /Typed card/ })).toHaveTextContent(
+    /From 3\.49%/,
+  );
 });
 
 it('shows an empty state when every method is off', async () => {

@@ -30,6 +30,10 @@ async function submitCard() {
   await pressButton('Submit');
 }
 
+async function waitForReceipt() {
+  await screen.findByRole('button', { name: /New sale|Try another card/, disabled: false });
+}
+
 it('flags a complete number that fails the Luhn check before the field is left', async () => {
   await renderCardForm();
 
@@ -52,6 +56,7 @@ it('sends the card with the previewed terms', async () => {
   await renderCardForm();
 
   await submitCard();
+  await waitForReceipt();
 
   expect(getPostedBodies('/charges')).toEqual([
     {
@@ -72,6 +77,7 @@ it('leaves no payment screen under the receipt', async () => {
   const { navigation } = await renderCardForm();
 
   await submitCard();
+  await waitForReceipt();
 
   const routeNames = navigation.getRootState().routes.map(route => route.name);
   expect(routeNames).toEqual(['Tabs', 'SaleReceipt']);
@@ -97,6 +103,7 @@ it('shows the new total after buyer_total_changed, and charges it on the next su
   await screen.findByText('Customer pays R$1,200.00 · 12 × R$100.00');
   mockChargeResult(buildSale());
   await pressButton('Submit');
+  await waitForReceipt();
 
   const totals = getPostedBodies('/charges').map(body => body.expectedBuyerTotalCents);
   expect(totals).toEqual([100_000, 120_000]);
@@ -106,9 +113,11 @@ it('tries another card under a new idempotency key', async () => {
   mockChargeResult(buildSale({ status: 'declined', declineReason: 'card_blocked' }));
   await renderCardForm();
   await submitCard();
+  await waitForReceipt();
 
   await pressButton('Try another card');
   await submitCard();
+  await waitForReceipt();
 
   const [first, second] = getPostedBodies('/charges');
   expect(second.idempotencyKey).not.toBe(first.idempotencyKey);

@@ -2,7 +2,12 @@ import { i18n } from '../../src/shared/i18n/i18n';
 import { createCardSchema } from '../../src/view/screens/charge/typedCard/cardSchema';
 
 const schema = createCardSchema(i18n.t, '2027-01-08');
-const CARD = { number: '5555 5555 5555 4444', expiry: '01/27', cvv: '123', holderName: 'ANA SOUZA' };
+const CARD = {
+  number: '5555 5555 5555 4444',
+  expiry: '01/27',
+  cvv: '123',
+  holderName: 'ANA SOUZA',
+};
 
 it('removes the mask and stray spaces', () => {
   expect(schema.parse({ ...CARD, holderName: ' ANA\u00a0 SOUZA ' })).toEqual({

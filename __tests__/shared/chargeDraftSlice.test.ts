@@ -20,6 +20,10 @@ it('starts a method without a card with no funding', () => {
 it.each([chargeDraftStarted({ method: 'tap' }), sessionEnded('signedOut')])(
   'drops the previous sale on $type',
   action => {
-    expect(reducer(draft, action)).toMatchObject({ grossCents: 0, installments: 1, description: '' });
+    expect(reducer(draft, action)).toMatchObject({
+      grossCents: 0,
+      installments: 1,
+      description: '',
+    });
   },
 );

@@ -1,5 +1,5 @@
 import { SETTING_BY_METHOD } from '../../domain/paymentSettings';
-import type { PaymentSettings } from '../../src/services/api/schema.generated';
+import type { FeeRate, PaymentSettings } from '../../src/services/api/schema.generated';
 import {
   APPROVED_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
@@ -94,6 +94,23 @@ test('processing error', async ({ signedInPage: page, t, captureScreen }) => {
   await submitCard(page, t, DECLINED_CARD_NUMBER);
   await page.getByRole('heading', { name: t('charge.receipt.errorTitle') }).waitFor();
   await captureScreen('sale-receipt-error');
+});
+
+test('fee changed after the preview', async ({ signedInPage: page, t, api, captureScreen }) => {
+  const { items } = await api.get<{ items: FeeRate[] }>('/fees');
+  const staleRates = items.map(rate => ({ ...rate, rateBasisPoints: 100 }));
+  await page.route(`${API_URL}/fees`, route => route.fulfill({ json: { items: staleRates } }));
+  await enterChargeAmount(page, t, 'typed', 90_000);
+  await page.getByRole('switch').click();
+  await getChargeButton(page, t).click();
+  await fillCard(page, t, DECLINED_CARD_NUMBER);
+  await page.unrouteAll();
+  await page.getByRole('button', { name: t('charge.card.submit') }).click();
+  await page
+    .getByRole('status')
+    .getByText(/932[.,]55/)
+    .waitFor();
+  await captureScreen('typed-card-fee-changed');
 });
 
 test('no charge method is on', async ({ signedInPage: page, t, api, captureScreen }) => {

@@ -36,6 +36,7 @@ export const charge = {
     rate: '{{rate}} fee',
     rateAndNet: '{{rate}} fee · net {{amount}}',
     buyerTotal: 'customer pays',
+    belowMinimum: 'Below the {{amount}} minimum installment',
   },
   card: {
     title: 'Card details',
@@ -100,7 +101,7 @@ export const charge = {
     },
     processing_error: {
       reason: 'The card network failed',
-      advice: 'This is not a problem with the card. You can try it again.',
+      advice: 'You can try the same card again.',
     },
   },
 } as const;

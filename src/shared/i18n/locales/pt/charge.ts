@@ -39,6 +39,7 @@ export const charge: Translation<typeof en.charge> = {
     rate: 'Taxa de {{rate}}',
     rateAndNet: 'Taxa {{rate}} · líquido {{amount}}',
     buyerTotal: 'cliente paga',
+    belowMinimum: 'Abaixo da parcela mínima de {{amount}}',
   },
   card: {
     title: 'Dados do cartão',
@@ -103,7 +104,7 @@ export const charge: Translation<typeof en.charge> = {
     },
     processing_error: {
       reason: 'Falha na rede de cartões',
-      advice: 'O problema não é do cartão. Você pode tentar de novo.',
+      advice: 'Você pode tentar o mesmo cartão.',
     },
   },
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MIN_INSTALLMENT_CENTS } from '../../../../../domain/chargeLimits';
 import { DividedList, RadioRow, Sheet, Text, type SheetProps } from '../../../../design-system';
 import type { ChargeQuote } from '../../../../hooks/charge/chargeQuote';
 import { useChargeTexts } from '../../../../hooks/charge/useChargeTexts';
@@ -17,9 +18,11 @@ function InstallmentOption({ option, ...rowProps }: InstallmentOptionProps): Rea
   const title = useChargeTexts().formatInstallmentPlan(option);
 
   if (option.violation) {
-    return (
-      <RadioRow {...rowProps} title={title} subtitle={t(`errors.${option.violation}`)} isDisabled />
-    );
+    const reason =
+      option.violation === 'installment_below_minimum'
+        ? t('charge.installments.belowMinimum', { amount: formatMoney(MIN_INSTALLMENT_CENTS) })
+        : t(`errors.${option.violation}`);
+    return <RadioRow {...rowProps} title={title} subtitle={reason} isDisabled />;
   }
   const rate = formatRate(option.rateBasisPoints);
   return (

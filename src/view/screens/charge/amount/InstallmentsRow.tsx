@@ -25,6 +25,7 @@ export function InstallmentsRow({ quote, isCompact, onPress }: InstallmentsRowPr
   const rowProps = {
     'aria-label': `${label}: ${plan}, ${lastInstallment}`,
     isDisabled: quote.violation === 'amount_out_of_range',
+    isDimmed: false,
     hasChevron: true,
     onPress,
   };

@@ -28,8 +28,8 @@ const Surface = styled.View`
 // The card is artwork of a fixed size. The fields under it follow the system's text size.
 const CardText = styled(Text).attrs({ allowFontScaling: false, numberOfLines: 1 })``;
 
-const NumberText = styled(CardText)<{ $isCompact: boolean }>`
-  letter-spacing: ${({ $isCompact }) => ($isCompact ? 1 : 2)}px;
+const NumberText = styled(CardText)`
+  letter-spacing: 1.2px;
 `;
 
 const MagneticStripe = styled.View`
@@ -101,9 +101,7 @@ export function CardFront({
           {hasCvv && <Cvv card={card} />}
           {brand && <CardBrandMark brand={brand} width={isCompact ? 40 : 52} />}
         </Row>
-        <NumberText variant={isCompact ? 'rowTitle' : 'heading'} $isCompact={isCompact}>
-          {paddedNumber}
-        </NumberText>
+        <NumberText variant={isCompact ? 'rowTitle' : 'heading'}>{paddedNumber}</NumberText>
         <Row gap="md">
           <Column flex>
             <CardText variant="section" color={holderName ? 'text' : 'textSecondary'}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row } from '../../../../design-system';
+import { Card, Column, Row, useIsCompactHeight } from '../../../../design-system';
 import { CardBrandMark } from '../../../elements/CardBrandMark';
 import { FormField } from '../../../elements/FormField';
 import { CVV_MASK, getCardNumberMask, getExpiryMask, parseCardNumber } from './cardInput';
@@ -21,6 +21,7 @@ export function CardFields({
   onSubmit,
 }: CardFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const { brand, cvvLength } = parseCardNumber(card.number);
   const fieldProps = { control, readOnly: isReadOnly, autoCorrect: false };
   const numericFieldProps = {
@@ -31,7 +32,7 @@ export function CardFields({
   } as const;
 
   return (
-    <Card gap="md">
+    <Card gap={isCompact ? 'sm' : 'lg'} paddingY={isCompact ? 'md' : 'lg'}>
       <FormField
         {...numericFieldProps}
         name="number"

@@ -32,13 +32,14 @@ export function parseCardNumber(text = ''): ParsedCardNumber {
   const brand = getCardBrand(card?.type);
   const { gaps, lengths, code } = card ?? DEFAULT_LAYOUT;
   const maxLength = Math.max(...lengths);
-  const usualLength = isValid ? digits.length : Math.min(maxLength, USUAL_NUMBER_LENGTH);
+  const usualLength = Math.min(maxLength, USUAL_NUMBER_LENGTH);
+  const paddedDigits = isValid ? digits : digits.padEnd(usualLength, '•');
   return {
     brand,
-    isComplete: digits.length >= Math.min(maxLength, USUAL_NUMBER_LENGTH),
+    isComplete: digits.length >= usualLength,
     isValid: isValid && brand !== null,
     mask: insertGaps(Array<RegExp>(maxLength).fill(DIGIT), gaps),
-    paddedNumber: insertGaps(digits.padEnd(usualLength, '•').split(''), gaps).join(''),
+    paddedNumber: insertGaps(paddedDigits.split(''), gaps).join(''),
     cvvLength: code.size,
   };
 }
