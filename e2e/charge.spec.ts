@@ -111,3 +111,14 @@ test('a dropped request is sent again with the card typed anew', async ({
   await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
   expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
 });
+
+test('the receipt is shared as an image', async ({ signedInPage: page, t }) => {
+  await openCardForm(page, t, 10_000);
+  await submitCard(page, t, APPROVED_CARD_NUMBER);
+  await page.getByRole('button', { name: 'Share receipt' }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'As an image' }).click();
+
+  expect((await download).suggestedFilename()).toBe('tilim-receipt.png');
+});
