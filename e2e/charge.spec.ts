@@ -3,14 +3,13 @@ import {
   DECLINED_CARD_NUMBER,
   enterChargeAmount,
   fillCard,
-  getChargeButton,
   getInstallmentOption,
   listSales,
   openCardForm,
   openInstallmentSheet,
   selectInstallments,
   submitCard,
-} from './support/chargeFlow';
+} from './flows/charge';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 

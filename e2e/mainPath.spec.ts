@@ -4,10 +4,10 @@ import {
   getChargeButton,
   selectInstallments,
   submitCard,
-} from './support/chargeFlow';
+} from './flows/charge';
+import { openPixPinSheet } from './flows/pixSend';
+import { submitSignIn } from './flows/signIn';
 import { expect, test } from './support/fixtures';
-import { openPixPinSheet } from './support/pixFlow';
-import { submitSignIn } from './support/signIn';
 
 test('a merchant sells, gets settled, sends a Pix and finds both in the statement', async ({
   page,

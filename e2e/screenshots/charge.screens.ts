@@ -11,7 +11,7 @@ import {
   openInstallmentSheet,
   selectInstallments,
   submitCard,
-} from '../support/chargeFlow';
+} from '../flows/charge';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 

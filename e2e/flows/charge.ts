@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Sale, SaleMethod, SalePage } from '../../src/services/api/schema.generated';
-import type { ApiClient } from './ApiClient';
-import { Keypad } from './Keypad';
+import type { ApiClient } from '../support/ApiClient';
+import { Keypad } from '../support/Keypad';
 
 export const APPROVED_CARD_NUMBER = '5555555555554444';
 export const DECLINED_CARD_NUMBER = '4000000000009995';
