@@ -64,10 +64,14 @@ test('a processor timeout shows "Checking status…" until the sale is confirmed
   simulator,
 }) => {
   await simulator.queueFault(merchant.id, 'timeout_after');
+  // The server can recover before the first lookup, so the lookup is held until the screen is seen.
+  const statusHeading = page.getByRole('heading', { name: 'Checking status…' });
+  const statusShown = statusHeading.waitFor({ timeout: 60_000 });
+  await page.route(/idempotencyKey=/, route => statusShown.then(() => route.continue()));
   await openCardForm(page, t, 10_000);
   await submitCard(page, t, APPROVED_CARD_NUMBER);
 
-  await expect(page.getByRole('heading', { name: 'Checking status…' })).toBeVisible();
+  await statusShown;
   await expect(page.getByRole('heading', { name: 'Sale approved' })).toBeVisible();
   expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
 });
