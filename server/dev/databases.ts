@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import pg from 'pg';
 import { connectDatabase } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrations';
 import { createLogger } from '../src/logger';
+import { resolveServerPath } from '../src/paths';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/tilim_dev';
@@ -15,6 +17,11 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
 
 function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Each development database has its own directory of uploaded photos. */
+export function getDocumentDirectory(databaseUrl: string): string {
+  return resolveServerPath(`.data/${getDatabaseName(databaseUrl)}`);
 }
 
 export class DatabaseUnreachableError extends Error {}
@@ -62,4 +69,5 @@ export async function createTemporaryDatabase(): Promise<string> {
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryMaintenanceDatabase(databaseUrl, `drop database if exists ${name} with (force)`);
+  await rm(getDocumentDirectory(databaseUrl), { recursive: true, force: true });
 }

@@ -5,8 +5,10 @@ import type { Clock } from '../src/clock';
 import { createApp } from '../src/createApp';
 import { connectDatabase } from '../src/database/connection';
 import type { Dependencies } from '../src/dependencies';
+import { createDocumentStore } from '../src/documentStore';
 import { bindServer, closeServer } from '../src/http/server';
 import { createProcessorClient } from '../src/processor/client';
+import { getDocumentDirectory } from './databases';
 import { createSimulator, type ProcessorRecords } from './processor-simulator/createSimulator';
 import {
   postWebhook,
@@ -54,6 +56,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       url: processor.url,
       timeoutMs: PROCESSOR_TIMEOUT_MS,
     }),
+    documentStore: await createDocumentStore(getDocumentDirectory(options.databaseUrl)),
     clock: options.clock,
     logger: options.logger,
     pinKeys: {

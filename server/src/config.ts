@@ -27,6 +27,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PUBLIC_URL: originSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0),
   INSTITUTION_CODE: z.string().regex(/^\d{8}$/),
+  DOCUMENT_DIRECTORY: z.string().min(1),
   PIN_KEYS: pinKeysSchema,
   PROCESSOR_URL: originSchema,
   PROCESSOR_API_KEY: z.string().min(1),

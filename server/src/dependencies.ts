@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/connection';
+import type { DocumentStore } from './documentStore';
 import type { PinKeys } from './features/pin/pinHash';
 import type { ProcessorClient } from './processor/client';
 
@@ -10,6 +11,7 @@ export interface Dependencies {
   pool: Pool;
   database: Database;
   processor: ProcessorClient;
+  documentStore: DocumentStore;
   clock: Clock;
   logger: Logger;
   pinKeys: PinKeys;

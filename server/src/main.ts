@@ -4,6 +4,7 @@ import { loadConfig, serverConfigSchema } from './config';
 import { createApp } from './createApp';
 import { connectDatabase } from './database/connection';
 import type { Dependencies } from './dependencies';
+import { createDocumentStore } from './documentStore';
 import { bindServer, closeServer } from './http/server';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
@@ -19,6 +20,7 @@ const dependencies: Dependencies = {
     webhookSecret: config.PROCESSOR_WEBHOOK_SECRET,
     timeoutMs: config.PROCESSOR_TIMEOUT_MS,
   }),
+  documentStore: await createDocumentStore(config.DOCUMENT_DIRECTORY),
   clock: systemClock,
   logger,
   pinKeys: config.PIN_KEYS,

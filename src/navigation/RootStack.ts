@@ -6,6 +6,8 @@ import { CreatePinScreen } from '../view/screens/pin/CreatePinScreen';
 import { accountScreens } from './flows/account';
 import { chargeScreens } from './flows/charge';
 import { inactiveScreens } from './flows/inactive';
+import { inPersonScreens } from './flows/inPerson';
+import { notificationScreens } from './flows/notification';
 import { outgoingScreens } from './flows/outgoing';
 import { pixScreens } from './flows/pix';
 import { profileScreens } from './flows/profile';
@@ -34,6 +36,8 @@ export const RootStack = createStackNavigator({
         Tabs: { screen: TabNavigator, layout: renderTabsLayout },
         ...accountScreens,
         ...chargeScreens,
+        ...inPersonScreens,
+        ...notificationScreens,
         ...outgoingScreens,
         ...pixScreens,
         ...profileScreens,

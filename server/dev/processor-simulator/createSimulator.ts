@@ -1,15 +1,13 @@
 import type { Dependencies } from '../../src/dependencies';
+import { simulateBanks, type BankRecords } from './banks';
 import { simulateCards, type SimulatedAuthorization } from './cards';
 import { addFaultControls } from './faultControls';
 import { addMerchantControls } from './merchantControls';
-import { simulatePayouts, type SimulatedPayout } from './payouts';
-import { simulatePixDirectory } from './pixDirectory';
 import { Simulator, type SimulatorOptions } from './Simulator';
 
 /** What the processor has recorded, by reference, for comparison with Tilim's own records. */
-export interface ProcessorRecords {
+export interface ProcessorRecords extends BankRecords {
   authorizations: Map<string, SimulatedAuthorization>;
-  payouts: Map<string, SimulatedPayout>;
 }
 
 /** Implements docs/processor.md in memory. The control page shows the modules in this order. */
@@ -21,9 +19,8 @@ export function createSimulator(
   addMerchantControls(simulator, dependencies);
   addFaultControls(simulator);
   const processorRecords = {
-    payouts: simulatePayouts(simulator),
     authorizations: simulateCards(simulator),
+    ...simulateBanks(simulator),
   };
-  simulatePixDirectory(simulator);
   return { simulator, processorRecords };
 }

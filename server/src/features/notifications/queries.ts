@@ -1,7 +1,16 @@
 import type { Statement } from '../../database/statements';
 
 export type NotificationType =
-  'sale_paid' | 'sales_settled' | 'money_received' | 'transfer_failed' | 'transfer_reversed';
+  | 'sale_paid'
+  | 'sales_settled'
+  | 'money_received'
+  | 'transfer_failed'
+  | 'transfer_reversed'
+  | 'application_approved'
+  | 'application_rejected'
+  | 'account_blocked'
+  | 'account_unblocked'
+  | 'recovery_requested';
 
 interface NewNotification {
   accountId: string;

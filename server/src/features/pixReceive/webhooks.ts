@@ -1,0 +1,3 @@
+import type { WebhookHandler } from '../../http/webhook';
+
+export const pixWebhookHandlers: WebhookHandler[] = [];

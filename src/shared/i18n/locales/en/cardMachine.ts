@@ -1,0 +1,1 @@
+export const cardMachine = {} as const;

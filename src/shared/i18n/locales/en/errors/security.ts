@@ -1,0 +1,7 @@
+export const securityErrors = {
+  invalid_credentials: 'Wrong e-mail or password.',
+  pin_not_set: 'Create your PIN first.',
+  pin_already_set: 'This account already has a PIN.',
+  wrong_pin: 'Wrong PIN.',
+  pin_locked: 'Three wrong PINs. Outgoing money is locked for 30 minutes.',
+} as const;

@@ -1,0 +1,1 @@
+export const paymentSettings = {} as const;

@@ -1,0 +1,1 @@
+export const pixKeys = {} as const;

@@ -1,0 +1,1 @@
+export const ted = {} as const;

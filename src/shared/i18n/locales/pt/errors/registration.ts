@@ -1,0 +1,3 @@
+export const registrationErrors = {
+  merchant_not_active: 'Sua conta não pode vender nem movimentar dinheiro agora.',
+};

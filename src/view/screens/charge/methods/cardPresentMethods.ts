@@ -1,0 +1,3 @@
+import type { ChargeMethod } from './ChargeMethod';
+
+export const CARD_PRESENT_METHODS: ChargeMethod[] = [];
