@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -10,6 +10,8 @@ import { getColor } from '../theme/themes';
 import { RADIUS, SIZES, SPACING } from '../tokens';
 import { BackgroundLayer } from './BackgroundLayer';
 import { SheetBackdrop } from './SheetBackdrop';
+
+const LIMITED_HEIGHT_RATIO = 0.7;
 
 const Surface = styled(BackgroundLayer)`
   background-color: ${getColor('card')};
@@ -71,6 +73,8 @@ export interface SheetProps {
   isCentered?: boolean;
   /** Keeps the user from dismissing the sheet, as during a request. */
   isLocked?: boolean;
+  /** For a long list: the sheet scrolls and leaves the top of the screen in view. */
+  isHeightLimited?: boolean;
   children?: ReactNode;
 }
 
@@ -81,9 +85,11 @@ function OpenSheet({
   closeLabel,
   isCentered = false,
   isLocked = false,
+  isHeightLimited = false,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const align = isCentered ? 'center' : 'left';
 
@@ -116,6 +122,7 @@ function OpenSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enablePanDownToClose={!isLocked}
+      maxDynamicContentSize={isHeightLimited ? windowHeight * LIMITED_HEIGHT_RATIO : undefined}
       stackBehavior="push"
       topInset={insets.top + SPACING.xl}
       onDismiss={handleDismiss}

@@ -74,6 +74,7 @@ export function InstallmentSheet({
 
   return (
     <Sheet
+      isHeightLimited
       {...sheetProps}
       title={t('charge.installments.question')}
       subtitle={subtitle}
