@@ -56,4 +56,10 @@ export class Device {
   getNotifications(): Promise<LocalNotification[]> {
     return this.page.evaluate(() => window.fakeDevice.notifications.displayed);
   }
+
+  /** Moves the clocks of the phone and of its requests. Jobs keep the real time, so use a future one. */
+  async setTime(time: Date): Promise<void> {
+    await this.page.setExtraHTTPHeaders({ 'Clock-Offset-Ms': String(time.getTime() - Date.now()) });
+    await this.page.clock.setSystemTime(time);
+  }
 }

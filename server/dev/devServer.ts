@@ -9,6 +9,7 @@ import { createDocumentStore } from '../src/documentStore';
 import { bindServer, closeServer } from '../src/http/server';
 import { createProcessorClient } from '../src/processor/client';
 import { getDocumentDirectory } from './databases';
+import { applyClockOffset } from './offsetClock';
 import { createSimulator, type ProcessorRecords } from './processor-simulator/createSimulator';
 import {
   postWebhook,
@@ -71,7 +72,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
 
   const seeding = options.seedData?.(dependencies) ?? Promise.resolve();
-  const app = express().use(allowBrowserPreview, createApp(dependencies));
+  const app = express().use(allowBrowserPreview, applyClockOffset, createApp(dependencies));
   api.server.on('request', (request, response) => seeding.then(() => app(request, response)));
   processor.server.on('request', simulator.app);
   await seeding;

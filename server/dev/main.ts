@@ -1,9 +1,9 @@
 import testLogins from '../../dev/testLogins.json' with { type: 'json' };
-import { systemClock } from '../src/clock';
 import { startWorker } from '../src/jobs/worker';
 import { createLogger } from '../src/logger';
 import { DATABASE_URL, DatabaseUnreachableError, prepareDatabase } from './databases';
 import { startDevServer } from './devServer';
+import { offsetClock } from './offsetClock';
 import { seedDatabase } from './seed/seedDatabase';
 
 try {
@@ -17,7 +17,7 @@ const server = await startDevServer({
   databaseUrl: DATABASE_URL,
   port: Number(process.env.PORT ?? 3000),
   processorPort: Number(process.env.PROCESSOR_PORT ?? 3001),
-  clock: systemClock,
+  clock: offsetClock,
   logger: createLogger(process.env.LOG_LEVEL ?? 'warn'),
   seedData: seedDatabase,
 });
