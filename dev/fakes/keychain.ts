@@ -6,6 +6,7 @@ import type {
 import type { FakeDeviceSettings } from './settings';
 
 export const TOKEN_KEY = 'keychain.token';
+const RECOVERY_SECRET_KEY = 'keychain.recoverySecret';
 const BIOMETRIC_LOCK_KEY = 'keychain.biometricLock';
 
 export function createFakeKeychain(storage: StorageService): KeychainService {
@@ -13,6 +14,9 @@ export function createFakeKeychain(storage: StorageService): KeychainService {
     getToken: () => storage.getItem(TOKEN_KEY),
     setToken: token => storage.setItem(TOKEN_KEY, token),
     clearToken: () => storage.removeItem(TOKEN_KEY),
+    getRecoverySecret: () => storage.getItem(RECOVERY_SECRET_KEY),
+    setRecoverySecret: secret => storage.setItem(RECOVERY_SECRET_KEY, secret),
+    clearRecoverySecret: () => storage.removeItem(RECOVERY_SECRET_KEY),
   };
 }
 

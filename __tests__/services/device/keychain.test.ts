@@ -52,6 +52,21 @@ describe('keychain', () => {
     expect(await biometricLock.isEnabled()).toBe(false);
   });
 
+  it('keeps the recovery secret after clearToken', async () => {
+    const keychain = createKeychain(createMemoryStorage());
+    await keychain.setRecoverySecret('secret-1');
+
+    await keychain.clearToken();
+
+    expect(await keychain.getRecoverySecret()).toBe('secret-1');
+  });
+
+  it('discards the recovery secret of a previous installation', async () => {
+    await createKeychain(createMemoryStorage()).setRecoverySecret('secret-1');
+
+    expect(await createKeychain(createMemoryStorage()).getRecoverySecret()).toBeNull();
+  });
+
   it('stores the token so that it cannot migrate to another phone', async () => {
     await createKeychain(createMemoryStorage()).setToken('token-1');
 

@@ -16,6 +16,10 @@ export interface KeychainService {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** The secret of a pending account recovery. Sign out does not clear it. */
+  getRecoverySecret(): Promise<string | null>;
+  setRecoverySecret(secret: string): Promise<void>;
+  clearRecoverySecret(): Promise<void>;
 }
 
 export interface BiometricPrompt {

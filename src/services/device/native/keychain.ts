@@ -18,38 +18,53 @@ import type {
 
 const USERNAME = 'tilim';
 const TOKEN_ITEM = { service: 'br.com.tilim.token' };
+const RECOVERY_ITEM = { service: 'br.com.tilim.recoverySecret' };
 const LOCK_ITEM = { service: 'br.com.tilim.biometricLock' };
 const INSTALLATION_KEY = 'device.isKeychainInitialized';
 /** The library's codes for a prompt that was canceled, failed or could not be shown. */
 const PROMPT_ERROR_CODE = /^E_(AUTH|BIOMETRIC|PASSCODE)_/;
 
+interface KeychainItem {
+  service: string;
+}
+
+async function clearItem(item: KeychainItem): Promise<void> {
+  await resetGenericPassword(item);
+}
+
 export function createKeychain(storage: StorageService): KeychainService {
   // On iOS the keychain survives an uninstall, and `storage` does not.
   async function clearPreviousInstallation(): Promise<void> {
     if ((await storage.getItem(INSTALLATION_KEY)) === null) {
-      await resetGenericPassword(TOKEN_ITEM);
-      await resetGenericPassword(LOCK_ITEM);
+      await clearItem(TOKEN_ITEM);
+      await clearItem(RECOVERY_ITEM);
+      await clearItem(LOCK_ITEM);
       await storage.setItem(INSTALLATION_KEY, 'true');
     }
   }
 
+  async function readItem(item: KeychainItem): Promise<string | null> {
+    await clearPreviousInstallation();
+    const credentials = await getGenericPassword(item);
+    return credentials ? credentials.password : null;
+  }
+
+  async function writeItem(item: KeychainItem, value: string): Promise<void> {
+    await clearPreviousInstallation();
+    await setGenericPassword(USERNAME, value, {
+      ...item,
+      accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  }
+
   return {
-    async getToken() {
-      await clearPreviousInstallation();
-      const credentials = await getGenericPassword(TOKEN_ITEM);
-      return credentials ? credentials.password : null;
-    },
-    async setToken(token) {
-      await clearPreviousInstallation();
-      await setGenericPassword(USERNAME, token, {
-        ...TOKEN_ITEM,
-        accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-      });
-    },
-    async clearToken() {
-      await resetGenericPassword(TOKEN_ITEM);
-    },
+    getToken: () => readItem(TOKEN_ITEM),
+    setToken: token => writeItem(TOKEN_ITEM, token),
+    clearToken: () => clearItem(TOKEN_ITEM),
+    getRecoverySecret: () => readItem(RECOVERY_ITEM),
+    setRecoverySecret: secret => writeItem(RECOVERY_ITEM, secret),
+    clearRecoverySecret: () => clearItem(RECOVERY_ITEM),
   };
 }
 
@@ -86,8 +101,6 @@ export const biometricLock: BiometricLockService = {
     }
     return isConfirmed;
   },
-  async disable() {
-    await resetGenericPassword(LOCK_ITEM);
-  },
+  disable: () => clearItem(LOCK_ITEM),
   unlock: prompt => getGenericPassword(getLockOptions(prompt)).then(Boolean, handlePromptError),
 };
