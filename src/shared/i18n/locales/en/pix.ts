@@ -3,6 +3,7 @@ export const pix = {
   subtitle: 'Arrives in seconds, any day',
   heading: 'Who are you paying?',
   key: 'Pix key',
+  qrCode: 'QR code',
   keyHint: 'CPF, CNPJ, e-mail, phone or random key',
   missingKey: 'Enter a Pix key.',
   confirmationNote: "You'll see the recipient's name before you send.",

@@ -6,6 +6,7 @@ export const pix: Translation<typeof en.pix> = {
   subtitle: 'Chega em segundos, todo dia',
   heading: 'Para quem é o Pix?',
   key: 'Chave Pix',
+  qrCode: 'QR Code',
   keyHint: 'CPF, CNPJ, e-mail, celular ou chave aleatória',
   missingKey: 'Digite uma chave Pix.',
   confirmationNote: 'Você confere quem recebe antes de enviar.',
