@@ -119,6 +119,8 @@ it.each([
   ['a network error', handler => handler.networkError()],
   ['a server error', handler => handler.reply(...buildProblem(500, 'internal_error'))],
   ["a proxy's error page", handler => handler.reply(502, '<html>Bad Gateway</html>')],
+  ["a proxy's 408", handler => handler.reply(408, '<html>Request Timeout</html>')],
+  ["a proxy's 408 in JSON", handler => handler.reply(408, { code: 'UPSTREAM_TIMEOUT' })],
   ['a pending result', handler => handler.reply(201, buildMovement({ status: 'pending' }))],
 ])('shows "Checking status…" after %s', async (_name, stubResponse) => {
   stubResponse(apiMock.onPost('/pix'));

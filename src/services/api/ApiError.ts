@@ -29,7 +29,15 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** True for a 4xx response, which had no effect. After any other error the outcome is unknown. */
+/**
+ * True for a 4xx problem from our server, which had no effect. After any other error the outcome is
+ * unknown: a proxy's 408, which gets the code `internal_error`, can follow a request that arrived.
+ */
 export function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+  return (
+    error instanceof ApiError &&
+    error.code !== 'internal_error' &&
+    error.status !== undefined &&
+    error.status < 500
+  );
 }

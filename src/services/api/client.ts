@@ -49,8 +49,8 @@ function toApiError({ response, code }: AxiosError<Partial<Problem> | null>): Ap
   if (!response?.status) {
     return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error');
   }
-  // A proxy's error page has no problem body.
-  const problem = response.data?.code ? response.data : {};
+  // A proxy's error has no problem body, though it may be JSON with a `code` of its own.
+  const problem = response.data?.status === response.status ? response.data : {};
   return new ApiError(problem.code ?? 'internal_error', { ...problem, status: response.status });
 }
 
