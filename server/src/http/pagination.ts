@@ -1,12 +1,19 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { getBusinessDate, type IsoDate } from '../../../domain/isoDate';
-import { getStartOfDay, getStartOfNextDay } from '../clock';
-import type { DB } from '../database/schema.generated';
+import {
+  getPresetRange,
+  PERIOD_PRESETS,
+  type DateRange,
+  type PeriodFilter,
+} from '../../../domain/periods';
+import { getStartOfDay, getStartOfNextDay, type Clock } from '../clock';
+import { ApiError } from './ApiError';
 import { isoDateSchema } from './validation';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
+const EXPORT_BATCH_SIZE = 500;
 const CURSOR_PATTERN = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** The sort key of a list row. Lists are ordered by it, newest first. */
@@ -39,10 +46,23 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const periodSchema = z.object({
+  period: z.enum(PERIOD_PRESETS).meta({ id: 'PeriodPreset' }).optional(),
   startDate: isoDateSchema.optional(),
   endDate: isoDateSchema.optional(),
 });
-export type Period = z.infer<typeof periodSchema>;
+export type Period = Partial<DateRange>;
+
+/** Returns `filter` with the dates that its `period` preset has today. */
+export function resolvePeriod<Filter extends PeriodFilter>(filter: Filter, clock: Clock): Filter {
+  const { period, startDate, endDate } = filter;
+  if (period && (startDate || endDate)) {
+    throw new ApiError('validation_failed', 'period cannot be combined with startDate or endDate');
+  }
+  if (startDate && endDate && startDate > endDate) {
+    throw new ApiError('validation_failed', `endDate ${endDate} precedes startDate ${startDate}`);
+  }
+  return period ? { ...filter, ...getPresetRange(period, getBusinessDate(clock.now())) } : filter;
+}
 
 /** Matches rows whose `occurred_at` is on a business date within the inclusive period. */
 export function isInPeriod({ startDate, endDate }: Period): RawBuilder<boolean> {
@@ -52,8 +72,8 @@ export function isInPeriod({ startDate, endDate }: Period): RawBuilder<boolean> 
 }
 
 /** Runs `query`, on a table with `occurred_at` and `id`, for the page that follows `cursor`. */
-export async function fetchPage<Table extends keyof DB, Item extends Cursor>(
-  query: SelectQueryBuilder<DB, Table, Item>,
+export async function fetchPage<Schema, Table extends keyof Schema, Item extends Cursor>(
+  query: SelectQueryBuilder<Schema, Table, Item>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Item>> {
   // PostgreSQL seeks the index to a row comparison, but scans it for the equivalent `OR`.
@@ -67,6 +87,18 @@ export async function fetchPage<Table extends keyof DB, Item extends Cursor>(
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return { items, nextCursor: rows.length > limit && lastItem ? encodeCursor(lastItem) : null };
+}
+
+/** Yields every page of a list. No connection is held while a slow client reads a batch. */
+export async function* iterateBatches<Item>(
+  fetchBatch: (pageQuery: PageQuery) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: Cursor | undefined;
+  do {
+    const { items, nextCursor } = await fetchBatch({ cursor, limit: EXPORT_BATCH_SIZE });
+    yield items;
+    cursor = nextCursor ? decodeCursor(nextCursor) : undefined;
+  } while (cursor);
 }
 
 /** Returns the business dates that `page` touches, newest first. */

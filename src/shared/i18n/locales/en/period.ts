@@ -1,1 +1,17 @@
-export const period = {} as const;
+export const period = {
+  title: 'Period',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  last7Days: '7 days',
+  last30Days: '30 days',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
+  allTime: 'All dates',
+  custom: 'Choose dates',
+  startDate: 'First day',
+  endDate: 'Last day',
+  confirmDate: 'OK',
+  apply: 'Apply',
+  range: '{{start}} to {{end}}',
+  rangeInMonth: '{{start}} to {{endDay}}',
+} as const;

@@ -1,1 +1,1 @@
-export const report = {} as const;
+export const report = { shareFailed: "We couldn't share the file. Try again." } as const;
