@@ -22,6 +22,9 @@ beforeEach(() => {
   apiMock.reset();
   apiMock.onGet('/health').reply(200);
   apiMock.onGet('/me').reply(200, buildMerchant());
+  apiMock.onGet('/notifications').reply(200, { items: [], nextCursor: null, unreadCount: 0 });
+  // A long poll that never responds.
+  apiMock.onGet('/notifications/updates').reply(() => new Promise(() => {}));
   apiMock.onGet('/account').reply(200, buildAccount());
   apiMock.onGet('/sales').reply(200, { items: [], nextCursor: null, dayTotals: [] });
   apiMock.onGet('/sales/summary').reply(200, buildSalesSummary());
