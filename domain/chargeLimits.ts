@@ -1,8 +1,18 @@
+import { getDaysBetween, type IsoDate } from './isoDate';
+
 export const MIN_CHARGE_CENTS = 100;
 export const MAX_CHARGE_CENTS = 5_000_000;
 export const MAX_INSTALLMENTS = 24;
 export const MIN_INSTALLMENT_CENTS = 500;
 export const MAX_DESCRIPTION_LENGTH = 140;
+export const MIN_LINK_EXPIRY_DAYS = 1;
+export const MAX_LINK_EXPIRY_DAYS = 30;
+export const DEFAULT_LINK_EXPIRY_DAYS = 7;
+export const MIN_SLIP_DUE_DAYS = 1;
+export const MAX_SLIP_DUE_DAYS = 60;
+export const MAX_PAYER_NAME_LENGTH = 100;
+export const PAIRING_CODE_LENGTH = 6;
+export const MAX_CARD_MACHINE_NAME_LENGTH = 30;
 
 export type ChargeViolation =
   | 'amount_out_of_range'
@@ -34,4 +44,9 @@ export function getChargeViolation(charge: PricedCharge): ChargeViolation | null
     return 'net_not_positive';
   }
   return null;
+}
+
+export function isSlipDueDateAllowed(dueDate: IsoDate, today: IsoDate): boolean {
+  const dayCount = getDaysBetween(today, dueDate);
+  return dayCount >= MIN_SLIP_DUE_DAYS && dayCount <= MAX_SLIP_DUE_DAYS;
 }

@@ -90,6 +90,7 @@ export function buildSale(overrides: Partial<Sale> = {}): Sale {
     settlementId: null,
     refundStatus: null,
     refundedAt: null,
+    returnMovementId: null,
     paidAt: '2027-01-08T17:28:00.000Z',
     createdAt: '2027-01-08T17:28:00.000Z',
     occurredAt: '2027-01-08T17:28:00.000Z',

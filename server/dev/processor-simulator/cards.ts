@@ -4,8 +4,10 @@ import { getCardBrand } from '../../../domain/cards';
 import type {
   AuthorizationRequest,
   AuthorizationResult,
+  CardData,
   DeclineReason,
 } from '../../src/processor/cards';
+import { findCardNumber } from './emvData';
 import type { Fault } from './faults';
 import type { Simulator } from './Simulator';
 
@@ -19,9 +21,15 @@ const DECLINE_REASON_BY_CARD_NUMBER: Record<string, DeclineReason> = {
   '4000000000000002': 'issuer_declined',
   '4000000000009995': 'insufficient_funds',
   '4000000000009979': 'card_blocked',
+  '4000000000003220': 'pin_required',
 };
 
-export function decideAuthorization(cardNumber: string, fault?: Fault): AuthorizationResult {
+function decideAuthorization(cardData: CardData, fault?: Fault): AuthorizationResult {
+  const cardNumber =
+    cardData.entryMode === 'typed' ? cardData.number : findCardNumber(cardData.emvData);
+  if (!cardNumber) {
+    return { status: 'declined', declineReason: 'invalid_card' };
+  }
   const card = {
     cardBrand: getCardBrand(cardValidator.number(cardNumber).card?.type) ?? 'unknown',
     last4: cardNumber.slice(-4),
@@ -50,7 +58,7 @@ export function simulateCards(simulator: Simulator): Map<string, SimulatedAuthor
   simulator.addCall(
     '/authorizations',
     ({ reference, amountCents, card }: AuthorizationRequest, fault) =>
-      keepFirstResult(reference, { amountCents, result: decideAuthorization(card.number, fault) }),
+      keepFirstResult(reference, { amountCents, result: decideAuthorization(card, fault) }),
   );
   simulator.addCall(
     '/authorizations/status',

@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from './connection';
 
-export type QueuedJobName = 'resolveAuthorization' | 'resolvePayout' | 'settleDueSales';
+export type QueuedJobName =
+  | 'resolveAuthorization'
+  | 'resolveCharge'
+  | 'resolvePayout'
+  | 'resolveRefund'
+  | 'settleDueSales'
+  | 'unpairCardMachine';
 
 /**
  * Queues one job for each of `subjectIds`, replacing a waiting job for the same subject.

@@ -28,13 +28,29 @@ export function findPendingAuthorization(
     .executeTakeFirst();
 }
 
-/** Returns false, and changes nothing, when the authorization already has a result. */
+/** Lists the latest `limit` authorizations of a sale, newest first. */
+export function listLatestAuthorizations(
+  database: Database,
+  saleId: string,
+  limit: number,
+): Promise<AuthorizationRow[]> {
+  return database
+    .selectFrom('cardAuthorizations')
+    .selectAll()
+    .where('saleId', '=', saleId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** Changes nothing when the authorization already has a result. */
 export async function saveAuthorizationResult(
-  transaction: DatabaseTransaction,
+  database: Database,
   authorizationId: string,
   result: AuthorizationResult,
-): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
+): Promise<void> {
+  await database
     .updateTable('cardAuthorizations')
     .set({
       status: result.status,
@@ -42,8 +58,7 @@ export async function saveAuthorizationResult(
     })
     .where('id', '=', authorizationId)
     .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .execute();
 }
 
 export async function listPendingAuthorizationIds(database: Database): Promise<string[]> {

@@ -8,39 +8,32 @@ import {
   type CardData,
 } from '../../processor/cards';
 import { callWithRecovery } from '../../processor/recovery';
-import { recordPayment } from '../sales/paymentService';
-import { lockSale, updateSale, type SaleRow } from '../sales/queries';
+import { receiveSalePayment } from '../sales/paymentService';
+import type { SaleRow } from '../sales/queries';
+import { declineSale, getSaleRow } from '../sales/service';
 import {
   findPendingAuthorization,
   listPendingAuthorizationIds,
   saveAuthorizationResult,
-  type AuthorizationRow,
 } from './queries';
 
 const VOID_AFTER_MS = 2 * 60_000;
 
+/** Both steps are safe to repeat, and the authorization stays pending until the second. */
 async function applyAuthorizationResult(
-  { database, clock }: Dependencies,
-  authorization: Pick<AuthorizationRow, 'id' | 'saleId'>,
+  dependencies: Dependencies,
+  { authorizationId, sale }: { authorizationId: string; sale: SaleRow },
   result: AuthorizationResult,
 ): Promise<void> {
-  await database.transaction().execute(async transaction => {
-    const sale = await lockSale(transaction, authorization.saleId);
-    if (!(await saveAuthorizationResult(transaction, authorization.id, result))) {
-      return;
-    }
-    if (result.status === 'approved') {
-      const { status, paymentId, ...card } = result;
-      await recordPayment(transaction, sale, {
-        ...card,
-        processorRef: paymentId,
-        paidAt: clock.now(),
-      });
-    } else if (sale.method !== 'link') {
-      // A link stays open after a decline, so that the buyer can try another card.
-      await updateSale(transaction, sale, result);
-    }
-  });
+  const { database, clock } = dependencies;
+  if (result.status === 'approved') {
+    const { status, ...approval } = result;
+    const payment = { ...approval, amountCents: sale.buyerTotalCents, paidAt: clock.now() };
+    await receiveSalePayment(dependencies, sale, payment);
+  } else {
+    await declineSale(database, sale, result);
+  }
+  await saveAuthorizationResult(database, authorizationId, result);
 }
 
 /** Sends a committed, pending authorization to the processor and records the result. */
@@ -58,7 +51,7 @@ export async function submitAuthorization(
       cardFunding: sale.cardFunding,
       card,
     });
-    await applyAuthorizationResult(dependencies, { id: authorizationId, saleId: sale.id }, result);
+    await applyAuthorizationResult(dependencies, { authorizationId, sale }, result);
   });
 }
 
@@ -78,7 +71,8 @@ export async function resolveAuthorization(
       ? await findAuthorization(processor, authorizationId)
       : await voidAuthorization(processor, authorizationId);
   if (result) {
-    await applyAuthorizationResult(dependencies, authorization, result);
+    const sale = await getSaleRow(database, authorization.saleId);
+    await applyAuthorizationResult(dependencies, { authorizationId, sale }, result);
   }
 }
 

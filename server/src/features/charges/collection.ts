@@ -6,5 +6,5 @@ export interface Collection {
   /** Writes the method's own rows in the transaction that creates `sale`. */
   saveRecords(transaction: DatabaseTransaction, sale: SaleRow): Promise<void>;
   /** Calls the processor after that transaction has committed. */
-  submitToProcessor?(sale: SaleRow): Promise<void>;
+  submitToProcessor(sale: SaleRow): Promise<void>;
 }

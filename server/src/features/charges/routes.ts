@@ -1,6 +1,7 @@
 import { defineMerchantRoute } from '../auth/merchantRoute';
 import { IDEMPOTENCY_ERROR_CODES } from '../idempotency/service';
-import { saleSchema } from '../sales/schemas';
+import { saleParamsSchema, saleSchema } from '../sales/schemas';
+import { cancelCharge } from './lifecycleService';
 import { chargeRequestSchema } from './schemas';
 import { createCharge } from './service';
 
@@ -25,7 +26,22 @@ export const chargeRoutes = [
       'invalid_card_number',
       'invalid_card_expiry',
       'invalid_card_cvv',
+      'invalid_payer_tax_id',
+      'due_date_out_of_range',
+      'card_machine_not_found',
+      'card_machine_busy',
     ],
     handleRequest: ({ dependencies, merchant, body }) => createCharge(dependencies, merchant, body),
+  }),
+  defineMerchantRoute({
+    operationId: 'cancelCharge',
+    summary: 'Cancel an open link, slip, Pix or machine sale. A closed one is returned unchanged',
+    method: 'post',
+    path: '/sales/{saleId}/cancel',
+    params: saleParamsSchema,
+    response: saleSchema,
+    errorCodes: ['sale_not_cancelable'],
+    handleRequest: ({ dependencies, merchant, params }) =>
+      cancelCharge(dependencies, merchant.id, params.saleId),
   }),
 ];

@@ -12,6 +12,12 @@ import type { Sale } from '../sales/schemas';
 import { getSale } from '../sales/service';
 import { getPaymentSettings, listFeeRates } from '../settings/queries';
 import { createCardCollection } from './cardCollection';
+import {
+  createLinkCollection,
+  createMachineCollection,
+  createPixCollection,
+  createSlipCollection,
+} from './chargeCollections';
 import type { Collection } from './collection';
 import { priceSale, validateSale } from './pricingService';
 import type { ChargeRequest } from './schemas';
@@ -35,11 +41,21 @@ async function prepareSale(
 
 function createCollection(dependencies: Dependencies, request: ChargeRequest): Collection {
   switch (request.method) {
+    case 'tap':
+      return createCardCollection(dependencies, { entryMode: 'contactless', ...request.card });
     case 'typed':
       return createCardCollection(
         dependencies,
         parseTypedCard(request.card, dependencies.clock.now()),
       );
+    case 'machine':
+      return createMachineCollection(dependencies, request.cardMachineId);
+    case 'link':
+      return createLinkCollection(dependencies, request.expiresInDays);
+    case 'slip':
+      return createSlipCollection(dependencies, request);
+    case 'pix':
+      return createPixCollection(dependencies);
   }
 }
 
@@ -59,13 +75,13 @@ async function openSale(
     await collection.saveRecords(transaction, insertedSale);
     return insertedSale;
   });
-  await collection.submitToProcessor?.(sale);
+  await collection.submitToProcessor(sale);
   return getSale(database, claim.merchantId, sale.id);
 }
 
 export function createCharge(
   dependencies: Dependencies,
-  merchant: SessionMerchant,
+  merchant: Pick<SessionMerchant, 'id' | 'status'>,
   request: ChargeRequest,
 ): Promise<Sale> {
   return runIdempotently(dependencies, {

@@ -1,6 +1,6 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
-import type { Charges, Sales } from '../../database/schema.generated';
+import type { Sales } from '../../database/schema.generated';
 import { adjustDailyTotals } from './dailyTotalsQueries';
 
 export type SaleRow = Selectable<Sales>;
@@ -19,7 +19,14 @@ export async function insertSale(
   return sale;
 }
 
-export function lockSale(transaction: DatabaseTransaction, saleId: string): Promise<SaleRow> {
+/** Locks the sale's merchant first, so that two of its sales cannot deadlock on the daily rollup. */
+export async function lockSale(transaction: DatabaseTransaction, saleId: string): Promise<SaleRow> {
+  await transaction
+    .selectFrom('merchants')
+    .select('id')
+    .where('id', '=', transaction.selectFrom('sales').select('merchantId').where('id', '=', saleId))
+    .forNoKeyUpdate()
+    .execute();
   return transaction
     .selectFrom('sales')
     .selectAll()
@@ -60,10 +67,39 @@ export function findSale(
     .executeTakeFirst();
 }
 
-export function listCharges(database: Database, saleIds: string[]): Promise<Selectable<Charges>[]> {
+/** For webhooks and jobs, which act for no merchant. */
+export function findSaleById(database: Database, saleId: string): Promise<SaleRow | undefined> {
+  return database.selectFrom('sales').selectAll().where('id', '=', saleId).executeTakeFirst();
+}
+
+/** Lists the pending or completed movements that return the Pix sales `saleIds`. */
+export function listPixReturns(
+  database: Database,
+  saleIds: string[],
+): Promise<{ saleId: string; movementId: string }[]> {
   return database
-    .selectFrom('charges')
-    .selectAll()
-    .where(({ eb, fn, val }) => eb('saleId', '=', fn.any(val(saleIds))))
+    .selectFrom('sales')
+    .innerJoin('accounts', 'accounts.merchantId', 'sales.merchantId')
+    .innerJoin('movements', 'movements.accountId', 'accounts.id')
+    .select(['sales.id as saleId', 'movements.id as movementId'])
+    .where(({ eb, fn, val }) => eb('sales.id', '=', fn.any(val(saleIds))))
+    .where('movements.deduplicationKey', '=', sql<string>`'pixReturn:' || sales.processor_ref`)
+    .where('movements.status', 'in', ['pending', 'completed'])
     .execute();
+}
+
+/** Returns whether `paymentId` is recorded on a sale, or is being returned or was returned. */
+export async function isPaymentKnown(database: Database, paymentId: string): Promise<boolean> {
+  const refunds = database
+    .selectFrom('refunds')
+    .select('id')
+    .where('paymentId', '=', paymentId)
+    .where('status', '<>', 'failed');
+  const rows = await database
+    .selectFrom('sales')
+    .select('id')
+    .where('processorRef', '=', paymentId)
+    .unionAll(refunds)
+    .execute();
+  return rows.length > 0;
 }

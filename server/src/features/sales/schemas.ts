@@ -13,11 +13,12 @@ export const saleParamsSchema = z.object({ saleId: z.uuid() });
 const chargeSchema = z
   .object({
     url: z.string().nullable(),
-    digitableLine: z.string().nullable(),
-    pixCode: z.string().nullable(),
+    digitableLine: z.string().nullable().describe('Null until the processor registers the slip.'),
+    pixCode: z.string().nullable().describe('Null until the processor registers the Pix sale.'),
     payerName: z.string().nullable(),
     payerTaxId: z.string().nullable(),
     dueDate: z.iso.date().nullable(),
+    cardMachineId: z.uuid().nullable(),
     expiresAt: z.date(),
   })
   .meta({ id: 'Charge' });
@@ -48,6 +49,7 @@ export const saleSchema = z
     settlementId: z.uuid().nullable(),
     refundStatus: z.enum(['pending', 'completed', 'failed']).nullable(),
     refundedAt: z.date().nullable(),
+    returnMovementId: z.uuid().nullable().describe('The movement that returns a Pix sale.'),
     paidAt: z.date().nullable(),
     createdAt: z.date(),
     occurredAt: z.date().describe('paidAt, or createdAt while unpaid. Lists are ordered by it.'),

@@ -8,4 +8,13 @@ export const chargeErrors = {
   invalid_card_number: 'Check the card number.',
   invalid_card_expiry: 'Check the expiry date.',
   invalid_card_cvv: 'The security code has 3 or 4 digits.',
+  invalid_payer_tax_id: "Check the payer's CPF or CNPJ.",
+  due_date_out_of_range: 'Choose a due date from tomorrow to 60 days ahead.',
+  sale_not_cancelable: "This sale can't be canceled.",
+  invalid_pairing_code: 'No card machine is showing this code. Check its screen.',
+  card_machine_not_found: 'This card machine is no longer paired.',
+  card_machine_busy: 'This card machine has a sale in progress. Finish it, or cancel it in Sales.',
+  sale_not_paid: "This sale wasn't paid, so there is nothing to refund.",
+  sale_already_settled: 'This sale is already in your account and can no longer be refunded.',
+  refund_already_requested: 'A refund of this sale was already requested.',
 } as const;
