@@ -1,0 +1,114 @@
+import type { Selectable } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../database/connection';
+import type { RecoveryRequests, RecoveryStatus } from '../../database/schema.generated';
+
+export type RecoveryRow = Selectable<RecoveryRequests>;
+
+const OPEN_STATUSES = ['pending', 'approved'] as const;
+
+export async function insertRecovery(database: Database, recovery: RecoveryRow): Promise<void> {
+  await database.insertInto('recoveryRequests').values(recovery).execute();
+}
+
+export function findRecoverableAccount(
+  database: Database,
+  { email, taxId }: { email: string; taxId: string },
+): Promise<{ merchantId: string; accountId: string } | undefined> {
+  return database
+    .selectFrom('merchants')
+    .innerJoin('accounts', 'accounts.merchantId', 'merchants.id')
+    .select(['merchantId', 'accounts.id as accountId'])
+    .where('email', '=', email)
+    .where('taxId', '=', taxId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
+}
+
+export function findRecoveryByTokenHash(
+  database: Database,
+  tokenHash: string,
+): Promise<RecoveryRow | undefined> {
+  return database
+    .selectFrom('recoveryRequests')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+/** Returns the requests that can still replace the merchant's credentials, newest first. */
+export function listOpenRecoveries(
+  database: Database,
+  merchantId: string,
+  now: Date,
+): Promise<RecoveryRow[]> {
+  return database
+    .selectFrom('recoveryRequests')
+    .selectAll()
+    .where('merchantId', '=', merchantId)
+    .where('status', 'in', OPEN_STATUSES)
+    .where('expiresAt', '>', now)
+    .orderBy('id', 'desc')
+    .execute();
+}
+
+export async function cancelOpenRecoveries(database: Database, merchantId: string): Promise<void> {
+  await database
+    .updateTable('recoveryRequests')
+    .set({ status: 'canceled' })
+    .where('merchantId', '=', merchantId)
+    .where('status', 'in', OPEN_STATUSES)
+    .execute();
+}
+
+export async function cancelRecovery(database: Database, recoveryId: string): Promise<void> {
+  await database
+    .updateTable('recoveryRequests')
+    .set({ status: 'canceled' })
+    .where('id', '=', recoveryId)
+    .where('status', 'in', OPEN_STATUSES)
+    .execute();
+}
+
+/** Returns undefined, and changes nothing, unless the request is unexpired and in `fromStatus`. */
+export function transitionRecovery(
+  database: Database,
+  { recoveryId, fromStatus, now }: { recoveryId: string; fromStatus: RecoveryStatus; now: Date },
+  changes: { status: RecoveryStatus; expiresAt?: Date },
+): Promise<{ merchantId: string } | undefined> {
+  return database
+    .updateTable('recoveryRequests')
+    .set(changes)
+    .where('id', '=', recoveryId)
+    .where('merchantId', 'is not', null)
+    .where('status', '=', fromStatus)
+    .where('expiresAt', '>', now)
+    .returning('merchantId')
+    .$narrowType<{ merchantId: string }>()
+    .executeTakeFirst();
+}
+
+/** Replaces both credentials, clears the PIN lock and revokes every session of the user. */
+export async function resetCredentials(
+  transaction: DatabaseTransaction,
+  userId: string,
+  hashes: { passwordHash: string; pinHash: string },
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ ...hashes, pinFailureCount: 0, pinLockedUntil: null })
+    .where('id', '=', userId)
+    .execute();
+  await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export function deleteExpiredUnmatchedRecoveries(
+  database: Database,
+  now: Date,
+): Promise<{ storagePath: string }[]> {
+  return database
+    .deleteFrom('recoveryRequests')
+    .where('merchantId', 'is', null)
+    .where('expiresAt', '<=', now)
+    .returning('storagePath')
+    .execute();
+}
