@@ -1,4 +1,78 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const register: Translation<typeof en.register> = {};
+export const register: Translation<typeof en.register> = {
+  title: 'Abrir conta',
+  step: 'Etapa {{step}} de {{stepCount}}',
+  privacyNote: 'Usamos seus dados só para abrir a conta.',
+  required: 'Preencha este campo.',
+  tooLong: 'Use no máximo {{maxLength}} caracteres.',
+  save: 'Salvar',
+  date: {
+    placeholder: 'DD/MM/AAAA',
+    openPicker: 'Abrir calendário',
+    confirm: 'Confirmar',
+  },
+  discard: {
+    title: 'Sair sem salvar?',
+    message: 'O que você digitou será perdido.',
+    confirm: 'Sair',
+    cancel: 'Continuar preenchendo',
+  },
+  identity: {
+    name: 'Identificação',
+    heading: 'Quem vai vender?',
+    description: 'Use os dados como estão no documento.',
+    tradeName: 'Nome fantasia (opcional)',
+    tradeNameHint: 'É o nome que seus clientes veem.',
+    CPF: {
+      option: 'Pessoa física',
+      legalName: 'Nome completo',
+      date: 'Data de nascimento',
+      invalidTaxId: 'CPF inválido. Confira os números.',
+    },
+    CNPJ: {
+      option: 'Empresa',
+      legalName: 'Razão social',
+      date: 'Data de abertura',
+      invalidTaxId: 'CNPJ inválido. Confira os caracteres.',
+    },
+  },
+  contact: {
+    name: 'Contato',
+    heading: 'Como falamos com você?',
+    description: 'Você vai entrar no app com este e-mail.',
+    phone: 'Celular',
+    passwordHint: 'Pelo menos 8 caracteres.',
+  },
+  address: {
+    name: 'Endereço',
+    heading: 'Qual é o seu endereço?',
+    description: 'Pode ser o da sua casa ou o do negócio.',
+    postalCode: 'CEP',
+    street: 'Rua ou avenida',
+    number: 'Número',
+    numberHint: 'Sem número? Digite S/N.',
+    complement: 'Complemento (opcional)',
+    district: 'Bairro',
+    city: 'Cidade',
+    state: 'Estado (UF)',
+  },
+  photos: {
+    name: 'Fotos',
+    heading: 'Agora, três fotos',
+    description: 'Use seu RG, CIN ou CNH. Para empresa, o documento é o do responsável.',
+    tip: 'Tire o documento do plástico e evite reflexos.',
+    missing: 'Toque para fotografar',
+    uploading: 'Enviando… {{percent}}%',
+    uploaded: 'Enviada. Toque para trocar',
+    failed: 'Não enviada. Toque para trocar',
+  },
+  review: {
+    title: 'Seu cadastro',
+    heading: 'Está tudo certo?',
+    description: 'Confira seus dados antes de enviar.',
+    edit: 'Editar',
+    submit: 'Enviar para análise',
+  },
+};
