@@ -1,4 +1,5 @@
 import testLogins from '../../dev/testLogins.json' with { type: 'json' };
+import '../scripts/buildBrowserAssets';
 import { startWorker } from '../src/jobs/worker';
 import { createLogger } from '../src/logger';
 import { DATABASE_URL, DatabaseUnreachableError, prepareDatabase } from './databases';
@@ -24,6 +25,7 @@ const server = await startDevServer({
 await startWorker(server.dependencies);
 
 console.log(`API                  ${server.url}`);
+console.log(`Back office          ${server.url}/back-office`);
 console.log(`Processor simulator  ${server.simulatorUrl}`);
 for (const [name, login] of Object.entries(testLogins)) {
   const pin = 'pin' in login ? `  PIN ${login.pin}` : '';
