@@ -1,21 +1,58 @@
-import type { Selectable } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import { parseSaleSearch } from '../../../../domain/saleSearch';
 import type { Database } from '../../database/connection';
-import type { SaleDailyTotals } from '../../database/schema.generated';
+import type { DB } from '../../database/schema.generated';
 import { fetchPage, isInPeriod, type Page } from '../../http/pagination';
-import { PAID_STATUSES } from '../sales/dailyTotalsQueries';
 import type { SaleRow } from '../sales/queries';
 import type { SaleFilter, SaleListQuery } from './schemas';
+
+/** The trigram index finds one or two characters only at the start of a word. */
+const SHORT_WORD = /^[\p{L}\p{N}]{1,2}$/u;
+
+function buildWordPattern(word: string): string {
+  return SHORT_WORD.test(word) ? `% ${word}%` : `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+function matchesSearch(searchText: string): Expression<SqlBool> {
+  const { words, amountCents, last4 } = parseSaleSearch(searchText);
+  const { eb, and, or } = expressionBuilder<DB, 'sales'>();
+  const wordConditions = words.map(word =>
+    eb('searchText', 'like', sql<string>`normalize_search_text(${buildWordPattern(word)})`),
+  );
+  const conditions = [and(wordConditions)];
+  if (amountCents) {
+    conditions.push(or({ grossCents: amountCents, buyerTotalCents: amountCents }));
+  }
+  if (last4) {
+    conditions.push(eb('last4', '=', last4));
+  }
+  return or(conditions);
+}
+
+export function selectMatchingSales(
+  database: Database,
+  merchantId: string,
+  { method, status, search, ...period }: SaleFilter,
+): SelectQueryBuilder<DB, 'sales', object> {
+  const query = database
+    .selectFrom('sales')
+    .where(({ and }) => and({ merchantId, method, status }))
+    .where(isInPeriod(period));
+  return search ? query.where(matchesSearch(search)) : query;
+}
 
 export function listSaleRows(
   database: Database,
   merchantId: string,
-  { method, status, idempotencyKey, ...filter }: SaleListQuery,
+  { idempotencyKey, ...filter }: SaleListQuery,
 ): Promise<Page<SaleRow>> {
-  let query = database
-    .selectFrom('sales')
-    .selectAll()
-    .where(({ and }) => and({ merchantId, method, status }))
-    .where(isInPeriod(filter));
+  let query = selectMatchingSales(database, merchantId, filter).selectAll();
   if (idempotencyKey) {
     const saleId = database
       .selectFrom('idempotencyKeys')
@@ -24,19 +61,4 @@ export function listSaleRows(
     query = query.where('id', '=', saleId);
   }
   return fetchPage(query, filter);
-}
-
-export function listPaidDailyTotals(
-  database: Database,
-  merchantId: string,
-  { startDate, endDate, method, status }: SaleFilter,
-): Promise<Selectable<SaleDailyTotals>[]> {
-  return database
-    .selectFrom('saleDailyTotals')
-    .selectAll()
-    .where(({ and }) => and({ merchantId, method, status }))
-    .where('status', 'in', PAID_STATUSES)
-    .where('date', '>=', startDate ?? '-infinity')
-    .where('date', '<=', endDate ?? 'infinity')
-    .execute();
 }

@@ -1,14 +1,19 @@
 import { z } from 'zod';
+import { INTERVALS } from '../../../../domain/intervals';
 import { getDaysBetween } from '../../../../domain/isoDate';
+import { MAX_SEARCH_LENGTH } from '../../../../domain/saleSearch';
 import { pageQuerySchema, periodSchema } from '../../http/pagination';
-import { isoDateSchema } from '../../http/validation';
+import { createTextSchema, isoDateSchema } from '../../http/validation';
 import { saleMethodSchema, saleSchema, saleStatusSchema } from '../sales/schemas';
 
 const MAX_SUMMARY_DAYS = 3660;
 
-const saleFilterSchema = periodSchema.extend({
+export const saleFilterSchema = periodSchema.extend({
   method: saleMethodSchema.optional(),
   status: saleStatusSchema.optional(),
+  search: createTextSchema(MAX_SEARCH_LENGTH)
+    .optional()
+    .describe("Words of the description or payer, an amount, or a card's last four digits."),
 });
 export type SaleFilter = z.infer<typeof saleFilterSchema>;
 
@@ -18,24 +23,47 @@ export const saleListQuerySchema = saleFilterSchema
 export type SaleListQuery = z.infer<typeof saleListQuerySchema>;
 
 const totalsSchema = z.object({ saleCount: z.int(), grossCents: z.int(), netCents: z.int() });
-export type SaleTotals = z.infer<typeof totalsSchema>;
 
-export const salePageSchema = z
-  .object({
-    items: z.array(saleSchema),
-    nextCursor: z.string().nullable(),
+export const salesFiguresSchema = totalsSchema.extend({
+  buyerTotalCents: z.int(),
+  averageTicketCents: z.int(),
+  feeCents: z.int(),
+  merchantFeeCents: z.int().describe('The part of feeCents that the merchant paid.'),
+  passedOnFeeCents: z.int().describe('The part of feeCents that buyers paid.'),
+});
+export type SalesFigures = z.infer<typeof salesFiguresSchema>;
+
+const firstSaleDateSchema = z.iso
+  .date()
+  .nullable()
+  .describe("The date of the merchant's earliest sale of any status, whatever the filter.");
+
+export const saleItemsSchema = z.object({
+  items: z.array(saleSchema),
+  nextCursor: z.string().nullable(),
+});
+
+export const salePageSchema = saleItemsSchema
+  .extend({
     dayTotals: z
       .array(totalsSchema.extend({ date: z.iso.date() }))
-      .describe('Approved and paid sales of each whole day that this page touches.'),
+      .describe('The totals of each whole day that this page touches. Empty for a search.'),
   })
   .meta({ id: 'SalePage' });
 export type SalePage = z.infer<typeof salePageSchema>;
+
+export const salesTotalsSchema = totalsSchema
+  .extend({ firstSaleDate: firstSaleDateSchema })
+  .meta({ id: 'SalesTotals' });
+export type SalesTotals = z.infer<typeof salesTotalsSchema>;
+
+const intervalSchema = z.enum(INTERVALS);
 
 export const summaryQuerySchema = z
   .object({
     startDate: isoDateSchema,
     endDate: isoDateSchema,
-    interval: z.enum(['day', 'week', 'month']).default('day'),
+    interval: intervalSchema.default('day'),
   })
   .refine(
     ({ startDate, endDate }) =>
@@ -44,10 +72,17 @@ export const summaryQuerySchema = z
   );
 export type SummaryQuery = z.infer<typeof summaryQuerySchema>;
 
-export const salesSummarySchema = totalsSchema
+const rangeTotalsSchema = totalsSchema.extend({ startDate: z.iso.date(), endDate: z.iso.date() });
+
+export const salesSummarySchema = salesFiguresSchema
   .extend({
-    series: z.array(totalsSchema.extend({ startDate: z.iso.date() })),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    interval: intervalSchema,
+    firstSaleDate: firstSaleDateSchema,
+    series: z.array(rangeTotalsSchema),
     byMethod: z.array(totalsSchema.extend({ method: saleMethodSchema })),
+    previous: rangeTotalsSchema.describe('The period moved back by its number of intervals.'),
   })
   .meta({ id: 'SalesSummary' });
 export type SalesSummary = z.infer<typeof salesSummarySchema>;

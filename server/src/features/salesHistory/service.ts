@@ -1,32 +1,59 @@
-import {
-  addDays,
-  getDaysBetween,
-  getStartOfMonth,
-  getStartOfWeek,
-  type IsoDate,
-} from '../../../../domain/isoDate';
+import { getPreviousRange, listIntervals } from '../../../../domain/intervals';
+import type { IsoDate } from '../../../../domain/isoDate';
 import { SALE_METHODS } from '../../../../domain/saleMethods';
 import type { Database } from '../../database/connection';
 import { listPageDates } from '../../http/pagination';
+import { PAID_STATUSES } from '../sales/dailyTotalsQueries';
 import { loadSaleDetails } from '../sales/service';
-import { listPaidDailyTotals, listSaleRows } from './queries';
-import type { SaleListQuery, SalePage, SalesSummary, SaleTotals, SummaryQuery } from './schemas';
+import { addSums, calculateFigures, type SaleSums } from './figures';
+import { listSaleRows } from './queries';
+import type {
+  SaleFilter,
+  SaleListQuery,
+  SalePage,
+  SalesSummary,
+  SalesTotals,
+  SummaryQuery,
+} from './schemas';
+import {
+  findFirstSaleDate,
+  sumSales,
+  sumSalesByIntervalAndMethod,
+  type IntervalSums,
+} from './totalsQueries';
 
-function sumTotals(rows: SaleTotals[]): SaleTotals {
-  const totals = { saleCount: 0, grossCents: 0, netCents: 0 };
-  for (const row of rows) {
-    totals.saleCount += row.saleCount;
-    totals.grossCents += row.grossCents;
-    totals.netCents += row.netCents;
-  }
-  return totals;
+const ZERO_SUMS = addSums([]);
+
+/** Sales that are not approved or paid have an amount, but the merchant receives none of it. */
+function clearUnpaidNet(sums: SaleSums, { status }: SaleFilter): SaleSums {
+  return status && !PAID_STATUSES.includes(status) ? { ...sums, netCents: 0 } : sums;
 }
 
-function getIntervalStart(date: IsoDate, interval: SummaryQuery['interval']): IsoDate {
-  if (interval === 'day') {
-    return date;
+function groupSumsByDate(rows: IntervalSums[]): Map<IsoDate, SaleSums> {
+  const sumsByDate = new Map<IsoDate, SaleSums>();
+  for (const row of rows) {
+    sumsByDate.set(row.startDate, addSums([sumsByDate.get(row.startDate) ?? ZERO_SUMS, row]));
   }
-  return interval === 'week' ? getStartOfWeek(date) : getStartOfMonth(date);
+  return sumsByDate;
+}
+
+async function listDayTotals(
+  database: Database,
+  merchantId: string,
+  filter: SaleFilter,
+  dates: IsoDate[],
+): Promise<SalePage['dayTotals']> {
+  if (filter.search || dates.length === 0) {
+    return [];
+  }
+  const days = { startDate: dates.at(-1), endDate: dates[0], interval: 'day' } as const;
+  const sumsByDate = groupSumsByDate(
+    await sumSalesByIntervalAndMethod(database, merchantId, { ...filter, ...days }),
+  );
+  return dates.map(date => ({
+    date,
+    ...clearUnpaidNet(sumsByDate.get(date) ?? ZERO_SUMS, filter),
+  }));
 }
 
 export async function listSales(
@@ -34,42 +61,51 @@ export async function listSales(
   merchantId: string,
   query: SaleListQuery,
 ): Promise<SalePage> {
-  const { items, nextCursor } = await listSaleRows(database, merchantId, query);
-  if (items.length === 0) {
-    return { items: [], nextCursor, dayTotals: [] };
-  }
-  const dates = listPageDates({ items, nextCursor });
-  const pageFilter = { ...query, startDate: dates.at(-1), endDate: dates[0] };
-  const rows = await listPaidDailyTotals(database, merchantId, pageFilter);
-  return {
-    items: await loadSaleDetails(database, items),
-    nextCursor,
-    dayTotals: dates.map(date => ({ date, ...sumTotals(rows.filter(row => row.date === date)) })),
-  };
+  const page = await listSaleRows(database, merchantId, query);
+  const [items, dayTotals] = await Promise.all([
+    loadSaleDetails(database, page.items),
+    listDayTotals(database, merchantId, query, listPageDates(page)),
+  ]);
+  return { items, nextCursor: page.nextCursor, dayTotals };
+}
+
+export async function getSalesTotals(
+  database: Database,
+  merchantId: string,
+  filter: SaleFilter,
+): Promise<SalesTotals> {
+  const [sums, firstSaleDate] = await Promise.all([
+    sumSales(database, merchantId, filter),
+    findFirstSaleDate(database, merchantId),
+  ]);
+  return { ...clearUnpaidNet(sums, filter), firstSaleDate };
 }
 
 export async function getSalesSummary(
   database: Database,
   merchantId: string,
-  { startDate, endDate, interval }: SummaryQuery,
+  query: SummaryQuery,
 ): Promise<SalesSummary> {
-  const rows = await listPaidDailyTotals(database, merchantId, { startDate, endDate });
-  const rowsByInterval = new Map<IsoDate, SaleTotals[]>();
-  for (let offset = 0; offset <= getDaysBetween(startDate, endDate); offset += 1) {
-    rowsByInterval.set(getIntervalStart(addDays(startDate, offset), interval), []);
-  }
-  for (const row of rows) {
-    rowsByInterval.get(getIntervalStart(row.date, interval))?.push(row);
-  }
+  const intervals = listIntervals(query, query.interval);
+  const previousRange = getPreviousRange(query, query.interval, intervals.length);
+  const [rows, previousSums, firstSaleDate] = await Promise.all([
+    sumSalesByIntervalAndMethod(database, merchantId, query),
+    sumSales(database, merchantId, previousRange),
+    findFirstSaleDate(database, merchantId),
+  ]);
+  const sumsByDate = groupSumsByDate(rows);
   return {
-    ...sumTotals(rows),
-    series: [...rowsByInterval].map(([intervalStart, intervalRows]) => ({
-      startDate: intervalStart,
-      ...sumTotals(intervalRows),
+    ...query,
+    ...calculateFigures(addSums(rows)),
+    firstSaleDate,
+    series: intervals.map(range => ({
+      ...range,
+      ...(sumsByDate.get(range.startDate) ?? ZERO_SUMS),
     })),
     byMethod: SALE_METHODS.map(method => ({
       method,
-      ...sumTotals(rows.filter(row => row.method === method)),
-    })).filter(totals => totals.saleCount > 0),
+      ...addSums(rows.filter(row => row.method === method)),
+    })).filter(sums => sums.saleCount > 0),
+    previous: { ...previousRange, ...previousSums },
   };
 }

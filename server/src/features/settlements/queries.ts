@@ -32,7 +32,7 @@ export async function listMerchantIdsWithDueSales(
 }
 
 /**
- * Assigns the selected sales to a new settlement and removes them from the rollup's receivables.
+ * Assigns the selected sales to a new settlement and moves them from receivable to settled totals.
  * Returns undefined, and writes nothing, when no sale is selected.
  */
 export async function insertSettlement(
@@ -59,11 +59,16 @@ export async function insertSettlement(
       ) as settled
       where (totals.merchant_id, totals.date, totals.method, totals.status)
         = (${merchantId}, settled.date, settled.method, settled.status)
+    ), updated_settlement_totals as (
+      insert into settlement_daily_totals as totals
+      select ${merchantId}, ${settlementDate}, date, sum(net_cents) from settled_sales group by date
+      on conflict (merchant_id, settlement_date, payment_date)
+        do update set net_cents = totals.net_cents + excluded.net_cents
     )
     insert into settlements (
-      id, merchant_id, settlement_date, created_at,
+      id, merchant_id, settlement_date, created_at, is_instant,
       sale_count, buyer_total_cents, fee_cents, net_cents)
-    select ${settlementId}, ${merchantId}, ${settlementDate}, ${now},
+    select ${settlementId}, ${merchantId}, ${settlementDate}, ${now}, ${saleId !== undefined},
       count(*), sum(buyer_total_cents), sum(fee_cents), sum(net_cents)
     from settled_sales having count(*) > 0
     returning *`.execute(transaction);
