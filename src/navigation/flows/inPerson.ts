@@ -1,1 +1,7 @@
-export const inPersonScreens = {};
+import { FeeTableScreen } from '../../view/screens/paymentSettings/FeeTableScreen';
+import { PaymentSettingsScreen } from '../../view/screens/paymentSettings/PaymentSettingsScreen';
+
+export const inPersonScreens = {
+  PaymentSettings: PaymentSettingsScreen,
+  FeeTable: FeeTableScreen,
+};

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Percent from 'lucide-react-native/icons/percent';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ListCard, ListRow, Screen, SectionLabel } from '../../../design-system';
+import { usePricing } from '../../../hooks/charge/usePricing';
+import { useSettingsEditor } from '../../../hooks/paymentSettings/useSettingsEditor';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { getErrorMessage } from '../../../shared/i18n/getErrorMessage';
+import { OfflineBanner } from '../../elements/OfflineBanner';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { PricingPlaceholder } from '../charge/PricingPlaceholder';
+import { ChargeDefaults } from './ChargeDefaults';
+import { MethodSwitches, type SettingsSectionProps } from './MethodSwitches';
+
+function SettingsBanner({ saveError }: { saveError: Error | null }): ReactElement {
+  const { t } = useTranslation();
+  if (!saveError) {
+    return <OfflineBanner />;
+  }
+  return (
+    <Banner
+      tone="error"
+      icon={CircleAlert}
+      title={t('paymentSettings.saveFailed')}
+      message={getErrorMessage(saveError, t)}
+    />
+  );
+}
+
+function SettingsLinks(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon={Percent}
+        title={t('paymentSettings.fees.title')}
+        subtitle={t('paymentSettings.fees.subtitle')}
+        hasChevron
+        onPress={() => navigation.navigate('FeeTable')}
+      />
+    </ListCard>
+  );
+}
+
+function SettingsSections(sectionProps: SettingsSectionProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel label={t('paymentSettings.sections.methods')} />
+      <MethodSwitches {...sectionProps} />
+      <SectionLabel label={t('paymentSettings.sections.defaults')} />
+      <ChargeDefaults {...sectionProps} />
+      <SectionLabel label={t('paymentSettings.sections.links')} />
+      <SettingsLinks />
+    </>
+  );
+}
+
+export function PaymentSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const pricingQuery = usePricing();
+  const { pendingChanges, saveError, saveChange } = useSettingsEditor();
+  const { pricing } = pricingQuery;
+
+  return (
+    <Screen
+      width="form"
+      header={
+        <ScreenHeader title={t('paymentSettings.title')} subtitle={t('paymentSettings.subtitle')} />
+      }
+      banner={<SettingsBanner saveError={saveError} />}
+      onRefresh={pricingQuery.refetch}
+    >
+      {pricing ? (
+        <SettingsSections
+          pricing={{ ...pricing, settings: { ...pricing.settings, ...pendingChanges } }}
+          isDisabled={isOffline}
+          onChange={saveChange}
+        />
+      ) : (
+        <PricingPlaceholder query={pricingQuery} />
+      )}
+    </Screen>
+  );
+}
