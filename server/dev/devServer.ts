@@ -6,6 +6,7 @@ import { createApp } from '../src/createApp';
 import { connectDatabase } from '../src/database/connection';
 import type { Dependencies } from '../src/dependencies';
 import { createDocumentStore } from '../src/documentStore';
+import { NotificationWatcher } from '../src/features/notifications/NotificationWatcher';
 import { bindServer, closeServer } from '../src/http/server';
 import { createProcessorClient } from '../src/processor/client';
 import { getDocumentDirectory } from './databases';
@@ -50,8 +51,11 @@ const allowBrowserPreview = cors({
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const api = await bindServer(LOOPBACK_HOST, options.port);
   const processor = await bindServer(LOOPBACK_HOST, options.processorPort);
+  const { pool, database } = connectDatabase(options.databaseUrl, options.logger);
   const dependencies: Dependencies = {
-    ...connectDatabase(options.databaseUrl, options.logger),
+    pool,
+    database,
+    notificationWatcher: new NotificationWatcher(database, options.logger),
     processor: createProcessorClient({
       ...SIMULATOR_CREDENTIALS,
       url: processor.url,
@@ -84,9 +88,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     simulator,
     processorRecords,
     stop: async () => {
+      dependencies.notificationWatcher.stop();
       await closeServer(api.server);
       await closeServer(processor.server);
-      await dependencies.pool.end();
+      await pool.end();
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/connection';
 import type { DocumentStore } from './documentStore';
+import type { NotificationWatcher } from './features/notifications/NotificationWatcher';
 import type { PinKeys } from './features/pin/pinHash';
 import type { ProcessorClient } from './processor/client';
 
@@ -12,6 +13,7 @@ export interface Dependencies {
   database: Database;
   processor: ProcessorClient;
   documentStore: DocumentStore;
+  notificationWatcher: NotificationWatcher;
   clock: Clock;
   logger: Logger;
   pinKeys: PinKeys;

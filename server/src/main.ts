@@ -5,6 +5,7 @@ import { createApp } from './createApp';
 import { connectDatabase } from './database/connection';
 import type { Dependencies } from './dependencies';
 import { createDocumentStore } from './documentStore';
+import { NotificationWatcher } from './features/notifications/NotificationWatcher';
 import { bindServer, closeServer } from './http/server';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
@@ -12,8 +13,11 @@ import { createProcessorClient } from './processor/client';
 
 const config = loadConfig(serverConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);
+const { pool, database } = connectDatabase(config.DATABASE_URL, logger);
 const dependencies: Dependencies = {
-  ...connectDatabase(config.DATABASE_URL, logger),
+  pool,
+  database,
+  notificationWatcher: new NotificationWatcher(database, logger),
   processor: createProcessorClient({
     url: config.PROCESSOR_URL,
     apiKey: config.PROCESSOR_API_KEY,
@@ -35,6 +39,7 @@ server.on('request', app);
 logger.info({ url }, 'server started');
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+dependencies.notificationWatcher.stop();
 await Promise.all([closeServer(server), worker.stop()]);
-await dependencies.pool.end();
+await pool.end();
 logger.info('server stopped');

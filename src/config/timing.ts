@@ -7,3 +7,7 @@ export const HEALTH_CHECK_TIMEOUT_MS = 5_000;
 
 /** Interval between health checks while the server is unreachable. */
 export const HEALTH_CHECK_INTERVAL_MS = 3_000;
+
+/** Delay after a failed notification poll. It doubles with each further failure, up to the maximum. */
+export const POLL_RETRY_DELAY_MS = 1_000;
+export const MAX_POLL_RETRY_DELAY_MS = 30_000;

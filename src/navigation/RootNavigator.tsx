@@ -7,8 +7,10 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { useMerchantQuery } from '../hooks/session/useMerchant';
 import { useAppSelector } from '../shared/redux/hooks';
 import { navigationRef } from './navigationRef';
+import { NotificationReceiver } from './NotificationReceiver';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
@@ -23,13 +25,17 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator(): ReactElement {
   const sessionStatus = useAppSelector(state => state.session.status);
+  const { data: merchant } = useMerchantQuery();
   return (
-    <Navigation
-      // Unmounts a finished session's screens at once. Their data is gone, so they cannot animate out.
-      key={sessionStatus}
-      ref={navigationRef}
-      initialState={sessionStatus === 'expired' ? SIGN_IN_STATE : undefined}
-      theme={useNavigationTheme()}
-    />
+    <>
+      {sessionStatus === 'signedIn' && merchant && <NotificationReceiver merchant={merchant} />}
+      <Navigation
+        // Unmounts a finished session's screens at once. Their data is gone, so they cannot animate out.
+        key={sessionStatus}
+        ref={navigationRef}
+        initialState={sessionStatus === 'expired' ? SIGN_IN_STATE : undefined}
+        theme={useNavigationTheme()}
+      />
+    </>
   );
 }

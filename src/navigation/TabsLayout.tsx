@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNotificationPresses } from '../hooks/notifications/useNotificationPresses';
 import { useResumePaymentAttempts } from '../hooks/payments/useResumePaymentAttempts';
 
 interface TabsLayoutProps {
@@ -8,6 +9,7 @@ interface TabsLayoutProps {
 /** Mounted for as long as an active merchant is signed in: the place for session-wide hooks. */
 function TabsLayout({ children }: TabsLayoutProps): ReactElement {
   useResumePaymentAttempts();
+  useNotificationPresses();
   return children;
 }
 

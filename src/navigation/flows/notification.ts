@@ -1,1 +1,5 @@
-export const notificationScreens = {};
+import { InboxScreen } from '../../view/screens/notifications/InboxScreen';
+
+export const notificationScreens = {
+  Inbox: InboxScreen,
+};

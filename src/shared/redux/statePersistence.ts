@@ -1,14 +1,15 @@
 import type { StorageService, Unsubscribe } from '../../services/device/types';
+import { notificationPositionUpdated } from './notificationPositionSlice';
 import { pinLockUpdated } from './pinLockSlice';
 import { preferencesUpdated } from './preferencesSlice';
 import type { AppStore, RootState } from './store';
 
 const STORAGE_KEY = 'appState';
 
-type PersistedState = Pick<RootState, 'preferences' | 'pinLock'>;
+type PersistedState = Pick<RootState, 'preferences' | 'pinLock' | 'notificationPosition'>;
 
-function serializeState({ preferences, pinLock }: PersistedState): string {
-  return JSON.stringify({ preferences, pinLock });
+function serializeState({ preferences, pinLock, notificationPosition }: PersistedState): string {
+  return JSON.stringify({ preferences, pinLock, notificationPosition });
 }
 
 export async function restoreState(store: AppStore, storage: StorageService): Promise<void> {
@@ -16,9 +17,10 @@ export async function restoreState(store: AppStore, storage: StorageService): Pr
   if (json === null) {
     return;
   }
-  const { preferences, pinLock }: PersistedState = JSON.parse(json);
+  const { preferences, pinLock, notificationPosition }: PersistedState = JSON.parse(json);
   store.dispatch(preferencesUpdated(preferences));
   store.dispatch(pinLockUpdated(pinLock.lockedUntil));
+  store.dispatch(notificationPositionUpdated(notificationPosition.lastSequenceNumber));
 }
 
 export function persistState(store: AppStore, storage: StorageService): Unsubscribe {

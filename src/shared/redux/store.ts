@@ -10,11 +10,18 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Persister } from '@tanstack/react-query-persist-client';
 import type { DeviceServices } from '../../services/device/types';
 import { chargeDraftSlice } from './chargeDraftSlice';
+import { notificationPositionSlice } from './notificationPositionSlice';
 import { pinLockSlice } from './pinLockSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(chargeDraftSlice, pinLockSlice, preferencesSlice, sessionSlice);
+const rootReducer = combineSlices(
+  chargeDraftSlice,
+  notificationPositionSlice,
+  pinLockSlice,
+  preferencesSlice,
+  sessionSlice,
+);
 
 export interface StoreDependencies {
   deviceServices: DeviceServices;

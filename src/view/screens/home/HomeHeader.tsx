@@ -1,8 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Header, SPACING, Touchable } from '../../../design-system';
+import { Avatar, Header, IconButton, SPACING, Touchable } from '../../../design-system';
+import { useInbox } from '../../../hooks/notifications/useInbox';
 import { useMerchant } from '../../../hooks/session/useMerchant';
+
+function InboxButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { unreadCount } = useInbox();
+  const hasUnread = unreadCount > 0;
+  return (
+    <IconButton
+      icon={Bell}
+      label={
+        hasUnread
+          ? t('notifications.titleWithUnread', { count: unreadCount })
+          : t('notifications.title')
+      }
+      hasIndicator={hasUnread}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
+}
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +46,7 @@ export function HomeHeader(): ReactElement {
           <Avatar name={isPerson ? legalName : shopName} />
         </Touchable>
       }
+      trailing={<InboxButton />}
     />
   );
 }

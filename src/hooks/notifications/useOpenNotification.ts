@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AccountNotification } from '../../services/api/schema.generated';
+import { useMarkNotificationsRead } from './useInbox';
+
+export type NotificationTarget = Pick<AccountNotification, 'type' | 'subjectId' | 'sequenceNumber'>;
+
+/** Returns the function that opens a notification's subject and marks the notification as read. */
+export function useOpenNotification(): (target: NotificationTarget) => void {
+  const navigation = useNavigation();
+  const markRead = useMarkNotificationsRead();
+
+  function openSubject({ type, subjectId }: NotificationTarget): void {
+    if (subjectId === null) {
+      return navigation.navigate('Inbox');
+    }
+    switch (type) {
+      case 'sale_paid':
+        return navigation.navigate('SaleDetail', { saleId: subjectId });
+      case 'money_received':
+      case 'transfer_failed':
+      case 'transfer_reversed':
+        return navigation.navigate('MovementReceipt', { movementId: subjectId });
+      default:
+        return navigation.navigate('Inbox');
+    }
+  }
+
+  return target => {
+    const { sequenceNumber } = target;
+    markRead.mutate({ firstSequenceNumber: sequenceNumber, lastSequenceNumber: sequenceNumber });
+    openSubject(target);
+  };
+}
