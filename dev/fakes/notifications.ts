@@ -16,7 +16,17 @@ export interface FakeNotifications extends NotificationService {
 export function createFakeNotifications(settings: FakeDeviceSettings): FakeNotifications {
   const displayed: LocalNotification[] = [];
   const displays = createEmitter<LocalNotification>();
-  const presses = createEmitter<NotificationData>();
+  const pressListeners = new Set<(data: NotificationData) => void>();
+  const undeliveredPresses: NotificationData[] = [];
+
+  function deliverPresses(): void {
+    if (pressListeners.size > 0) {
+      undeliveredPresses
+        .splice(0)
+        .forEach(data => pressListeners.forEach(listener => listener(data)));
+    }
+  }
+
   return {
     ...createFakePermission(settings, 'notificationPermission'),
     async display(notification) {
@@ -25,9 +35,21 @@ export function createFakeNotifications(settings: FakeDeviceSettings): FakeNotif
         displays.emit(notification);
       }
     },
-    subscribeToPresses: presses.subscribe,
+    async dismissAll() {
+      displayed.length = 0;
+    },
+    subscribeToPresses(listener) {
+      pressListeners.add(listener);
+      deliverPresses();
+      return () => {
+        pressListeners.delete(listener);
+      };
+    },
     displayed,
-    press: notification => presses.emit(notification.data),
+    press(notification) {
+      undeliveredPresses.push(notification.data);
+      deliverPresses();
+    },
     subscribeToDisplays: displays.subscribe,
   };
 }

@@ -189,6 +189,8 @@ export interface LocalNotification {
 export interface NotificationService extends PermissionService {
   /** Shows nothing unless the permission is granted. */
   display(notification: LocalNotification): Promise<void>;
+  /** Removes the app's notifications from the system tray. */
+  dismissAll(): Promise<void>;
   /** A press that happened with no listener, such as the one that launched the app, is replayed. */
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
 }

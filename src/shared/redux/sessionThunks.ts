@@ -37,6 +37,7 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
       deviceServices.keychain.clearToken(),
       deviceServices.biometricLock.disable(),
       deviceServices.files.clearCache(),
+      deviceServices.notifications.dismissAll(),
       queryPersister.removeClient(),
     ]);
   };

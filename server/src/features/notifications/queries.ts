@@ -1,7 +1,21 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Statement } from '../../database/statements';
-import type { AccountNotification, NotificationRange, NotificationType } from './schemas';
+import type { AccountNotification, NotificationRange } from './schemas';
+
+export const NOTIFICATION_TYPES = [
+  'sale_paid',
+  'sales_settled',
+  'money_received',
+  'transfer_failed',
+  'transfer_reversed',
+  'application_approved',
+  'application_rejected',
+  'account_blocked',
+  'account_unblocked',
+  'recovery_requested',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 interface NewNotification {
   accountId: string;

@@ -1,21 +1,8 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination';
+import { NOTIFICATION_TYPES } from './queries';
 
-const notificationTypeSchema = z
-  .enum([
-    'sale_paid',
-    'sales_settled',
-    'money_received',
-    'transfer_failed',
-    'transfer_reversed',
-    'application_approved',
-    'application_rejected',
-    'account_blocked',
-    'account_unblocked',
-    'recovery_requested',
-  ])
-  .meta({ id: 'NotificationType' });
-export type NotificationType = z.infer<typeof notificationTypeSchema>;
+const notificationTypeSchema = z.enum(NOTIFICATION_TYPES).meta({ id: 'NotificationType' });
 
 const notificationSchema = z
   .object({

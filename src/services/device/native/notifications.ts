@@ -55,6 +55,7 @@ export function createNotifications(storage: StorageService): NotificationServic
         ios: { sound: 'default' },
       });
     },
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
     subscribeToPresses: registerPressHandlers(),
   };
 }
