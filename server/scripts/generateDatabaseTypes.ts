@@ -17,7 +17,7 @@ try {
     customImports: {
       Address: '../features/merchants/schemas',
       DeclineReason: '../processor/cards',
-      Destination: '../ledger/movement',
+      Destination: '../ledger/destination',
       FailureReason: '../ledger/movement',
       NotificationType: '../features/notifications/queries',
       Payee: '../features/outgoing/payee',

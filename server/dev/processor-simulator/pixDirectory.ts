@@ -1,4 +1,5 @@
-import type { PixKeyLookupRequest, PixKeyOwner } from '../../src/processor/pixDirectory';
+import type { AccountHolder } from '../../src/processor/accountHolder';
+import type { PixKeyCall } from '../../src/processor/pixDirectory';
 import type { Simulator } from './Simulator';
 
 export const OWNER_BY_PIX_KEY = {
@@ -17,14 +18,12 @@ export const OWNER_BY_PIX_KEY = {
   // The same eleven digits are one person's CPF and another's mobile number.
   '11987654374': { name: 'Helena Duarte', taxId: '11987654374', bankName: 'Santander' },
   '+5511987654374': { name: 'Otávio Lins', taxId: '12345678909', bankName: 'Banco Inter' },
-} satisfies Record<string, PixKeyOwner>;
+} satisfies Record<string, AccountHolder>;
 
 export function simulatePixDirectory(simulator: Simulator): void {
-  const owners = new Map<string, PixKeyOwner>(Object.entries(OWNER_BY_PIX_KEY));
+  const owners = new Map<string, AccountHolder>(Object.entries(OWNER_BY_PIX_KEY));
 
-  simulator.addCall('/pix-keys/lookup', ({ pixKey }: PixKeyLookupRequest) =>
-    owners.get(pixKey.value),
-  );
+  simulator.addCall('/pix-keys/lookup', ({ pixKey }: PixKeyCall) => owners.get(pixKey.value));
   simulator.addSection(() => ({
     title: 'Pix keys at other banks',
     description: 'Any other key outside Tilim is not registered.',

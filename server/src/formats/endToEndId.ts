@@ -17,3 +17,8 @@ export function createEndToEndId(institutionCode: string, now: Date): string {
   ).join('');
   return `E${institutionCode}${utcMinute}${suffix}`;
 }
+
+/** Returns the identifier of a Pix return, which has the same layout but starts with `D`. */
+export function createPixReturnId(institutionCode: string, now: Date): string {
+  return `D${createEndToEndId(institutionCode, now).slice(1)}`;
+}

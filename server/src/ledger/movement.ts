@@ -15,18 +15,6 @@ export const failureReasonSchema = z
   .meta({ id: 'FailureReason' });
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 
-export const pixKeyTypeSchema = z
-  .enum(['cpf', 'cnpj', 'email', 'phone', 'random'])
-  .meta({ id: 'PixKeyType' });
-
-export const pixKeySchema = z.object({ type: pixKeyTypeSchema, value: z.string() });
-
-/** Where an outgoing movement goes. It is stored, so that a payout can be sent again. */
-export const destinationSchema = z
-  .discriminatedUnion('kind', [z.object({ kind: z.literal('pix'), pixKey: pixKeySchema })])
-  .meta({ id: 'Destination' });
-export type Destination = z.infer<typeof destinationSchema>;
-
 export type MovementRow = Selectable<Movements>;
 
 type MovementFields = Pick<MovementRow, 'accountId' | 'type' | 'amountCents' | 'createdAt'> &

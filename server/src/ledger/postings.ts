@@ -42,14 +42,15 @@ function listMovementValues(movement: MovementRow): unknown[] {
  * Returns SQL that adds amount $3 to account $2 at time $4 and writes the entries of movement $1:
  * the account's, and the opposite one in `counterAccountSql` unless that is null.
  */
-function buildPostingSql(blockedChangeSql: string, counterAccountSql: string): string {
+function buildPostingSql(counterAccountSql: string, ...extraAssignments: string[]): string {
+  const assignments = [
+    'balance_cents = balance_cents + $3',
+    'last_posted_at = greatest(last_posted_at, $4)',
+    ...extraAssignments,
+  ];
   return `
     with account as (
-      update accounts set
-        balance_cents = balance_cents + $3,
-        blocked_cents = blocked_cents + ${blockedChangeSql},
-        last_posted_at = greatest(last_posted_at, $4)
-      where id = $2
+      update accounts set ${assignments.join(', ')} where id = $2
       returning balance_cents, last_posted_at as occurred_at
     ), entries as (
       insert into ledger_entries (
@@ -61,9 +62,14 @@ function buildPostingSql(blockedChangeSql: string, counterAccountSql: string): s
     )`;
 }
 
-const POST_MOVEMENT = `${buildPostingSql('0', '$20')} ${INSERT_MOVEMENT}`;
+const POST_MOVEMENT = `${buildPostingSql('$20')} ${INSERT_MOVEMENT}`;
 
-const COMPLETE_MOVEMENT = `${buildPostingSql('$3', "'clearing'")}
+const POST_REVERSAL = `${buildPostingSql(
+  "'clearing'",
+  'unclaimed_cents = unclaimed_cents + case when closed_at is null then 0 else $3 end',
+)} ${INSERT_MOVEMENT}`;
+
+const COMPLETE_MOVEMENT = `${buildPostingSql("'clearing'", 'blocked_cents = blocked_cents + $3')}
   update movements set status = 'completed', occurred_at = (select occurred_at from account)
   where id = $1`;
 
@@ -125,7 +131,8 @@ export function buildRelease(
 
 /**
  * Credits back `movement`, which the caller has locked and found completed. The credit is a second
- * `reversed` movement dated `now`, so that each day of the statement still adds up.
+ * `reversed` movement dated `now`, so that each day of the statement still adds up. It is the only
+ * posting that a closed account accepts.
  */
 export function buildReversal(
   movement: MovementRow,
@@ -145,7 +152,7 @@ export function buildReversal(
     createdAt: now,
   });
   return [
-    buildPosting(credit, 'clearing'),
+    { name: 'postReversal', text: POST_REVERSAL, values: listMovementValues(credit) },
     {
       name: 'reverseMovement',
       text: `update movements set status = 'reversed', failure_reason = $2 where id = $1`,

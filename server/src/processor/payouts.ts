@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { failureReasonSchema, type Destination } from '../ledger/movement';
+import type { Destination } from '../ledger/destination';
+import { failureReasonSchema } from '../ledger/movement';
 import type { ProcessorClient } from './client';
 
 export const payoutResultSchema = z.discriminatedUnion('status', [

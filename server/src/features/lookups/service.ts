@@ -2,7 +2,7 @@ import { createId } from '../../database/ids';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { consumeAttempt, type RateLimit } from '../../http/rateLimit';
-import type { Destination } from '../../ledger/movement';
+import type { Destination } from '../../ledger/destination';
 import type { SessionMerchant } from '../auth/queries';
 import { requireActiveMerchant } from '../merchants/service';
 import type { Payee } from '../outgoing/payee';
@@ -29,13 +29,18 @@ export async function authorizeLookup(
   await consumeAttempt(pool, LOOKUP_RATE_LIMIT, merchant.id);
 }
 
-/** Stores the payee that a merchant is about to be shown, and returns its `lookupId`. */
+/**
+ * Stores the payee that a merchant is about to be shown, and returns its `lookupId`. The lookup
+ * expires after an hour, or at `validUntil` if that is earlier.
+ */
 export async function saveLookup(
   { database, clock }: Dependencies,
   lookup: Pick<LookupRow, 'merchantId' | 'payee' | 'fixedAmountCents'>,
+  validUntil?: Date,
 ): Promise<string> {
   const id = createId();
-  const expiresAt = new Date(clock.now().getTime() + LOOKUP_LIFETIME_MS);
+  const lifetimeEnd = new Date(clock.now().getTime() + LOOKUP_LIFETIME_MS);
+  const expiresAt = validUntil && validUntil < lifetimeEnd ? validUntil : lifetimeEnd;
   await insertLookup(database, { ...lookup, id, expiresAt });
   return id;
 }

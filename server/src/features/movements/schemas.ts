@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { pageQuerySchema, periodSchema } from '../../http/pagination';
-import { destinationSchema, failureReasonSchema } from '../../ledger/movement';
+import { destinationSchema } from '../../ledger/destination';
+import { failureReasonSchema } from '../../ledger/movement';
 
-const movementTypeSchema = z
+export const movementTypeSchema = z
   .enum([
     'pix_in',
     'pix_out',
@@ -39,6 +40,7 @@ export const movementSchema = z
       .uuid()
       .nullable()
       .describe('Set on the credit of a reversal: a second `reversed` movement of the same type.'),
+    returnMovementId: z.uuid().nullable().describe('The pending or completed return of a Pix.'),
     failureReason: failureReasonSchema.or(z.null()),
     scheduledFor: z.date().nullable().describe('Set while the movement waits to be sent.'),
     createdAt: z.date(),
@@ -49,8 +51,21 @@ export const movementSchema = z
   .meta({ id: 'Movement' });
 export type Movement = z.infer<typeof movementSchema>;
 
+export const directionSchema = z.enum(['in', 'out']).meta({ id: 'MovementDirection' });
+
+export const movementFilterSchema = periodSchema.extend({
+  direction: directionSchema.optional(),
+  type: z
+    .string()
+    .transform(text => [...new Set(text.split(','))])
+    .pipe(z.array(movementTypeSchema))
+    .optional()
+    .describe('One MovementType, or several separated by commas.'),
+});
+export type MovementFilter = z.infer<typeof movementFilterSchema>;
+
 export const movementListQuerySchema = pageQuerySchema.extend({
-  ...periodSchema.shape,
+  ...movementFilterSchema.shape,
   idempotencyKey: z.uuid().optional(),
 });
 export type MovementListQuery = z.infer<typeof movementListQuerySchema>;

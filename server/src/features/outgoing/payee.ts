@@ -1,6 +1,8 @@
 import { maskTaxId } from '../../formats/taxId';
-import type { Destination } from '../../ledger/movement';
+import type { Destination } from '../../ledger/destination';
+import type { AccountHolder } from '../../processor/accountHolder';
 import { INSTITUTION } from '../accounts/institution';
+import type { Recipient } from './schemas';
 
 export interface Counterparty {
   counterpartyName: string;
@@ -9,7 +11,9 @@ export interface Counterparty {
 }
 
 /** Who receives an outgoing payment, and how it reaches them. */
-export interface Payee extends Counterparty {
+export interface Payee extends Omit<Counterparty, 'counterpartyName'> {
+  /** Null only for the return of a Pix sale whose payer the processor did not name. */
+  counterpartyName: string | null;
   destination: Destination;
   /** Set for a Tilim account, which is paid without the processor. */
   counterpartyAccountId?: string;
@@ -22,5 +26,17 @@ export function describeAccountHolder(holder: { legalName: string; taxId: string
     counterpartyName: holder.legalName,
     counterpartyDoc: maskTaxId(holder.taxId),
     counterpartyBank: INSTITUTION.name,
+  };
+}
+
+export function describeExternalHolder({ name, taxId, bankName }: AccountHolder): Counterparty {
+  return { counterpartyName: name, counterpartyDoc: maskTaxId(taxId), counterpartyBank: bankName };
+}
+
+export function toRecipient(counterparty: Counterparty): Recipient {
+  return {
+    name: counterparty.counterpartyName,
+    maskedTaxId: counterparty.counterpartyDoc,
+    bankName: counterparty.counterpartyBank,
   };
 }

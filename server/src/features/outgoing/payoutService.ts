@@ -1,6 +1,7 @@
 import { enqueueJobs } from '../../database/jobQueue';
 import { executeStatement, type Statement } from '../../database/statements';
 import type { Dependencies } from '../../dependencies';
+import { getTedSchedule } from '../../formats/tedSchedule';
 import type { MovementRow } from '../../ledger/movement';
 import { buildCompletion, buildRelease, buildReversal } from '../../ledger/postings';
 import {
@@ -10,6 +11,7 @@ import {
   type PayoutResult,
 } from '../../processor/payouts';
 import { callWithRecovery } from '../../processor/recovery';
+import { getMerchant } from '../merchants/queries';
 import { lockMovement } from '../movements/queries';
 import { buildNotificationInsert } from '../notifications/queries';
 import { findPendingPayout, listPendingPayoutIds, type Payout } from './queries';
@@ -52,6 +54,12 @@ function buildTransition(movement: MovementRow, result: PayoutResult, now: Date)
   return [];
 }
 
+/** Only a movement that was sent to another bank has a result at the processor. */
+function isPayout(movement: MovementRow): boolean {
+  const { amountCents, destination, counterpartyAccountId, scheduledFor } = movement;
+  return amountCents < 0 && destination !== null && !counterpartyAccountId && !scheduledFor;
+}
+
 /** Records a result from a response, a status lookup or a webhook. */
 export async function applyPayoutResult(
   { database, clock }: Dependencies,
@@ -59,8 +67,7 @@ export async function applyPayoutResult(
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
     const movement = await lockMovement(transaction, result.reference);
-    // Only an outgoing movement to another bank has a result at the processor.
-    if (!movement?.destination || movement.counterpartyAccountId) {
+    if (!movement || !isPayout(movement)) {
       return;
     }
     for (const statement of buildTransition(movement, result, clock.now())) {
@@ -81,29 +88,40 @@ function buildPayoutRequest(payout: Payout): PayoutRequest {
   };
 }
 
+async function sendPayout(dependencies: Dependencies, payout: Payout): Promise<void> {
+  const result = await createPayout(dependencies.processor, buildPayoutRequest(payout));
+  await applyPayoutResult(dependencies, result);
+}
+
 /** Sends a payout whose amount is already held, and records the result. */
 export async function submitPayout(dependencies: Dependencies, payout: Payout): Promise<void> {
-  await callWithRecovery(
-    dependencies,
-    { name: 'resolvePayout', subjectId: payout.id },
-    async () => {
-      const result = await createPayout(dependencies.processor, buildPayoutRequest(payout));
-      await applyPayoutResult(dependencies, result);
-    },
+  await callWithRecovery(dependencies, { name: 'resolvePayout', subjectId: payout.id }, () =>
+    sendPayout(dependencies, payout),
   );
 }
 
-/** Asks for the result of a pending payout, and sends it again if the processor never got it. */
+async function canSendPayout({ database, clock }: Dependencies, payout: Payout): Promise<boolean> {
+  const { status } = await getMerchant(database, payout.merchantId);
+  const isWindowOpen = payout.type !== 'ted_out' || getTedSchedule(clock.now()).immediate;
+  return status === 'active' && isWindowOpen;
+}
+
+/**
+ * Asks for the result of a pending payout, and sends it if the processor never got it. One that may
+ * not be sent now stays held instead of failing, because an earlier request can still arrive.
+ */
 export async function resolvePayout(dependencies: Dependencies, movementId: string): Promise<void> {
   const { database, processor } = dependencies;
   const payout = await findPendingPayout(database, movementId);
   if (!payout) {
     return;
   }
-  const result =
-    (await findPayout(processor, movementId)) ??
-    (await createPayout(processor, buildPayoutRequest(payout)));
-  await applyPayoutResult(dependencies, result);
+  const knownResult = await findPayout(processor, movementId);
+  if (knownResult) {
+    await applyPayoutResult(dependencies, knownResult);
+  } else if (await canSendPayout(dependencies, payout)) {
+    await sendPayout(dependencies, payout);
+  }
 }
 
 export async function enqueuePendingPayouts({ database }: Dependencies): Promise<void> {

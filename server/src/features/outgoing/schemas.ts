@@ -4,7 +4,7 @@ import { createTextSchema } from '../../http/validation';
 import { IDEMPOTENCY_ERROR_CODES } from '../idempotency/service';
 import { PIN_ERROR_CODES, pinSchema } from '../pin/schemas';
 
-const MAX_TRANSFER_CENTS = 999_999_999;
+export const MAX_TRANSFER_CENTS = 999_999_999;
 
 export const transferAmountSchema = z.int().min(1).max(MAX_TRANSFER_CENTS);
 
@@ -15,6 +15,13 @@ export const outgoingRequestSchema = confirmationSchema.extend({
   amountCents: transferAmountSchema,
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).optional(),
 });
+
+export const recipientSchema = z.object({
+  name: z.string(),
+  maskedTaxId: z.string().nullable(),
+  bankName: z.string().nullable(),
+});
+export type Recipient = z.infer<typeof recipientSchema>;
 
 export const OUTGOING_ERROR_CODES = [
   ...IDEMPOTENCY_ERROR_CODES,

@@ -23,7 +23,6 @@ export interface OutgoingPayment {
   endToEndId?: string;
   /** When set, the amount is held until a job sends the payment at that time. */
   scheduledFor?: Date | null;
-  originalMovementId?: string;
 }
 
 interface OutgoingOperation {
@@ -34,10 +33,13 @@ interface OutgoingOperation {
   resolvePayment(): Promise<OutgoingPayment>;
 }
 
-export function requireOtherAccount(
-  merchant: SessionMerchant,
-  accountId: string | undefined,
-): void {
+/** A return is a `refund` on both sides, so that it cannot be returned in turn. */
+const CREDIT_TYPE_BY_DEBIT_TYPE: Partial<Record<MovementType, MovementType>> = {
+  p2p_out: 'p2p_in',
+  pix_out: 'pix_in',
+};
+
+function requireOtherAccount(merchant: SessionMerchant, accountId: string | undefined): void {
   if (accountId === merchant.accountId) {
     throw new ApiError('transfer_to_self', "the recipient is the sender's own account");
   }
@@ -52,10 +54,11 @@ function buildInternalTransfer(
     ...describeAccountHolder(sender),
     counterpartyAccountId: sender.accountId,
     accountId: recipientAccountId,
-    type: debit.type === 'p2p_out' ? 'p2p_in' : 'pix_in',
+    type: CREDIT_TYPE_BY_DEBIT_TYPE[debit.type] ?? debit.type,
     amountCents: -debit.amountCents,
     description: debit.description,
     endToEndId: debit.endToEndId,
+    destination: debit.type === 'pix_out' ? debit.destination : null,
     createdAt: debit.createdAt,
   });
   const notification = buildNotificationInsert({
@@ -70,7 +73,7 @@ function buildInternalTransfer(
 }
 
 /** The balance is checked by a constraint under the account's row lock, never by a prior read. */
-function translateConstraintError(error: unknown): never {
+function translateConstraintError(error: unknown, type: MovementType): never {
   if (violatesConstraint(error, 'accounts_sufficient_balance')) {
     throw new ApiError('insufficient_balance', 'amountCents exceeds the available balance');
   }
@@ -78,7 +81,8 @@ function translateConstraintError(error: unknown): never {
     throw new ApiError('recipient_not_found', "the recipient's account is closed");
   }
   if (violatesConstraint(error, 'movements_deduplication')) {
-    throw new ApiError('already_paid', 'a pending or completed movement already pays this');
+    const code = type === 'refund' ? 'pix_already_returned' : 'already_paid';
+    throw new ApiError(code, 'a pending or completed movement already pays this');
   }
   throw error;
 }
@@ -99,7 +103,6 @@ async function executePayment(
     description: payment.description || null,
     endToEndId: payment.endToEndId ?? null,
     scheduledFor: payment.scheduledFor ?? null,
-    originalMovementId: payment.originalMovementId ?? null,
     idempotencyKey: claim.key,
     createdAt: dependencies.clock.now(),
   });
@@ -107,10 +110,12 @@ async function executePayment(
     ? buildInternalTransfer(merchant, debit, internalAccountId)
     : [buildHold(debit)];
   const statements = [buildKeyInsert(claim, { movementId: debit.id }), ...postings];
-  await executeAtomically(dependencies.pool, statements).catch(translateConstraintError);
+  await executeAtomically(dependencies.pool, statements).catch(error =>
+    translateConstraintError(error, type),
+  );
 
   if (debit.status === 'completed' || debit.scheduledFor) {
-    return { ...debit, saleCount: null };
+    return { ...debit, saleCount: null, returnMovementId: null };
   }
   await submitPayout(dependencies, { ...debit, merchantId: merchant.id });
   return getMovement(dependencies.database, merchant.accountId, debit.id);

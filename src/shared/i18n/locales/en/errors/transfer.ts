@@ -6,4 +6,36 @@ export const transferErrors = {
   transfer_to_self: 'This is your own account. Choose another recipient.',
   lookup_expired: 'Too much time has passed. Go back and find the recipient again.',
   amount_is_fixed: "The amount of this payment can't be changed.",
+  invalid_pix_code: 'This Pix code is damaged. Copy it again or ask for a new one.',
+  pix_code_incomplete: 'Part of this Pix code is missing. Copy the whole code.',
+  pix_code_not_payable: "This code can't be paid with Pix.",
+  pix_code_expired: 'This Pix code has expired. Ask for a new one.',
+  pix_key_taken: 'This key is already registered. Delete it from the account that has it first.',
+  pix_key_limit_reached: "You've reached the limit of keys. Delete one to add another.",
+  pix_key_required: 'Add a Pix key to receive.',
+  wrong_confirmation_code: 'This code is wrong or has expired. Check it or ask for a new one.',
+  pix_not_returnable: 'Only a Pix that you received can be returned.',
+  pix_return_expired: 'A Pix can only be returned within 90 days.',
+  pix_already_returned: 'This Pix has already been returned.',
+  invalid_bank: 'Choose a bank from the list.',
+  invalid_branch: 'Enter the branch with up to 4 digits.',
+  invalid_account_number: 'Enter the account with its check digit, like 12345-6.',
+  invalid_holder_tax_id: "This CPF or CNPJ isn't valid. Check the digits.",
+  ted_not_cancelable: "This TED is no longer scheduled, so it can't be canceled.",
+  invalid_phone_or_tax_id: 'Enter a mobile number with its area code, a CPF or a CNPJ.',
+  bill_invalid_character: "A bill's code has only digits. Check what you typed.",
+  bill_wrong_length: 'The code has 47 digits, or 48 if it starts with 8.',
+  bill_unknown_value_identifier: 'The third digit is wrong. Check the start of the code.',
+  bill_wrong_block_1_check_digit:
+    "The check digit of the first block doesn't match. Check that block.",
+  bill_wrong_block_2_check_digit:
+    "The check digit of the second block doesn't match. Check that block.",
+  bill_wrong_block_3_check_digit:
+    "The check digit of the third block doesn't match. Check that block.",
+  bill_wrong_block_4_check_digit:
+    "The check digit of the fourth block doesn't match. Check that block.",
+  bill_wrong_general_check_digit:
+    "The general check digit doesn't match. Check the whole code, above all its end.",
+  bill_not_found: "This bill isn't registered. Check with whoever issued it.",
+  bill_expired: 'This bill can no longer be paid. Ask for a new one.',
 } as const;
