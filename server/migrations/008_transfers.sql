@@ -24,3 +24,11 @@ create table incoming_pix_payments (
 create table pix_key_removals (
   pix_key_id uuid primary key
 );
+
+-- Running sums of credits and of debits. A period's totals are the difference between two entries.
+alter table accounts
+  add column money_in_cents bigint not null default 0,
+  add column money_out_cents bigint not null default 0;
+alter table ledger_entries
+  add column money_in_after_cents bigint,
+  add column money_out_after_cents bigint;

@@ -45,20 +45,24 @@ function listMovementValues(movement: MovementRow): unknown[] {
 function buildPostingSql(counterAccountSql: string, ...extraAssignments: string[]): string {
   const assignments = [
     'balance_cents = balance_cents + $3',
+    'money_in_cents = money_in_cents + greatest($3, 0)',
+    'money_out_cents = money_out_cents - least($3, 0)',
     'last_posted_at = greatest(last_posted_at, $4)',
     ...extraAssignments,
   ];
   return `
     with account as (
       update accounts set ${assignments.join(', ')} where id = $2
-      returning balance_cents, last_posted_at as occurred_at
+      returning balance_cents, money_in_cents, money_out_cents, last_posted_at as occurred_at
     ), entries as (
       insert into ledger_entries (
-        movement_id, account_id, platform_account, amount_cents, balance_after_cents, posted_at)
-      select $1::uuid, $2, null, $3, balance_cents, occurred_at from account
+        movement_id, account_id, platform_account, amount_cents, posted_at,
+        balance_after_cents, money_in_after_cents, money_out_after_cents)
+      select $1::uuid, $2, null, $3, occurred_at, balance_cents, money_in_cents, money_out_cents
+      from account
       union all
-      select $1, null, ${counterAccountSql}::platform_account, -$3, null, occurred_at from account
-      where ${counterAccountSql} is not null
+      select $1, null, ${counterAccountSql}::platform_account, -$3, occurred_at, null, null, null
+      from account where ${counterAccountSql} is not null
     )`;
 }
 
