@@ -36,7 +36,7 @@ export function createSimulator(
     pairings: simulatePairings(simulator),
     authorizations: simulateCards(simulator),
     refunds: simulateRefunds(simulator),
-    ...simulateBanks(simulator),
+    ...simulateBanks(simulator, dependencies, payments),
   };
   return { simulator, processorRecords };
 }

@@ -7,6 +7,8 @@ const dynamicCodeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.enum(['paid', 'expired']) }),
   z.object({
     status: z.literal('payable'),
+    /** Set when the processor issued the code for a Tilim sale. */
+    merchantId: z.uuid().nullable(),
     recipient: accountHolderSchema,
     pixKey: pixKeySchema,
     txid: z.string(),

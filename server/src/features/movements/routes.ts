@@ -1,5 +1,10 @@
+import { getRequestLanguage } from '../../http/language';
+import { resolvePeriod } from '../../http/pagination';
+import { downloadSchema } from '../../http/route';
 import { defineMerchantRoute } from '../auth/merchantRoute';
+import { exportStatement } from './exportService';
 import {
+  movementFilterSchema,
   movementListQuerySchema,
   movementPageSchema,
   movementParamsSchema,
@@ -16,7 +21,21 @@ export const movementRoutes = [
     query: movementListQuerySchema,
     response: movementPageSchema,
     handleRequest: ({ dependencies, merchant, query }) =>
-      listMovements(dependencies.database, merchant, query),
+      listMovements(dependencies.database, merchant, resolvePeriod(query, dependencies.clock)),
+  }),
+  defineMerchantRoute({
+    operationId: 'exportMovements',
+    summary: 'Stream the whole filtered statement as CSV, in the language of Accept-Language',
+    method: 'get',
+    path: '/movements/export',
+    query: movementFilterSchema,
+    response: downloadSchema,
+    responseMediaType: 'text/csv',
+    handleRequest: async ({ dependencies, merchant, query, request }) =>
+      exportStatement(dependencies.database, merchant, {
+        filter: resolvePeriod(query, dependencies.clock),
+        language: getRequestLanguage(request),
+      }),
   }),
   defineMerchantRoute({
     operationId: 'getMovement',

@@ -12,7 +12,7 @@ export interface Counterparty {
 
 /** Who receives an outgoing payment, and how it reaches them. */
 export interface Payee extends Omit<Counterparty, 'counterpartyName'> {
-  /** Null only for the return of a Pix sale whose payer the processor did not name. */
+  /** Null only for the return of a Pix sale that was paid from another bank. */
   counterpartyName: string | null;
   destination: Destination;
   /** Set for a Tilim account, which is paid without the processor. */

@@ -12,24 +12,9 @@ import {
 } from '../../processor/payouts';
 import { callWithRecovery } from '../../processor/recovery';
 import { getMerchant } from '../merchants/queries';
+import { buildMovementNotification } from '../movements/notification';
 import { lockMovement } from '../movements/queries';
-import { buildNotificationInsert } from '../notifications/queries';
 import { findPendingPayout, listPendingPayoutIds, type Payout } from './queries';
-
-export function buildFailureNotification(
-  movement: MovementRow,
-  type: 'transfer_failed' | 'transfer_reversed',
-  now: Date,
-): Statement {
-  return buildNotificationInsert({
-    accountId: movement.accountId,
-    type,
-    subjectId: movement.id,
-    amountCents: -movement.amountCents,
-    label: movement.counterpartyName,
-    createdAt: now,
-  });
-}
 
 /** Returns the statements that take `movement` to `result`; none for a repeated or stale result. */
 function buildTransition(movement: MovementRow, result: PayoutResult, now: Date): Statement[] {
@@ -40,7 +25,7 @@ function buildTransition(movement: MovementRow, result: PayoutResult, now: Date)
   if (result.status === 'failed' && isPending) {
     return [
       buildRelease(movement, 'failed', result.failureReason),
-      buildFailureNotification(movement, 'transfer_failed', now),
+      buildMovementNotification(movement, 'transfer_failed', now),
     ];
   }
   if (result.status === 'reversed' && (isPending || movement.status === 'completed')) {
@@ -48,7 +33,7 @@ function buildTransition(movement: MovementRow, result: PayoutResult, now: Date)
       // A reversal can arrive ahead of the completion that it implies.
       ...(isPending ? [buildCompletion(movement, now)] : []),
       ...buildReversal(movement, result.failureReason, now),
-      buildFailureNotification(movement, 'transfer_reversed', now),
+      buildMovementNotification(movement, 'transfer_reversed', now),
     ];
   }
   return [];

@@ -8,9 +8,9 @@ import type { SessionMerchant } from '../auth/queries';
 import { buildKeyInsert, type KeyClaim } from '../idempotency/queries';
 import { runIdempotently } from '../idempotency/service';
 import { requireActiveMerchant } from '../merchants/service';
+import { buildMovementNotification } from '../movements/notification';
 import type { Movement } from '../movements/schemas';
 import { getMovement } from '../movements/service';
-import { buildNotificationInsert } from '../notifications/queries';
 import { verifyPin } from '../pin/service';
 import { describeAccountHolder, type Payee } from './payee';
 import { submitPayout } from './payoutService';
@@ -61,14 +61,7 @@ function buildInternalTransfer(
     destination: debit.type === 'pix_out' ? debit.destination : null,
     createdAt: debit.createdAt,
   });
-  const notification = buildNotificationInsert({
-    accountId: recipientAccountId,
-    type: 'money_received',
-    subjectId: credit.id,
-    amountCents: credit.amountCents,
-    label: credit.counterpartyName,
-    createdAt: credit.createdAt,
-  });
+  const notification = buildMovementNotification(credit, 'money_received', credit.createdAt);
   return [...buildTransfer(debit, credit), notification];
 }
 

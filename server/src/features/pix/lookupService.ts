@@ -73,6 +73,9 @@ async function resolveDynamicTerms(
   if (code?.status !== 'payable') {
     throw createLookupError(code?.status === 'paid' ? 'already_paid' : 'pix_code_expired');
   }
+  if (code.merchantId === merchant.id) {
+    throw createLookupError('transfer_to_self');
+  }
   const { recipient, pixKey, txid, amountCents, description } = code;
   const deduplicationKey = `pixCode:${pixKey.value}:${txid}`;
   if (await hasPaid(database, merchant.accountId, deduplicationKey)) {

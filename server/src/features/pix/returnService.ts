@@ -2,14 +2,13 @@ import { isPixReturnPeriodOpen, PIX_RETURN_PERIOD_DAYS } from '../../../../domai
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createPixReturnId } from '../../formats/endToEndId';
-import { maskTaxId } from '../../formats/taxId';
 import { ApiError, requireFound } from '../../http/ApiError';
 import type { SessionMerchant } from '../auth/queries';
 import { findMovement, PIX_RETURN_KEY_PREFIX } from '../movements/queries';
 import type { Movement } from '../movements/schemas';
 import { describeAccountHolder, type Payee } from '../outgoing/payee';
 import { sendPayment, type OutgoingPayment } from '../outgoing/service';
-import { findSale, listCharges } from '../sales/queries';
+import { findSale } from '../sales/queries';
 import { findCodePayer } from './queries';
 import type { PixReturnRequest } from './schemas';
 
@@ -42,21 +41,12 @@ async function getMovementPix(
   return { endToEndId, amountCents, receivedAt: occurredAt, payer };
 }
 
-async function getSalePayer(
-  database: Database,
-  saleId: string,
-  endToEndId: string,
-): Promise<Payer> {
+/** The processor does not name the buyer of a sale, so only a Tilim account is known. */
+async function getSalePayer(database: Database, endToEndId: string): Promise<Payer> {
   const holder = await findCodePayer(database, endToEndId);
-  if (holder) {
-    return { ...describeAccountHolder(holder), counterpartyAccountId: holder.accountId };
-  }
-  const [charge] = await listCharges(database, [saleId]);
-  return {
-    counterpartyName: charge?.payerName ?? null,
-    counterpartyDoc: charge?.payerTaxId ? maskTaxId(charge.payerTaxId) : null,
-    counterpartyBank: null,
-  };
+  return holder
+    ? { ...describeAccountHolder(holder), counterpartyAccountId: holder.accountId }
+    : { counterpartyName: null, counterpartyDoc: null, counterpartyBank: null };
 }
 
 async function getSalePix(
@@ -76,7 +66,7 @@ async function getSalePix(
     endToEndId: processorRef,
     amountCents: sale.buyerTotalCents,
     receivedAt: paidAt,
-    payer: await getSalePayer(database, saleId, processorRef),
+    payer: await getSalePayer(database, processorRef),
   };
 }
 

@@ -1,3 +1,7 @@
-import type { WebhookHandler } from '../../http/webhook';
+import { defineWebhookHandler } from '../../http/webhook';
+import { incomingPixSchema } from '../../processor/pixPayments';
+import { receivePix } from './service';
 
-export const pixWebhookHandlers: WebhookHandler[] = [];
+export const pixWebhookHandlers = [
+  defineWebhookHandler('pix.received', incomingPixSchema, receivePix),
+];

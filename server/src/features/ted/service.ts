@@ -7,10 +7,10 @@ import { ApiError } from '../../http/ApiError';
 import { buildRelease } from '../../ledger/postings';
 import type { SessionMerchant } from '../auth/queries';
 import { lockMerchant } from '../merchants/queries';
+import { buildMovementNotification } from '../movements/notification';
 import { lockMovement } from '../movements/queries';
 import type { Movement } from '../movements/schemas';
 import { getMovement } from '../movements/service';
-import { buildFailureNotification } from '../outgoing/payoutService';
 import { sendPayment } from '../outgoing/service';
 import { findBank } from './banks';
 import { listDueTeds, setScheduledTime, type ScheduledTed } from './queries';
@@ -78,7 +78,10 @@ async function dispatchTed({ database, clock }: Dependencies, ted: ScheduledTed)
       return;
     }
     await executeStatement(transaction, buildRelease(movement, 'failed', 'merchant_not_active'));
-    await executeStatement(transaction, buildFailureNotification(movement, 'transfer_failed', now));
+    await executeStatement(
+      transaction,
+      buildMovementNotification(movement, 'transfer_failed', now),
+    );
   });
 }
 
