@@ -1,3 +1,4 @@
+import { getNextBusinessDay, isBusinessDay } from './businessDays';
 import { getDaysBetween, type IsoDate } from './isoDate';
 
 export const MIN_CHARGE_CENTS = 100;
@@ -49,4 +50,9 @@ export function getChargeViolation(charge: PricedCharge): ChargeViolation | null
 export function isSlipDueDateAllowed(dueDate: IsoDate, today: IsoDate): boolean {
   const dayCount = getDaysBetween(today, dueDate);
   return dayCount >= MIN_SLIP_DUE_DAYS && dayCount <= MAX_SLIP_DUE_DAYS;
+}
+
+/** A slip that is due on a non-business day can be paid on the next business day. */
+export function getLastSlipPaymentDate(dueDate: IsoDate): IsoDate {
+  return isBusinessDay(dueDate) ? dueDate : getNextBusinessDay(dueDate);
 }

@@ -98,3 +98,38 @@ it('authorizes the card once for 50 parallel requests with one key', async () =>
   expect([...new Set(responses.map(response => response.body.id))]).toEqual(saleIds);
   expect(processorRecords.authorizations.size).toBe(1);
 });
+
+function buildTapTerms(emvData) {
+  return { method: 'tap', cardFunding: 'debit', card: { emvData } };
+}
+
+it.each([
+  ['9F2701805A085555555555554444', { status: 'approved', last4: '4444', feeCents: 129 }],
+  ['77810E570C4000000000009995D3012201', { declineReason: 'insufficient_funds' }],
+  ['9F270180', { declineReason: 'invalid_card' }],
+])('answers the contactless data %s with %j', async (emvData, expectedSale) => {
+  const response = await createCharge(await createMerchant(), buildTapTerms(emvData));
+
+  expect(response.body).toMatchObject(expectedSale);
+});
+
+it.each(['', '5A0', 'not hexadecimal'])('refuses the contactless data %j', async emvData => {
+  const response = await createCharge(await createMerchant(), buildTapTerms(emvData));
+
+  expect(response.body.code).toBe('validation_failed');
+});
+
+it('returns the first sale when a key is resent with a new cryptogram', async () => {
+  const merchant = await createMerchant();
+  const idempotencyKey = randomUUID();
+  const tapCard = cryptogram =>
+    createCharge(merchant, {
+      ...buildTapTerms(`5A0855555555555544449F2608${cryptogram}`),
+      idempotencyKey,
+    });
+  const firstResponse = await tapCard('0102030405060708').expect(201);
+
+  const response = await tapCard('1112131415161718');
+
+  expect(response.body.id).toBe(firstResponse.body.id);
+});

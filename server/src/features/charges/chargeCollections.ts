@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DateTime, type DurationLike } from 'luxon';
-import { getNextBusinessDay, isBusinessDay } from '../../../../domain/businessDays';
-import { isSlipDueDateAllowed } from '../../../../domain/chargeLimits';
+import { getLastSlipPaymentDate, isSlipDueDateAllowed } from '../../../../domain/chargeLimits';
 import { getBusinessDate } from '../../../../domain/isoDate';
 import { getStartOfNextDay, type Clock } from '../../clock';
 import type { Dependencies } from '../../dependencies';
@@ -51,18 +50,17 @@ export function createSlipCollection(
 ): Collection {
   const taxId = parseTaxId(payerTaxId);
   if (!taxId.valid) {
-    throw createFieldError('payerTaxId', 'invalid_payer_tax_id');
+    throw createFieldError('payerTaxId', 'invalid_tax_id');
   }
   if (!isSlipDueDateAllowed(dueDate, getBusinessDate(dependencies.clock.now()))) {
     throw createFieldError('dueDate', 'due_date_out_of_range');
   }
-  const lastPaymentDate = isBusinessDay(dueDate) ? dueDate : getNextBusinessDay(dueDate);
   return createChargeCollection(dependencies, {
     ...createPublicPage(`${dependencies.publicUrl}/slip`),
     payerName,
     payerTaxId: taxId.normalized,
     dueDate,
-    expiresAt: getStartOfNextDay(lastPaymentDate),
+    expiresAt: getStartOfNextDay(getLastSlipPaymentDate(dueDate)),
   });
 }
 

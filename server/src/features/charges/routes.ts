@@ -26,7 +26,7 @@ export const chargeRoutes = [
       'invalid_card_number',
       'invalid_card_expiry',
       'invalid_card_cvv',
-      'invalid_payer_tax_id',
+      'invalid_tax_id',
       'due_date_out_of_range',
       'card_machine_not_found',
       'card_machine_busy',

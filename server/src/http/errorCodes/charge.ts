@@ -8,7 +8,6 @@ export const STATUS_BY_CHARGE_ERROR = {
   invalid_card_number: 422,
   invalid_card_expiry: 422,
   invalid_card_cvv: 422,
-  invalid_payer_tax_id: 422,
   due_date_out_of_range: 422,
   sale_not_cancelable: 409,
   invalid_pairing_code: 422,

@@ -8,7 +8,6 @@ export const chargeErrors = {
   invalid_card_number: 'Check the card number.',
   invalid_card_expiry: 'Check the expiry date.',
   invalid_card_cvv: 'The security code has 3 or 4 digits.',
-  invalid_payer_tax_id: "Check the payer's CPF or CNPJ.",
   due_date_out_of_range: 'Choose a due date from tomorrow to 60 days ahead.',
   sale_not_cancelable: "This sale can't be canceled.",
   invalid_pairing_code: 'No card machine is showing this code. Check its screen.',

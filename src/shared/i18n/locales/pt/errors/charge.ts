@@ -8,7 +8,6 @@ export const chargeErrors = {
   invalid_card_number: 'Confira o número do cartão.',
   invalid_card_expiry: 'Confira a validade.',
   invalid_card_cvv: 'O código de segurança tem 3 ou 4 dígitos.',
-  invalid_payer_tax_id: 'Confira o CPF ou CNPJ de quem vai pagar.',
   due_date_out_of_range: 'Escolha um vencimento entre amanhã e daqui a 60 dias.',
   sale_not_cancelable: 'Esta venda não pode ser cancelada.',
   invalid_pairing_code: 'Nenhuma maquininha está mostrando este código. Confira na tela dela.',
