@@ -8,6 +8,7 @@ import { priceSale } from '../../src/features/charges/pricingService';
 import { recordPayment } from '../../src/features/sales/paymentService';
 import { insertSale, updateSale } from '../../src/features/sales/queries';
 import { settleDueSales } from '../../src/features/settlements/service';
+import { listChargeEvents } from './charges';
 import { getTimeOnDate, type SeedEvent } from './timeline';
 
 interface SampleSale {
@@ -105,5 +106,6 @@ export function listSaleEvents(
       time: getTimeOnDate(date, sample.hour),
       applyEvent: dependencies => saveSampleSale(dependencies, { merchantId, feeRates, sample }),
     })),
+    ...listChargeEvents(merchantId, date),
   ];
 }

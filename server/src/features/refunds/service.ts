@@ -51,6 +51,15 @@ function openRefund(
   });
 }
 
+/** Refunds a sale that belongs to the merchant of `claim`, whose PIN is already verified. */
+export async function startRefund(
+  dependencies: Dependencies,
+  claim: KeyClaim,
+  saleId: string,
+): Promise<void> {
+  await submitRefund(dependencies, await openRefund(dependencies, claim, saleId));
+}
+
 export function refundSale(
   dependencies: Dependencies,
   merchant: SessionMerchant,
@@ -66,7 +75,7 @@ export function refundSale(
       requireActiveMerchant(merchant);
       requireFound(await findSale(database, merchant.id, saleId), `sale ${saleId}`);
       await verifyPin(dependencies, merchant, pin);
-      await submitRefund(dependencies, await openRefund(dependencies, claim, saleId));
+      await startRefund(dependencies, claim, saleId);
       return getSale(database, merchant.id, saleId);
     },
   });
