@@ -41,3 +41,14 @@ export function getPresetRange(preset: PeriodPreset, today: IsoDate): DateRange 
       return getMonthRange(addMonths(today, -1));
   }
 }
+
+/** Returns undefined for a filter that lacks a bound. */
+export function getFilterRange(
+  { period, startDate, endDate }: PeriodFilter,
+  today: IsoDate,
+): DateRange | undefined {
+  if (period) {
+    return getPresetRange(period, today);
+  }
+  return startDate && endDate ? { startDate, endDate } : undefined;
+}

@@ -27,6 +27,10 @@ beforeEach(() => {
   apiMock.onGet('/notifications/updates').reply(() => new Promise(() => {}));
   apiMock.onGet('/account').reply(200, buildAccount());
   apiMock.onGet('/sales').reply(200, { items: [], nextCursor: null, dayTotals: [] });
+  apiMock
+    .onGet('/sales/totals')
+    .reply(200, { saleCount: 0, grossCents: 0, netCents: 0, firstSaleDate: null });
+  apiMock.onGet('/receivables').reply(200, { saleCount: 0, netCents: 0, items: [] });
   apiMock.onGet('/sales/summary').reply(200, buildSalesSummary());
   apiMock.onGet('/movements').reply(200, { items: [], nextCursor: null, closingBalances: [] });
 });

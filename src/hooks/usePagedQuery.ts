@@ -7,16 +7,17 @@ import {
 
 export type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-/** A list that the API pages by cursor. Its first pages are kept for offline use. */
+/** A list that the API pages by cursor. By default its first pages are kept for offline use. */
 export function usePagedQuery<Page extends { nextCursor: string | null }>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page>,
+  { isPersisted = true } = {},
 ): PagedQuery<Page> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    meta: { isPersisted: true },
+    meta: { isPersisted },
   });
 }

@@ -26,6 +26,8 @@ export function useSale(saleId: string): UseQueryResult<Sale> {
     queryFn: () => getSale(saleId),
     initialData: () => findListedSale(queryClient, saleId),
     refetchInterval: ({ state }) =>
-      state.data?.status === 'pending' ? STATUS_POLL_INTERVAL_MS : false,
+      state.data?.status === 'pending' || state.data?.refundStatus === 'pending'
+        ? STATUS_POLL_INTERVAL_MS
+        : false,
   });
 }

@@ -5,8 +5,14 @@ import { Column, IconButton, Spinner } from '../../design-system';
 import { useFileExport, type ExportedFile } from '../../hooks/useFileExport';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
+interface ExportButtonProps {
+  label: string;
+  file: ExportedFile;
+  isDisabled?: boolean;
+}
+
 /** A header button that downloads `file` and shares it. */
-export function ExportButton({ label, file }: { label: string; file: ExportedFile }): ReactElement {
+export function ExportButton({ label, file, isDisabled = false }: ExportButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { shareFile, isPending } = useFileExport(file);
@@ -18,5 +24,12 @@ export function ExportButton({ label, file }: { label: string; file: ExportedFil
       </Column>
     );
   }
-  return <IconButton icon={Download} label={label} isDisabled={isOffline} onPress={shareFile} />;
+  return (
+    <IconButton
+      icon={Download}
+      label={label}
+      isDisabled={isDisabled || isOffline}
+      onPress={shareFile}
+    />
+  );
 }

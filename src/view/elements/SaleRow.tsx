@@ -28,12 +28,15 @@ interface SaleRowProps {
   isAmountMasked?: boolean;
   /** Shows the date instead of the time, for a list without day headings. */
   showsDate?: boolean;
+  /** Shows the sale's share of a settlement instead of its amount and status. */
+  showsNet?: boolean;
 }
 
 export function SaleRow({
   sale,
   isAmountMasked = false,
   showsDate = false,
+  showsNet = false,
 }: SaleRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatTime } = useFormatters();
@@ -52,9 +55,17 @@ export function SaleRow({
       trailing={
         <>
           <Text variant="rowTitle">
-            {isAmountMasked ? MASKED_AMOUNT : formatMoney(sale.grossCents)}
+            {isAmountMasked
+              ? MASKED_AMOUNT
+              : formatMoney(showsNet ? sale.netCents : sale.grossCents)}
           </Text>
-          <SaleStatusBadge status={sale.status} />
+          {showsNet ? (
+            <Text variant="caption" color="textSecondary">
+              {t('receivables.netOf', { amount: formatMoney(sale.buyerTotalCents) })}
+            </Text>
+          ) : (
+            <SaleStatusBadge status={sale.status} />
+          )}
         </>
       }
       onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}

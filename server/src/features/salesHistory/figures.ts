@@ -36,3 +36,7 @@ export function calculateFigures({
     passedOnFeeCents: buyerTotalCents - grossCents,
   };
 }
+
+export function calculateChangePercent(currentCents: number, previousCents: number): number | null {
+  return previousCents === 0 ? null : Math.round((100 * currentCents) / previousCents) - 100;
+}

@@ -15,17 +15,22 @@ import type { SaleFilter, SaleListQuery } from './schemas';
 /** The trigram index finds one or two characters only at the start of a word. */
 const SHORT_WORD = /^[\p{L}\p{N}]{1,2}$/u;
 
-function buildWordPattern(word: string): string {
-  return SHORT_WORD.test(word) ? `% ${word}%` : `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+/**
+ * Matches the words in order. With one pattern for each word, the planner would expect many matches
+ * for two common words that never occur together, and scan every sale instead of the index.
+ */
+function buildLikePattern(words: string[]): string {
+  const parts = words.map(word =>
+    SHORT_WORD.test(word) ? ` ${word}` : word.replace(/[\\%_]/g, '\\$&'),
+  );
+  return `%${parts.join('%')}%`;
 }
 
 function matchesSearch(searchText: string): Expression<SqlBool> {
   const { words, amountCents, last4 } = parseSaleSearch(searchText);
-  const { eb, and, or } = expressionBuilder<DB, 'sales'>();
-  const wordConditions = words.map(word =>
-    eb('searchText', 'like', sql<string>`normalize_search_text(${buildWordPattern(word)})`),
-  );
-  const conditions = [and(wordConditions)];
+  const { eb, or } = expressionBuilder<DB, 'sales'>();
+  const pattern = sql<string>`normalize_search_text(${buildLikePattern(words)})`;
+  const conditions = [eb('searchText', 'like', pattern)];
   if (amountCents) {
     conditions.push(or({ grossCents: amountCents, buyerTotalCents: amountCents }));
   }

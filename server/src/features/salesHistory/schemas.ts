@@ -83,6 +83,7 @@ export const salesSummarySchema = salesFiguresSchema
     series: z.array(rangeTotalsSchema),
     byMethod: z.array(totalsSchema.extend({ method: saleMethodSchema })),
     previous: rangeTotalsSchema.describe('The period moved back by its number of intervals.'),
+    grossChangePercent: z.int().nullable().describe('Null when `previous` has no sales.'),
   })
   .meta({ id: 'SalesSummary' });
 export type SalesSummary = z.infer<typeof salesSummarySchema>;

@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import { listPageDates } from '../../http/pagination';
 import { PAID_STATUSES } from '../sales/dailyTotalsQueries';
 import { loadSaleDetails } from '../sales/service';
-import { addSums, calculateFigures, type SaleSums } from './figures';
+import { addSums, calculateChangePercent, calculateFigures, type SaleSums } from './figures';
 import { listSaleRows } from './queries';
 import type {
   SaleFilter,
@@ -93,10 +93,11 @@ export async function getSalesSummary(
     sumSales(database, merchantId, previousRange),
     findFirstSaleDate(database, merchantId),
   ]);
+  const sums = addSums(rows);
   const sumsByDate = groupSumsByDate(rows);
   return {
     ...query,
-    ...calculateFigures(addSums(rows)),
+    ...calculateFigures(sums),
     firstSaleDate,
     series: intervals.map(range => ({
       ...range,
@@ -107,5 +108,6 @@ export async function getSalesSummary(
       ...addSums(rows.filter(row => row.method === method)),
     })).filter(sums => sums.saleCount > 0),
     previous: { ...previousRange, ...previousSums },
+    grossChangePercent: calculateChangePercent(sums.grossCents, previousSums.grossCents),
   };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActionTile, Row, Screen } from '../../../design-system';
 import { useAccount } from '../../../hooks/account/useAccount';
-import { useRecentSalesSummary } from '../../../hooks/sales/useRecentSalesSummary';
-import { useSales } from '../../../hooks/sales/useSales';
+import { DEFAULT_SALES_PERIOD } from '../../../hooks/sales/useSaleFilter';
+import { useSales, useSalesTotals } from '../../../hooks/sales/useSales';
+import { useSalesSummary } from '../../../hooks/sales/useSalesSummary';
+import { useReceivables } from '../../../hooks/sales/useSettlements';
 import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import { BalanceCard } from '../../elements/BalanceCard';
@@ -10,13 +12,22 @@ import { QueryError } from '../../elements/QueryError';
 import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { HomeHeader } from './HomeHeader';
 import { LatestSales } from './LatestSales';
+import { ReceivablesRow } from './ReceivablesRow';
+
+/** Caches what the Sales tab opens with, so it shows offline even if it was never visited. */
+function usePrefetchSalesTab(): void {
+  useSales(DEFAULT_SALES_PERIOD);
+  useSalesTotals(DEFAULT_SALES_PERIOD);
+}
 
 export function HomeScreen(): ReactElement {
   const accountQuery = useAccount();
-  const summaryQuery = useRecentSalesSummary();
+  const summaryQuery = useSalesSummary('day');
   const salesQuery = useSales();
-  const refresh = useScreenRefresh([accountQuery, summaryQuery, salesQuery]);
+  const receivablesQuery = useReceivables();
+  const refresh = useScreenRefresh([accountQuery, summaryQuery, salesQuery, receivablesQuery]);
   const actions = useQuickActions();
+  usePrefetchSalesTab();
 
   return (
     <Screen
@@ -29,6 +40,7 @@ export function HomeScreen(): ReactElement {
         <ActionTile {...actions.charge} isPrimary />
         <ActionTile {...actions.pix} />
       </Row>
+      <ReceivablesRow receivables={receivablesQuery.data} />
       {salesQuery.isLoadingError ? (
         <QueryError error={salesQuery.error} onRetry={refresh.refetchQueries} />
       ) : (

@@ -1,74 +1,73 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, Header, Screen, StatPair, Text } from '../../../design-system';
-import { useRecentSalesSummary } from '../../../hooks/sales/useRecentSalesSummary';
-import { useSales } from '../../../hooks/sales/useSales';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { INTERVALS, type Interval } from '../../../../domain/intervals';
+import { getBusinessDate } from '../../../../domain/isoDate';
+import { Header, Screen, SegmentedControl } from '../../../design-system';
+import { getChartRange } from '../../../hooks/sales/getChartRange';
+import { useSalesSummary } from '../../../hooks/sales/useSalesSummary';
+import { useDateRangeFormatter } from '../../../hooks/useDateRangeFormatter';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import type { SalesSummary } from '../../../services/api/schema.generated';
-import { NoSalesState } from '../../elements/NoSalesState';
+import { MonthlyReportLink } from '../../elements/MonthlyReportLink';
+import { PeriodPager } from '../../elements/PeriodPager';
 import { QueryError } from '../../elements/QueryError';
 import { StaleDataBanner } from '../../elements/StaleDataBanner';
-import { MethodSplitCard } from './MethodSplitCard';
+import { PerformanceCards } from './PerformanceCards';
 import { PerformanceSkeleton } from './PerformanceSkeleton';
-import { SalesBarChart } from './SalesBarChart';
 
-function EmptyPeriod(): ReactElement {
-  const { t } = useTranslation();
-  const hasEarlierSales = useSales().data?.pages[0]?.items.some(sale => sale.paidAt !== null);
-
-  return (
-    <NoSalesState
-      illustration="chart"
-      title={t(hasEarlierSales ? 'performance.noRecentSales' : 'sales.empty.title')}
-      message={t('performance.emptyMessage')}
-    />
-  );
-}
-
-function PerformanceCards({ summary }: { summary: SalesSummary }): ReactElement {
-  const { t } = useTranslation();
-  const { formatInteger, formatMoney } = useFormatters();
-  const hasSales = summary.saleCount > 0;
-
-  return (
-    <>
-      <Card gap="sm">
-        <Column accessible>
-          <Text variant="secondary" color="textSecondary">
-            {t('performance.grossSales')}
-          </Text>
-          <Amount variant="title">{formatMoney(summary.grossCents)}</Amount>
-        </Column>
-        {hasSales && <SalesBarChart series={summary.series} />}
-      </Card>
-      <Card>
-        <StatPair
-          left={{ label: t('sales.net'), value: formatMoney(summary.netCents) }}
-          right={{ label: t('performance.saleCount'), value: formatInteger(summary.saleCount) }}
-        />
-      </Card>
-      {hasSales ? <MethodSplitCard summary={summary} /> : <EmptyPeriod />}
-    </>
-  );
+function hasEarlierSales({ firstSaleDate, startDate }: SalesSummary): boolean {
+  return firstSaleDate !== null && firstSaleDate < startDate;
 }
 
 export function PerformanceScreen(): ReactElement {
   const { t } = useTranslation();
-  const summaryQuery = useRecentSalesSummary();
+  const formatDateRange = useDateRangeFormatter();
+  const [chartInterval, setChartInterval] = useState<Interval>('day');
+  const [pageIndex, setPageIndex] = useState(0);
+  const summaryQuery = useSalesSummary(chartInterval, pageIndex);
   const refresh = useScreenRefresh([summaryQuery]);
+  const summary = summaryQuery.data;
+  const range = summary ?? getChartRange(chartInterval, pageIndex, getBusinessDate(new Date()));
+
+  function selectInterval(interval: Interval): void {
+    setChartInterval(interval);
+    setPageIndex(0);
+  }
 
   return (
     <Screen
-      header={<Header title={t('tabs.performance')} subtitle={t('sales.lastSevenDays')} />}
+      header={
+        <Header
+          title={t('tabs.performance')}
+          subtitle={formatDateRange(range)}
+          trailing={
+            <PeriodPager
+              pageIndex={pageIndex}
+              hasEarlierPeriod={!summary || hasEarlierSales(summary)}
+              onChange={setPageIndex}
+            />
+          }
+        />
+      }
       banner={<StaleDataBanner refresh={refresh} />}
       onRefresh={refresh.refetchQueries}
     >
+      <SegmentedControl
+        label={t('performance.intervalLabel')}
+        options={INTERVALS.map(value => ({ value, label: t(`performance.interval.${value}`) }))}
+        value={chartInterval}
+        onChange={selectInterval}
+      />
       {summaryQuery.isPending && <PerformanceSkeleton />}
       {summaryQuery.isLoadingError && (
         <QueryError error={summaryQuery.error} onRetry={refresh.refetchQueries} />
       )}
-      {summaryQuery.data && <PerformanceCards summary={summaryQuery.data} />}
+      {summary && (
+        <>
+          <PerformanceCards summary={summary} />
+          <MonthlyReportLink />
+        </>
+      )}
     </Screen>
   );
 }

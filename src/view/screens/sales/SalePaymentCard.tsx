@@ -13,6 +13,9 @@ export function SalePaymentCard({ sale }: { sale: Sale }): ReactElement {
   return (
     <Card paddingY="md">
       {description ? <DetailRow label={t('sales.detail.description')} value={description} /> : null}
+      {sale.charge?.payerName ? (
+        <DetailRow label={t('sales.detail.payer')} value={sale.charge.payerName} />
+      ) : null}
       <DetailRow label={t('sales.detail.terms')} value={formatSaleTerms(sale, t)} />
       {installments > 1 && (
         <DetailRow

@@ -1,28 +1,31 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, StatPair, Text } from '../../../design-system';
+import { Card, StatPair } from '../../../design-system';
+import { useSaleCountFormatter } from '../../../hooks/sales/useSaleCountFormatter';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
-import type { SalesSummary } from '../../../services/api/schema.generated';
+import type { SaleStatus, SalesTotals } from '../../../services/api/schema.generated';
 
-export function SalesTotalsCard({ query }: { query: UseQueryResult<SalesSummary> }): ReactElement {
+interface SalesTotalsCardProps {
+  query: UseQueryResult<SalesTotals>;
+  status: SaleStatus | undefined;
+}
+
+export function SalesTotalsCard({ query, status }: SalesTotalsCardProps): ReactElement {
   const { t } = useTranslation();
   const formatQueryAmount = useQueryAmountFormatter();
-  const summary = query.data;
+  const formatSaleCount = useSaleCountFormatter();
+  const totals = query.data;
+  // "Gross" always means approved and paid sales, so the sum of another status takes its name.
+  const isGross = status === undefined || status === 'approved' || status === 'paid';
+  const name = isGross ? t('sales.gross') : t(`sales.status.${status}`);
+  const label = totals?.saleCount ? `${name} · ${formatSaleCount(totals.saleCount)}` : name;
 
   return (
-    <Card gap="md">
-      <Row justify="space-between">
-        <Text variant="label">{t('sales.lastSevenDays')}</Text>
-        {summary && (
-          <Text variant="secondary" color="textSecondary">
-            {t('sales.count', { count: summary.saleCount })}
-          </Text>
-        )}
-      </Row>
+    <Card>
       <StatPair
-        left={{ label: t('sales.gross'), value: formatQueryAmount(query, summary?.grossCents) }}
-        right={{ label: t('sales.net'), value: formatQueryAmount(query, summary?.netCents) }}
+        left={{ label, value: formatQueryAmount(query, totals?.grossCents) }}
+        right={{ label: t('sales.net'), value: formatQueryAmount(query, totals?.netCents) }}
       />
     </Card>
   );

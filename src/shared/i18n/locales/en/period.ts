@@ -12,6 +12,8 @@ export const period = {
   endDate: 'Last day',
   confirmDate: 'OK',
   apply: 'Apply',
+  previous: 'Previous period',
+  next: 'Next period',
   range: '{{start}} to {{end}}',
   rangeInMonth: '{{start}} to {{endDay}}',
 } as const;

@@ -1,1 +1,26 @@
-export const receivables = {} as const;
+export const receivables = {
+  title: 'Receivables',
+  amount: '{{amount}} to receive',
+  none: 'Nothing to receive',
+  seePast: 'See past deposits',
+  arrives: 'Arrives {{when}}',
+  partArrives: '{{amount}} arrives {{when}}',
+  when: { today: 'today', tomorrow: 'tomorrow', onDate: '{{date}}' },
+  total: 'Still to arrive',
+  schedule:
+    'Card, link and slip sales arrive at 6 AM on the next business day. Pix arrives at once.',
+  upcoming: 'Upcoming deposits',
+  past: 'Past deposits',
+  settlement: 'Deposit',
+  upcomingSettlement: 'Upcoming deposit',
+  netOfSales: 'Net amount of {{sales}}',
+  netOf: 'of {{amount}}',
+  inStatement: 'In your statement',
+  buyerTotal: 'Sales',
+  fees: 'Fees',
+  empty: { title: 'No deposits yet', message: 'Each deposit appears here with the sales in it.' },
+  cleared: {
+    title: 'Nothing left for this day',
+    message: 'Its sales have been deposited or refunded.',
+  },
+} as const;

@@ -1,1 +1,22 @@
-export const report = { shareFailed: "We couldn't share the file. Try again." } as const;
+export const report = {
+  title: 'Monthly report',
+  description: 'PDF and CSV for your accountant',
+  inProgress: 'In progress',
+  closed: 'Closed',
+  openingReceivables: 'Opening receivables',
+  buyerTotal: 'Paid by customers',
+  merchantFee: 'Paid by you',
+  passedOnFee: 'Passed on to customers',
+  waivedFee: 'Waived by refunds',
+  refunded: 'Refunds (net)',
+  settled: 'Deposited (net)',
+  closingReceivables: 'Closing receivables',
+  openingBalance: 'Opening balance',
+  moneyIn: 'Money in',
+  moneyOut: 'Money out',
+  closingBalance: 'Closing balance',
+  sharePdf: 'Share report (PDF)',
+  shareCsv: "Share the month's sales (CSV)",
+  fileName: 'tilim-report',
+  shareFailed: "We couldn't share the file. Try again.",
+} as const;

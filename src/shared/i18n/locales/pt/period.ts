@@ -15,6 +15,8 @@ export const period: Translation<typeof en.period> = {
   endDate: 'Último dia',
   confirmDate: 'OK',
   apply: 'Aplicar',
+  previous: 'Período anterior',
+  next: 'Próximo período',
   range: '{{start}} a {{end}}',
   rangeInMonth: '{{startDay}} a {{end}}',
 };

@@ -3,11 +3,31 @@ import type * as en from '../en';
 
 export const sales: Translation<typeof en.sales> = {
   subtitle: 'Mais recentes primeiro',
-  lastSevenDays: 'Últimos 7 dias',
   gross: 'Bruto',
   net: 'Líquido',
   count_one: '{{count}} venda',
   count_other: '{{count}} vendas',
+  noSales: 'sem vendas',
+  export: 'Exportar vendas',
+  fileName: 'tilim-vendas',
+  filter: {
+    method: 'Forma',
+    allMethods: 'Todas as formas',
+    status: 'Situação',
+    allStatuses: 'Todas as situações',
+  },
+  search: {
+    open: 'Buscar vendas',
+    close: 'Fechar busca',
+    clear: 'Limpar busca',
+    hint: 'Descrição, pagador, valor ou final do cartão',
+  },
+  noMatch: {
+    title: 'Nada encontrado',
+    filterMessage: 'Não há vendas com este período e estes filtros.',
+    searchMessage: 'Confira o que digitou ou tente o valor exato.',
+    action: 'Ver todas as vendas',
+  },
   method: {
     tap: 'Aproximação no celular',
     machine: 'Maquininha',
@@ -59,6 +79,8 @@ export const sales: Translation<typeof en.sales> = {
     refunded: 'Devolvido ao cliente',
     payment: 'Pagamento',
     description: 'Descrição',
+    payer: 'Pagador',
+    returnedFromBalance: 'Saiu do seu saldo',
     terms: 'Tipo',
     installments: 'Parcelas',
     installmentPlan: '{{installments}}x de {{amount}}',
@@ -69,6 +91,10 @@ export const sales: Translation<typeof en.sales> = {
     deposited: 'Caiu na sua conta',
     expected: 'Previsto',
     event: {
+      created: 'Cobrança criada',
+      refundPending: 'Estorno em andamento',
+      refundFailed: 'Estorno não concluído',
+      returned: 'Pix devolvido',
       pending: 'Aguardando pagamento',
       approved: 'Venda aprovada',
       declined: 'Venda recusada',

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Row, WrappingText, type Tone } from '../../../design-system';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { SalesSummary } from '../../../services/api/schema.generated';
+
+function getChangeStyle(percent: number): { sign: string; tone: Tone } {
+  if (percent === 0) {
+    return { sign: '', tone: 'neutral' };
+  }
+  return percent > 0 ? { sign: '+', tone: 'success' } : { sign: '\u2212', tone: 'error' };
+}
+
+/** The change against the previous period. Renders nothing when that period had no sales. */
+export function GrossChange({ summary }: { summary: SalesSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const percent = summary.grossChangePercent;
+
+  if (percent === null) {
+    return null;
+  }
+  const { sign, tone } = getChangeStyle(percent);
+  return (
+    <Row gap="sm">
+      <Badge label={`${sign}${formatInteger(Math.abs(percent))}%`} tone={tone} />
+      <WrappingText variant="caption" color="textSecondary">
+        {t(`performance.comparison.${summary.interval}`)}
+      </WrappingText>
+    </Row>
+  );
+}
