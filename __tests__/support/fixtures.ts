@@ -55,6 +55,7 @@ export function buildMovement(overrides: Partial<Movement> = {}): Movement {
     settlementId: null,
     saleCount: null,
     originalMovementId: null,
+    returnMovementId: null,
     failureReason: null,
     scheduledFor: null,
     createdAt: '2027-01-08T17:28:00.000Z',

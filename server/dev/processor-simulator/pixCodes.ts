@@ -8,6 +8,7 @@ import type { DynamicCode, DynamicCodeRequest } from '../../src/processor/pixPay
 import { OWNER_BY_PIX_KEY } from './pixDirectory';
 import type { Simulator } from './Simulator';
 import type { SingleUseCodes } from './SingleUseCodes';
+import { findTilimCharge } from './tilimCharges';
 
 const sampleKindSchema = z.enum(['fixed', 'open', 'dynamic', 'expired']);
 type SampleKind = z.infer<typeof sampleKindSchema>;

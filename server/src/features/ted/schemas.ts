@@ -1,13 +1,15 @@
 import { z } from 'zod';
-import { normalizeAccountNumber, normalizeBranch } from '../../../../domain/bankAccounts';
+import {
+  MAX_HOLDER_NAME_LENGTH,
+  normalizeAccountNumber,
+  normalizeBranch,
+} from '../../../../domain/bankAccounts';
 import { normalizeTaxId } from '../../../../domain/pastedText';
 import { parseTaxId } from '../../formats/taxId';
 import { createTextSchema } from '../../http/validation';
 import { accountTypeSchema } from '../../ledger/destination';
 import { outgoingRequestSchema } from '../outgoing/schemas';
 import { findBank } from './banks';
-
-const MAX_HOLDER_NAME_LENGTH = 140;
 
 export const bankSchema = z
   .object({ code: z.string(), name: z.string(), isPopular: z.boolean() })
