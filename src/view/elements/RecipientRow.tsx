@@ -1,19 +1,20 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../design-system';
+import { ListRow, type IconComponent } from '../../design-system';
 import type { Recipient } from '../../hooks/outgoing/outgoingPayment';
 import { formatTaxId } from '../../shared/formatting/identifiers';
 
 interface RecipientRowProps {
   recipient: Recipient;
+  icon?: IconComponent;
   onPress?: () => void;
 }
 
-export function RecipientRow({ recipient, onPress }: RecipientRowProps): ReactElement {
+export function RecipientRow({ recipient, icon = User, onPress }: RecipientRowProps): ReactElement {
   const { name, taxId, bankName } = recipient;
   return (
     <ListRow
-      icon={User}
+      icon={icon}
       title={name}
       subtitle={[taxId && formatTaxId(taxId), bankName].filter(Boolean).join(' · ')}
       hasChevron={Boolean(onPress)}

@@ -20,13 +20,13 @@ const AmountArea = styled(Column)`
 
 export function OutgoingAmountScreen({
   route,
-}: StaticScreenProps<{ draft: OutgoingDraft }>): ReactElement {
-  const { draft } = route.params;
+}: StaticScreenProps<{ draft: OutgoingDraft; initialAmountCents?: number }>): ReactElement {
+  const { draft, initialAmountCents = 0 } = route.params;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
-  const { title } = useOutgoingDetails(draft.target);
-  const [amountCents, setAmountCents] = useState(0);
+  const { title, amountLabel, recipientIcon } = useOutgoingDetails(draft.target);
+  const [amountCents, setAmountCents] = useState(initialAmountCents);
   const { availableCents, isInsufficient } = useBalanceCheck(amountCents);
 
   return (
@@ -44,11 +44,11 @@ export function OutgoingAmountScreen({
       }
     >
       <ListCard>
-        <RecipientRow recipient={draft.recipient} />
+        <RecipientRow recipient={draft.recipient} icon={recipientIcon} />
       </ListCard>
       <AmountArea justify="center" gap="xs">
         <AmountDisplay
-          label={t('outgoing.amount')}
+          label={amountLabel}
           amountCents={amountCents}
           error={isInsufficient ? t('errors.insufficient_balance') : undefined}
         />

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,10 @@ import {
 import { outgoingOperation } from '../../../hooks/outgoing/outgoingOperation';
 import type { OutgoingPayment } from '../../../hooks/outgoing/outgoingPayment';
 import { useBalanceCheck } from '../../../hooks/outgoing/useBalanceCheck';
-import { useOutgoingDetails } from '../../../hooks/outgoing/useOutgoingDetails';
+import {
+  useOutgoingDetails,
+  type OutgoingDetails,
+} from '../../../hooks/outgoing/useOutgoingDetails';
 import { useOutgoingSummary } from '../../../hooks/outgoing/useOutgoingSummary';
 import { useSubmitPayment } from '../../../hooks/payments/useSubmitPayment';
 import { usePinPrompt } from '../../../hooks/pin/usePinPrompt';
@@ -31,22 +34,25 @@ import { PinSheet } from '../../elements/PinSheet';
 import { RecipientRow } from '../../elements/RecipientRow';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 
-function PaymentCard({ payment }: { payment: OutgoingPayment }): ReactElement {
-  const { t } = useTranslation();
+interface PaymentCardProps {
+  payment: OutgoingPayment;
+  details: OutgoingDetails;
+}
+
+function PaymentCard({ payment, details }: PaymentCardProps): ReactElement {
   const { formatMoney } = useFormatters();
-  const { reviewRows } = useOutgoingDetails(payment.target);
   return (
     <Card gap="sm">
       <Column>
-        <Text color="textSecondary">{t('outgoing.reviewAmount')}</Text>
+        <Text color="textSecondary">{details.reviewAmountLabel}</Text>
         <Amount>{formatMoney(payment.amountCents)}</Amount>
       </Column>
       <Divider />
       <Column>
-        <RecipientRow recipient={payment.recipient} />
-        {reviewRows.map(row => (
-          <DetailRow key={row.label} {...row} />
-        ))}
+        <RecipientRow recipient={payment.recipient} icon={details.recipientIcon} />
+        {details.reviewRows.map(({ label, value }) =>
+          value ? <DetailRow key={label} label={label} value={value} /> : null,
+        )}
       </Column>
     </Card>
   );
@@ -57,7 +63,8 @@ export function OutgoingReviewScreen({
 }: StaticScreenProps<{ payment: OutgoingPayment }>): ReactElement {
   const { payment } = route.params;
   const { t } = useTranslation();
-  const { reviewTitle, notice, acceptsDescription } = useOutgoingDetails(payment.target);
+  const details = useOutgoingDetails(payment.target);
+  const { reviewTitle, notice, acceptsDescription } = details;
   const summary = useOutgoingSummary(payment);
   const { isInsufficient } = useBalanceCheck(payment.amountCents);
   const submission = useSubmitPayment(outgoingOperation);
@@ -75,7 +82,8 @@ export function OutgoingReviewScreen({
       footer={
         <OnlineButton
           label={t('outgoing.confirm')}
-          isDisabled={isInsufficient}
+          isLoading={details.isLoading}
+          isDisabled={isInsufficient || details.error !== null}
           onPress={pinPrompt.open}
         />
       }
@@ -83,10 +91,10 @@ export function OutgoingReviewScreen({
       {isInsufficient ? (
         <Banner tone="error" icon={CircleAlert} title={t('errors.insufficient_balance')} />
       ) : (
-        <ErrorBanner error={pinPrompt.requestError} />
+        <ErrorBanner error={pinPrompt.requestError ?? details.error} />
       )}
-      {notice && <Banner tone="warning" icon={Info} {...notice} />}
-      <PaymentCard payment={payment} />
+      {notice && <Banner tone="warning" icon={CalendarClock} {...notice} />}
+      <PaymentCard payment={payment} details={details} />
       {acceptsDescription && (
         <Card>
           <TextField

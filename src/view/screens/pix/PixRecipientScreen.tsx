@@ -1,47 +1,50 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Card, Note, PageTitle, Screen } from '../../../design-system';
-import { useStartOutgoingFlow } from '../../../hooks/outgoing/useStartOutgoingFlow';
-import { toPixDraft, usePixLookup } from '../../../hooks/pix/usePixLookup';
-import type { PixLookup } from '../../../services/api/schema.generated';
-import { getErrorMessage } from '../../../shared/i18n/getErrorMessage';
-import { FormField } from '../../elements/FormField';
+import { ActionTile, Card, Row, Screen, TextField } from '../../../design-system';
+import { useLookupField } from '../../../hooks/outgoing/useLookupField';
+import { usePixLookup } from '../../../hooks/pix/usePixLookup';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { PasteButton } from '../../elements/PasteButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { PixRecipientSheet } from './PixRecipientSheet';
+import { RecentPixRecipients } from './RecentPixRecipients';
+
+function PixActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  return (
+    <Row gap="sm">
+      <ActionTile
+        icon={ScanQrCode}
+        label={t('pix.scan.title')}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('PixScanner')}
+      />
+      <ActionTile
+        icon={ArrowDownLeft}
+        label={t('pix.receive')}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('PixReceive')}
+      />
+      <ActionTile
+        icon={KeyRound}
+        label={t('pixKeys.title')}
+        onPress={() => navigation.navigate('PixKeys')}
+      />
+    </Row>
+  );
+}
 
 export function PixRecipientScreen(): ReactElement {
   const { t } = useTranslation();
   const pixLookup = usePixLookup();
-  const startOutgoingFlow = useStartOutgoingFlow();
-  const { control, handleSubmit, setError, setValue } = useForm({
-    resolver: zodResolver(
-      z.object({ pixKeyOrCode: z.string().trim().min(1, t('pix.missingKey')) }),
-    ),
-    defaultValues: { pixKeyOrCode: '' },
-  });
-
-  function selectRecipient(lookup: PixLookup): void {
-    pixLookup.reset();
-    startOutgoingFlow(toPixDraft(lookup), lookup.amountCents);
-  }
-
-  const submitForm = handleSubmit(request =>
-    pixLookup.mutate(request, {
-      onSuccess([firstLookup, secondLookup]) {
-        if (firstLookup && !secondLookup) {
-          selectRecipient(firstLookup);
-        }
-      },
-      onError: error => setError('pixKeyOrCode', { message: getErrorMessage(error, t) }),
-    }),
-  );
+  const field = useLookupField(pixLookup, t('pix.missingKey'));
 
   return (
     <Screen
@@ -51,40 +54,25 @@ export function PixRecipientScreen(): ReactElement {
         <OnlineButton
           label={t('common.continue')}
           isLoading={pixLookup.isPending}
-          onPress={submitForm}
+          onPress={field.submitValue}
         />
       }
     >
-      <PageTitle title={t('pix.heading')} />
       <Card>
-        <FormField
-          control={control}
-          name="pixKeyOrCode"
-          label={t('pix.key')}
+        <TextField
+          {...field.inputProps}
+          label={t('pix.keyOrCode')}
+          placeholder={t('pix.keyPlaceholder')}
           hint={t('pix.keyHint')}
-          icon={KeyRound}
-          trailing={
-            <PasteButton
-              onPaste={text => setValue('pixKeyOrCode', text, { shouldValidate: true })}
-            />
-          }
+          trailing={<PasteButton onPaste={field.submitText} />}
           autoFocus
           inputMode="email"
           autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="search"
-          onSubmitEditing={() => submitForm()}
         />
       </Card>
-      <Note icon={ShieldCheck} align="center">
-        {t('pix.confirmationNote')}
-      </Note>
-      <PixRecipientSheet
-        lookups={pixLookup.data ?? []}
-        onSelect={selectRecipient}
-        onClose={pixLookup.reset}
-      />
+      <PixActions />
+      <RecentPixRecipients />
+      <PixRecipientSheet pixLookup={pixLookup} />
     </Screen>
   );
 }

@@ -1,1 +1,27 @@
-export const bills = {} as const;
+export const bills = {
+  title: 'Pay bill',
+  subtitle: 'Bank slips, utilities and taxes',
+  line: 'Bill code',
+  linePlaceholder: 'Type or paste the numbers',
+  lineHint: 'The 47 or 48 digits above the barcode',
+  lineProgress: '{{digitCount}} of {{expectedCount}} digits',
+  missingLine: "Type or paste the bill's numbers.",
+  confirmationNote: "You'll see who gets paid before you confirm.",
+  scan: {
+    title: 'Scan barcode',
+    description: "With the phone's camera",
+    hint: 'Turn the phone sideways and fit the whole barcode in the frame.',
+    permissionMessage:
+      "Tilim uses the camera to read the barcode. You can also type the bill's numbers.",
+    manualEntry: 'Type the code',
+  },
+  amount: 'Amount to pay',
+  reviewTitle: 'Confirm payment',
+  reviewAmount: "You're paying",
+  dueDate: 'Due date',
+  faceAmount: 'Original amount',
+  interest: 'Interest and late fee',
+  discount: 'Discount',
+  overdueTitle: 'This bill is overdue',
+  overdueMessage: 'The total includes interest up to today.',
+} as const;

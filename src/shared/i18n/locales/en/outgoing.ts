@@ -10,4 +10,18 @@ export const outgoing = {
   descriptionPlaceholder: 'What is it for?',
   confirm: 'Confirm',
   summary: '{{amount}} to {{name}}',
+  scanner: {
+    checking: 'Checking the code…',
+    rescan: 'Scan again',
+    failedMessage: 'Try again, or type the code.',
+  },
+  transfer: {
+    title: 'Transfer',
+    heading: 'How do you want to transfer?',
+    descriptions: {
+      pix: 'To any bank, in seconds',
+      p2p: 'By phone, CPF or CNPJ',
+      ted: 'By branch and account number, on business days',
+    },
+  },
 } as const;

@@ -1,1 +1,44 @@
-export const pixKeys = {} as const;
+export const pixKeys = {
+  title: 'My keys',
+  emptyTitle: 'No Pix keys yet',
+  emptyMessage: 'With a key, anyone can pay you from any bank.',
+  registered: 'Your keys',
+  keyCount: '{{keyCount}} of {{maxKeyCount}}',
+  copy: 'Copy {{value}}',
+  copied: 'Key copied',
+  unconfirmed: 'Not confirmed',
+  enterCode: 'Enter code',
+  add: 'Add a key',
+  newKey: 'New Pix key',
+  descriptions: {
+    phone: 'Confirmed by text message',
+    email: 'Confirmed with a code',
+    random: 'Keeps your contacts private',
+  },
+  createTitles: {
+    taxId: 'Use your {{taxType}} as a key?',
+    random: 'Create a random key?',
+  },
+  visibilityNote: 'Anyone who has the key sees your name, and your CNPJ or part of your CPF.',
+  create: 'Create key',
+  created: 'Key created',
+  contactHeadings: {
+    phone: 'Which phone will be your key?',
+    email: 'Which e-mail will be your key?',
+  },
+  sendCode: 'Send code',
+  confirmation: {
+    heading: 'Enter the code',
+    message: 'We sent 6 digits to {{value}}.',
+    code: 'Confirmation code',
+    submit: 'Confirm key',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
+  delete: {
+    label: 'Delete {{value}}',
+    title: 'Delete this key?',
+    message: 'Nobody will be able to pay you with {{value}} or with its QR codes.',
+    confirm: 'Delete key',
+  },
+} as const;

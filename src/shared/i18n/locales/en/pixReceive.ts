@@ -1,1 +1,20 @@
-export const pixReceive = {} as const;
+export const pixReceive = {
+  title: 'Receive Pix',
+  amount: 'Amount to receive',
+  createCode: 'Create QR code',
+  createOpenCode: 'Continue without an amount',
+  chooseKey: 'Receive with which key?',
+  waiting: 'Waiting for payment',
+  openAmount: 'Open amount',
+  openAmountHint: 'The payer enters the amount.',
+  fixedAmountHint: "Scan with any bank's app.",
+  copy: 'Copy Pix code',
+  copied: 'Pix code copied',
+  share: 'Share code',
+  missingKey: {
+    title: 'Create a key to receive',
+    message: "A random key is ready at once and doesn't reveal your phone or e-mail.",
+    createRandom: 'Create a random key',
+    chooseType: 'Use another type of key',
+  },
+} as const;

@@ -13,4 +13,18 @@ export const outgoing: Translation<typeof en.outgoing> = {
   descriptionPlaceholder: 'Referente a quê?',
   confirm: 'Confirmar',
   summary: '{{amount}} para {{name}}',
+  scanner: {
+    checking: 'Consultando o código…',
+    rescan: 'Ler de novo',
+    failedMessage: 'Tente de novo ou digite o código.',
+  },
+  transfer: {
+    title: 'Transferir',
+    heading: 'Como você quer transferir?',
+    descriptions: {
+      pix: 'Para qualquer banco, na hora',
+      p2p: 'Por celular, CPF ou CNPJ',
+      ted: 'Por agência e conta, em dias úteis',
+    },
+  },
 };

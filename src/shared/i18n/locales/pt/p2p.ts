@@ -1,4 +1,14 @@
 import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
-export const p2p: Translation<typeof en.p2p> = {};
+export const p2p: Translation<typeof en.p2p> = {
+  title: 'Conta Tilim',
+  subtitle: 'Cai na hora, todo dia',
+  heading: 'Para quem você vai transferir?',
+  phoneOrTaxId: 'Celular, CPF ou CNPJ',
+  searchHint: 'O número completo, com DDD se for celular',
+  missingSearchText: 'Digite o celular, CPF ou CNPJ de quem vai receber.',
+  search: 'Buscar conta',
+  chooseAccount: 'Escolha a conta',
+  reviewTitle: 'Confirmar transferência',
+};

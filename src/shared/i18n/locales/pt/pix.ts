@@ -2,13 +2,18 @@ import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
 export const pix: Translation<typeof en.pix> = {
-  title: 'Enviar Pix',
+  title: 'Pix',
+  sendTitle: 'Enviar Pix',
   subtitle: 'Chega em segundos, todo dia',
-  heading: 'Para quem é o Pix?',
   key: 'Chave Pix',
-  qrCode: 'QR Code',
+  keyOrCode: 'Chave Pix ou Pix Copia e Cola',
+  keyPlaceholder: 'Para quem é o Pix?',
   keyHint: 'CPF, CNPJ, e-mail, celular ou chave aleatória',
-  missingKey: 'Digite uma chave Pix.',
+  missingKey: 'Digite uma chave Pix ou cole um código.',
+  qrCode: 'QR Code',
+  receive: 'Receber',
+  recents: 'Recentes',
+  recentsFailed: 'Os recentes não carregaram',
   confirmationNote: 'Você confere quem recebe antes de enviar.',
   chooseTitle: 'Escolha quem vai receber',
   chooseMessage: 'Estes números são uma chave de CPF e também de celular.',
@@ -20,4 +25,17 @@ export const pix: Translation<typeof en.pix> = {
     random: 'Chave aleatória',
   },
   reviewTitle: 'Confirmar Pix',
+  codeDescription: 'Descrição',
+  scan: {
+    title: 'Ler QR Code',
+    hint: 'Aponte a câmera para o QR Code do Pix.',
+    permissionMessage:
+      'O Tilim usa a câmera para ler o QR Code. Você também pode digitar a chave ou colar o código.',
+    manualEntry: 'Digitar ou colar',
+  },
+  return: {
+    title: 'Devolver Pix',
+    reviewAmount: 'Você vai devolver',
+    payer: 'Quem fez o Pix',
+  },
 };

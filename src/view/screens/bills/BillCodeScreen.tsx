@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ListCard, ListRow, Note, Screen, TextField } from '../../../design-system';
+import { useBillLookup } from '../../../hooks/bills/useBillLookup';
+import { useLookupField } from '../../../hooks/outgoing/useLookupField';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { OnlineButton } from '../../elements/OnlineButton';
+import { PasteButton } from '../../elements/PasteButton';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { countBillLineDigits, formatBillLine, isBillLineComplete } from './billLineInput';
+
+export function BillCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const billLookup = useBillLookup();
+  const { inputProps, submitText, submitValue } = useLookupField(
+    billLookup,
+    t('bills.missingLine'),
+  );
+  const progress = countBillLineDigits(inputProps.value);
+
+  function changeLine(text: string): void {
+    const line = formatBillLine(text);
+    if (isBillLineComplete(line)) {
+      submitText(line);
+    } else {
+      inputProps.onChangeText(line);
+    }
+  }
+
+  return (
+    <Screen
+      width="form"
+      header={<ScreenHeader title={t('bills.title')} subtitle={t('bills.subtitle')} />}
+      footer={
+        <OnlineButton
+          label={t('common.continue')}
+          isLoading={billLookup.isPending}
+          onPress={submitValue}
+        />
+      }
+    >
+      <ListCard>
+        <ListRow
+          icon={ScanBarcode}
+          title={t('bills.scan.title')}
+          subtitle={t('bills.scan.description')}
+          hasChevron
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('BillScanner')}
+        />
+      </ListCard>
+      <Card>
+        <TextField
+          {...inputProps}
+          onChangeText={changeLine}
+          label={t('bills.line')}
+          placeholder={t('bills.linePlaceholder')}
+          hint={progress.digitCount > 0 ? t('bills.lineProgress', progress) : t('bills.lineHint')}
+          trailing={<PasteButton onPaste={text => submitText(formatBillLine(text))} />}
+          inputMode="numeric"
+          multiline
+          numberOfLines={3}
+          textAlignVertical="top"
+          submitBehavior="blurAndSubmit"
+        />
+      </Card>
+      <Note icon={ShieldCheck} align="center">
+        {t('bills.confirmationNote')}
+      </Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CardSkeleton, Screen } from '../../../design-system';
+import type { BankAccount } from '../../../hooks/outgoing/outgoingPayment';
+import { useStartOutgoingFlow } from '../../../hooks/outgoing/useStartOutgoingFlow';
+import { toTedDraft } from '../../../hooks/ted/toTedDraft';
+import { useBanks } from '../../../hooks/ted/useBanks';
+import { DiscardPrompt } from '../../elements/DiscardPrompt';
+import { OnlineButton } from '../../elements/OnlineButton';
+import { QueryError } from '../../elements/QueryError';
+import { ScreenHeader } from '../../elements/ScreenHeader';
+import { AccountFields, HolderFields } from './TedFields';
+import { createTedSchema } from './tedSchema';
+
+const SKELETON_HEIGHT = 480;
+
+const EMPTY_BANK_ACCOUNT: BankAccount = {
+  bankCode: '',
+  branch: '',
+  accountNumber: '',
+  accountType: 'checking',
+  holderName: '',
+  holderTaxId: '',
+};
+
+export function TedRecipientScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: banks, error, refetch } = useBanks();
+  const startOutgoingFlow = useStartOutgoingFlow();
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(createTedSchema(t)),
+    defaultValues: EMPTY_BANK_ACCOUNT,
+  });
+  const { isDirty } = form.formState;
+  const header = <ScreenHeader title={t('ted.title')} subtitle={t('ted.subtitle')} />;
+
+  if (!banks) {
+    return (
+      <Screen width="form" header={header} isCentered={error !== null}>
+        {error ? (
+          <QueryError error={error} onRetry={refetch} />
+        ) : (
+          <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+        )}
+      </Screen>
+    );
+  }
+
+  const submitForm = form.handleSubmit(bankAccount => {
+    const bank = banks.find(({ code }) => code === bankAccount.bankCode);
+    startOutgoingFlow(toTedDraft(bankAccount, bank?.name ?? null));
+  });
+
+  return (
+    <Screen
+      width="form"
+      header={header}
+      footer={<OnlineButton label={t('common.continue')} onPress={submitForm} />}
+    >
+      <AccountFields form={form} banks={banks} />
+      <HolderFields form={form} onSubmit={submitForm} />
+      <DiscardPrompt
+        isEnabled={isDirty}
+        title={t('ted.discard.title')}
+        message={t('ted.discard.message')}
+        confirmLabel={t('ted.discard.confirm')}
+        cancelLabel={t('ted.discard.cancel')}
+      />
+    </Screen>
+  );
+}
