@@ -12,6 +12,7 @@ import { createPin } from '../../src/features/pin/service';
 import { createEndToEndId } from '../../src/formats/endToEndId';
 import { buildMovement } from '../../src/ledger/movement';
 import { buildPosting } from '../../src/ledger/postings';
+import { addSampleDocuments } from './sampleDocuments';
 
 export const sampleMerchantOptionsSchema = z.object({
   legalName: z.string().default("Marina D'Ávila"),
@@ -74,11 +75,15 @@ export async function createSampleMerchant(
       birthOrOpeningDate: '1991-03-14',
       address: SAMPLE_ADDRESS,
       passwordHash,
+      submittedAt: profile.status === 'draft' ? null : createdAt,
       createdAt,
     }),
   );
   if (pin) {
     await createPin(dependencies, ids.userId, pin);
+  }
+  if (profile.status !== 'draft') {
+    await addSampleDocuments(dependencies, ids.id);
   }
   if (profile.status === 'active') {
     await database

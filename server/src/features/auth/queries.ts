@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Pool } from 'pg';
-import type { Database } from '../../database/connection';
+import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { MerchantStatus, Sessions } from '../../database/schema.generated';
 
 /** The caller of an authenticated route. */
@@ -47,6 +47,21 @@ export function findCredentials(
     .where('email', '=', email)
     .where('status', '<>', 'deleted')
     .executeTakeFirst();
+}
+
+/** Keeps the password from changing until the transaction ends. False if it already has. */
+export async function lockCredentials(
+  transaction: DatabaseTransaction,
+  { userId, passwordHash }: { userId: string; passwordHash: string },
+): Promise<boolean> {
+  const user = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('passwordHash', '=', passwordHash)
+    .forShare()
+    .executeTakeFirst();
+  return user !== undefined;
 }
 
 export async function insertSession(

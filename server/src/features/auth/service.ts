@@ -6,6 +6,7 @@ import {
   findCredentials,
   findSessionMerchant,
   insertSession,
+  lockCredentials,
   type SessionMerchant,
 } from './queries';
 import type { SessionToken, SignInRequest } from './schemas';
@@ -20,7 +21,7 @@ const ADDRESS_RATE_LIMIT: RateLimit = {
 };
 
 export async function createSession(
-  { database, clock }: Dependencies,
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   userId: string,
   deviceName?: string,
 ): Promise<SessionToken> {
@@ -42,7 +43,7 @@ export async function signIn(
   { email, password, deviceName }: SignInRequest,
   clientAddress: string,
 ): Promise<SessionToken> {
-  const { pool, database } = dependencies;
+  const { pool, database, clock } = dependencies;
   // Counting before the comparison keeps parallel guesses within the limits.
   await consumeAttempt(pool, ADDRESS_RATE_LIMIT, clientAddress);
   await consumeAttempt(pool, EMAIL_RATE_LIMIT, email);
@@ -55,7 +56,13 @@ export async function signIn(
 
   await restoreAttempt(pool, ADDRESS_RATE_LIMIT, clientAddress);
   await restoreAttempt(pool, EMAIL_RATE_LIMIT, email);
-  return createSession(dependencies, credentials.userId, deviceName);
+  return database.transaction().execute(async transaction => {
+    // Otherwise a sign-in that overlaps a recovery would get a session that it does not revoke.
+    if (!(await lockCredentials(transaction, credentials))) {
+      throw new ApiError('invalid_credentials', 'the password changed during sign-in');
+    }
+    return createSession({ database: transaction, clock }, credentials.userId, deviceName);
+  });
 }
 
 export async function authenticateMerchant(

@@ -51,20 +51,14 @@ export function listOpenRecoveries(
     .execute();
 }
 
-export async function cancelOpenRecoveries(database: Database, merchantId: string): Promise<void> {
+export async function cancelOpenRecoveries(
+  database: Database,
+  filter: { merchantId: string; id?: string } | { tokenHash: string },
+): Promise<void> {
   await database
     .updateTable('recoveryRequests')
     .set({ status: 'canceled' })
-    .where('merchantId', '=', merchantId)
-    .where('status', 'in', OPEN_STATUSES)
-    .execute();
-}
-
-export async function cancelRecovery(database: Database, recoveryId: string): Promise<void> {
-  await database
-    .updateTable('recoveryRequests')
-    .set({ status: 'canceled' })
-    .where('id', '=', recoveryId)
+    .where(builder => builder.and(filter))
     .where('status', 'in', OPEN_STATUSES)
     .execute();
 }
