@@ -74,15 +74,13 @@
   color: var(--text-secondary);
 }
 
-.search-form {
-  align-items: flex-end;
-}
-.search-form .field {
-  flex: 1;
-}
-.search-form .button {
+.search-button {
   flex: none;
-  min-height: 52px;
+  min-height: 48px;
+  margin: 4px;
+  padding-inline: 16px;
+  border-radius: 12px;
+  font-size: 0.875rem;
 }
 
 .table {
@@ -213,7 +211,7 @@
   .table td {
     padding: 0;
   }
-  .table td + td {
+  .table:not(.table-plain) td + td {
     padding-left: 56px;
     font-size: 0.8125rem;
   }

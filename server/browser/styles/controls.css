@@ -56,12 +56,12 @@
   display: none;
 }
 
-.field {
-  display: flex;
-  flex-direction: column;
-  gap: 6px;
+.field p {
+  margin-top: 6px;
 }
 .field label {
+  display: block;
+  margin-bottom: 6px;
   font-size: 0.8125rem;
   font-weight: 700;
 }

@@ -121,6 +121,13 @@
   user-select: all;
 }
 
+.copy-status:not(:empty) {
+  margin-top: 8px;
+  font-size: 0.8125rem;
+  font-weight: 700;
+  text-align: center;
+}
+
 /* A scanner needs black on white in either theme. A phone's screen is too narrow for the bars. */
 .barcode {
   display: none;

@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import { BUSINESS_TIME_ZONE, type IsoDate } from '../../../domain/isoDate';
-
-export type Language = 'pt' | 'en';
+import type { Language } from '../http/language';
 
 export const LOCALE_BY_LANGUAGE: Record<Language, string> = { pt: 'pt-BR', en: 'en-US' };
 

@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import type { Language } from '../http/language';
 import { resolveServerPath } from '../paths';
-import { LOCALE_BY_LANGUAGE, type Language } from './formatting';
+import { LOCALE_BY_LANGUAGE } from './formatting';
 
 export type PdfDocument = PDFKit.PDFDocument;
 
@@ -62,4 +63,12 @@ export function drawLogo(document: PdfDocument, x: number, y: number, size: numb
   document.font(PDF_FONTS.extraBold).fontSize(35).fillColor(PDF_COLORS.accent);
   document.text('tilim', 56, 3, { lineBreak: false });
   document.restore().font(PDF_FONTS.regular).fillColor(PDF_COLORS.text);
+}
+
+/** DM Sans has no emoji, and a missing glyph prints as a box. */
+export function removeEmoji(text: string): string {
+  return text
+    .replace(/(?![©®™])\p{Extended_Pictographic}|(?![\d#*])\p{Emoji_Component}/gu, '')
+    .replace(/ {2,}/g, ' ')
+    .trim();
 }
