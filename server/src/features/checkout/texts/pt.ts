@@ -1,0 +1,120 @@
+import type { en } from './en';
+
+export const pt: typeof en = {
+  securePayment: 'Pagamento seguro',
+  formatPageTitle: (amount, shopName) => `Pagar ${amount} para ${shopName}`,
+  total: 'Total a pagar',
+  singleInstallment: 'Crédito à vista',
+  formatInstallments: (count, amount) => `${count}x de ${amount}`,
+  formatLastInstallment: amount => `última de ${amount}`,
+  fields: {
+    shop: 'Loja',
+    description: 'Referente a',
+    price: 'Valor da compra',
+    surcharge: 'Acréscimo da taxa',
+    expiresAt: 'Link válido até',
+    payer: 'Pagador',
+    payerTaxId: 'Documento',
+    method: 'Pago com',
+    card: 'Cartão',
+    installments: 'Parcelas',
+    lastInstallment: 'Última parcela',
+    authorizationCode: 'Autorização',
+    refundedAt: 'Estornado em',
+  },
+  form: {
+    title: 'Cartão de crédito',
+    acceptedBrands: 'Visa, Mastercard, Elo, American Express e outras bandeiras',
+    number: 'Número do cartão',
+    expiry: 'Validade',
+    expiryPlaceholder: 'MM/AA',
+    cvv: 'Cód. de segurança',
+    holderName: 'Nome no cartão',
+    holderNamePlaceholder: 'Como está impresso',
+    formatSubmit: amount => `Pagar ${amount}`,
+    submitting: 'Processando…',
+    privacy: 'Não guardamos seu cartão, e a loja não vê o número.',
+    errors: {
+      invalidNumber: 'Confira o número do cartão.',
+      invalidExpiry: 'Use mês e ano, como MM/AA.',
+      expired: 'Este cartão venceu.',
+      invalidCvv: 'Digite os 3 ou 4 dígitos.',
+      missingHolderName: 'Digite o nome impresso no cartão.',
+    },
+    invalid: {
+      title: 'Confira os dados do cartão',
+      message: 'Nada foi cobrado. Por segurança, digite o número e o código de novo.',
+    },
+    notCompleted: {
+      title: 'O pagamento não foi concluído',
+      message: 'Nada foi cobrado. Digite o cartão para tentar de novo.',
+    },
+    rateLimitTitle: 'Muitas tentativas',
+    formatRateLimit: minutes =>
+      `Nada foi cobrado. Tente de novo em ${minutes} min ou peça à loja outra forma de pagar.`,
+    declinedTitle: 'Pagamento recusado. Nada foi cobrado.',
+    declines: {
+      insufficient_funds: 'O limite do cartão não é suficiente. Tente outro cartão.',
+      card_expired: 'O cartão está vencido. Tente outro cartão.',
+      invalid_card: 'O banco não reconheceu os dados do cartão. Confira e tente de novo.',
+      card_blocked: 'O cartão está bloqueado. Fale com seu banco ou tente outro cartão.',
+      pin_required: 'Este cartão só funciona com a senha. Tente outro cartão.',
+      issuer_declined: 'Seu banco não aprovou a compra. Fale com ele ou tente outro cartão.',
+      processing_error: 'Houve uma falha na rede de cartões. Você pode tentar o mesmo cartão.',
+    },
+  },
+  processing: {
+    title: 'Confirmando o pagamento',
+    message:
+      'Estamos esperando a resposta do banco. Esta página se atualiza sozinha, e você não precisa pagar de novo.',
+  },
+  receipt: {
+    approved: 'Pagamento aprovado',
+    paid: { link: 'Este link já foi pago', slip: 'Este boleto já foi pago' },
+    refunded: 'Pagamento estornado',
+    refundedNote: {
+      title: 'A loja devolveu o valor total',
+      message: 'O prazo para aparecer na fatura ou no extrato depende do seu banco.',
+    },
+    duplicateNote: {
+      title: 'Nenhuma nova cobrança foi feita',
+      message: 'Este link aceita um só pagamento, que é o que aparece abaixo.',
+    },
+    print: 'Salvar ou imprimir',
+  },
+  closed: {
+    link: {
+      expired: 'Este link venceu',
+      canceled: 'Este link foi cancelado',
+      unavailable: 'Este link está indisponível',
+    },
+    slip: {
+      expired: 'Este boleto venceu',
+      canceled: 'Este boleto foi cancelado',
+      unavailable: 'Este boleto está indisponível',
+    },
+    formatAdvice: shopName => `Fale com ${shopName} e peça uma nova cobrança.`,
+    slipNote: 'Já pagou? O comprovante aparece aqui quando o banco confirmar.',
+  },
+  slip: {
+    title: 'Boleto',
+    status: 'Aguardando pagamento',
+    formatDueDate: date => `Vence em ${date}`,
+    formatLastPaymentDate: date =>
+      `O vencimento não cai em dia útil, então você pode pagar até ${date}.`,
+    barcode: 'Código de barras do boleto',
+    copy: 'Copiar código',
+    copied: 'Código copiado. Cole no app do seu banco.',
+    copyFailed: 'Não deu para copiar. Toque e segure o código para copiar.',
+    download: 'Baixar PDF',
+    steps: [
+      'Copie o código ou baixe o boleto.',
+      'No app do seu banco, escolha pagar boleto e cole ou leia o código.',
+      'O comprovante aparece aqui quando o banco confirmar, em até 3 dias úteis.',
+    ],
+    registering: {
+      title: 'Preparando o boleto',
+      message: 'O banco está fazendo o registro. Esta página se atualiza sozinha.',
+    },
+  },
+};

@@ -1,0 +1,80 @@
+import { PDF_COLORS, PDF_FONTS, PDF_MARGIN, removeEmoji, type PdfDocument } from '../../web/pdf';
+
+export const GRID_WIDTH = 515;
+const ROW_HEIGHT = 24;
+const LINE_HEIGHT = 11;
+
+const CELL_PADDING = 4;
+const LABEL_FONT_SIZE = 6;
+const VALUE_FONT_SIZE = 8.5;
+const MIN_FONT_SIZE = 5.5;
+
+export interface Cell {
+  label: string;
+  lines: string[];
+  width: number;
+  align?: 'left' | 'right';
+  isHighlighted?: boolean;
+}
+
+interface TextBox {
+  x: number;
+  y: number;
+  width: number;
+  fontSize: number;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Draws one line, shrunk to fit its box. Below the minimum size it ends in an ellipsis. */
+export function drawFittedText(document: PdfDocument, text: string, box: TextBox): void {
+  const { x, y, width, fontSize, align } = box;
+  const printableText = removeEmoji(text);
+  const scale = (width - 1) / document.fontSize(fontSize).widthOfString(printableText);
+  document.fontSize(Math.max(MIN_FONT_SIZE, fontSize * Math.min(1, scale)));
+  document.text(printableText, x, y, {
+    width,
+    height: document.currentLineHeight(),
+    align,
+    ellipsis: true,
+  });
+}
+
+export function drawCell(
+  document: PdfDocument,
+  { label, lines, width, align, isHighlighted }: Cell,
+  { x, y, height }: { x: number; y: number; height: number },
+): void {
+  const fill = isHighlighted ? PDF_COLORS.fill : PDF_COLORS.white;
+  document.rect(x, y, width, height).lineWidth(0.5).fillAndStroke(fill, PDF_COLORS.text);
+
+  const box = { x: x + CELL_PADDING, width: width - 2 * CELL_PADDING };
+  document.font(PDF_FONTS.regular).fillColor(PDF_COLORS.textSecondary);
+  drawFittedText(document, label, { ...box, y: y + 2, fontSize: LABEL_FONT_SIZE });
+
+  document.font(isHighlighted ? PDF_FONTS.bold : PDF_FONTS.regular).fillColor(PDF_COLORS.text);
+  for (const [index, line] of lines.entries()) {
+    const lineY = y + (index + 1) * LINE_HEIGHT;
+    drawFittedText(document, line, { ...box, y: lineY, fontSize: VALUE_FONT_SIZE, align });
+  }
+}
+
+/** Draws rows of cells from `top` down, and returns the position below the last row. */
+export function drawRows(
+  document: PdfDocument,
+  rows: Cell[][],
+  top: number,
+  left = PDF_MARGIN,
+): number {
+  let y = top;
+  for (const cells of rows) {
+    const lineCount = Math.max(...cells.map(cell => cell.lines.length));
+    const height = ROW_HEIGHT + (lineCount - 1) * LINE_HEIGHT;
+    let x = left;
+    for (const cell of cells) {
+      drawCell(document, cell, { x, y, height });
+      x += cell.width;
+    }
+    y += height;
+  }
+  return y;
+}
