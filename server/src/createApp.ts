@@ -1,18 +1,20 @@
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import { apiRoutes } from './apiRoutes';
 import type { Dependencies } from './dependencies';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { createWebhookEndpoint } from './http/webhook';
+import { createPageRouter } from './pageRoutes';
+import { createAssetRouter, setSecurityHeaders } from './web/assets';
 import { webhookHandlers } from './webhookHandlers';
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.disable('etag');
   app.use(createRequestLogger(dependencies.logger));
-  app.use(helmet());
+  app.use(setSecurityHeaders);
+  app.use('/assets', createAssetRouter());
   app.use((_request, response, next) => {
     // Keeps balances and personal data out of the phone's and any proxy's HTTP cache.
     response.setHeader('Cache-Control', 'no-store');
@@ -28,6 +30,8 @@ export function createApp(dependencies: Dependencies): Express {
       route.serveRequest(dependencies, request, response),
     );
   }
+
+  app.use(createPageRouter(dependencies));
 
   app.use(request => {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);

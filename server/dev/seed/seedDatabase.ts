@@ -2,6 +2,8 @@ import testLogins from '../../../dev/testLogins.json' with { type: 'json' };
 import { addDays, getBusinessDate } from '../../../domain/isoDate';
 import { getStartOfDay } from '../../src/clock';
 import type { Dependencies } from '../../src/dependencies';
+import { findReviewerByEmail } from '../../src/features/backOffice/reviewerQueries';
+import { saveReviewer } from '../../src/features/backOffice/reviewerService';
 import { listFeeRates } from '../../src/features/settings/queries';
 import { listExpenseEvents } from './expenses';
 import { listSaleEvents } from './sales';
@@ -30,8 +32,15 @@ async function seedActiveMerchant(dependencies: Dependencies): Promise<void> {
   await replayEvents(dependencies, events);
 }
 
-/** Creates the test logins, unless the database already has a merchant. */
+async function seedReviewer({ database }: Dependencies): Promise<void> {
+  if (!(await findReviewerByEmail(database, testLogins.reviewer.email))) {
+    await saveReviewer(database, testLogins.reviewer);
+  }
+}
+
+/** Creates the test logins. A database that already has a merchant gets no more merchants. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  await seedReviewer(dependencies);
   if (
     await dependencies.database.selectFrom('merchants').select('id').limit(1).executeTakeFirst()
   ) {
