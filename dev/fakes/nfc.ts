@@ -4,7 +4,7 @@ import { createEmitter, type Emitter } from './emitter';
 import type { FakeDeviceSettings } from './settings';
 
 /** Answers a command APDU. Returning null takes the card out of the field. */
-export type FakeNfcCard = (command: Uint8Array) => Uint8Array | null;
+export type FakeNfcCard = (command: Uint8Array) => Uint8Array | null | Promise<Uint8Array | null>;
 
 export type ReaderState = 'released' | 'waiting' | 'connected';
 
@@ -53,7 +53,7 @@ export function createFakeNfc(settings: FakeDeviceSettings): FakeNfc {
       if (readerState !== 'connected') {
         throw new NfcError('canceled');
       }
-      const response = presentedCard?.(command);
+      const response = await presentedCard?.(command);
       if (!response) {
         presentedCard = null;
         throw new NfcError('card_removed');

@@ -1,12 +1,5 @@
-import type { FakeNfc, FakeNfcCard } from '../nfc';
-
-const FILE_NOT_FOUND_RESPONSE = Uint8Array.of(0x6a, 0x82);
-
-/** The cards that a person can hold to the preview, by button label. */
-const CARD_FACTORIES: Record<string, () => FakeNfcCard> = {
-  'Transit pass': () => () => FILE_NOT_FOUND_RESPONSE,
-  'Interrupted tap': () => () => null,
-};
+import { FAKE_CARDS } from '../cards';
+import type { FakeNfc } from '../nfc';
 
 const PICKER_STYLE = `
   position: fixed; top: 0; left: 72px; right: 0; z-index: 10000; display: flex; gap: 4px;
@@ -18,7 +11,7 @@ export function attachCardPicker(nfc: FakeNfc): void {
   picker.dataset.testid = 'card-picker';
   picker.style.cssText = PICKER_STYLE;
 
-  for (const [label, createCard] of Object.entries(CARD_FACTORIES)) {
+  for (const [label, createCard] of Object.entries(FAKE_CARDS)) {
     const button = document.createElement('button');
     button.textContent = label;
     button.addEventListener('click', () => nfc.presentCard(createCard()));
