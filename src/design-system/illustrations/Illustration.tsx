@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
+import Nfc from 'lucide-react-native/icons/nfc';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -13,7 +14,14 @@ import { useIsCompactHeight } from '../behavior/useIsCompactHeight';
 import type { IconComponent } from '../icons/Icon';
 import { CoinShape } from '../logo/CoinMark';
 import { BRAND_COLORS } from '../tokens';
-import { ChartShape, IdCardShape, PhoneShape, ReceiptShape } from './shapes';
+import {
+  BankCardShape,
+  CardMachineShape,
+  ChartShape,
+  IdCardShape,
+  PhoneShape,
+  ReceiptShape,
+} from './shapes';
 
 interface Drawing {
   Shape: ComponentType;
@@ -31,6 +39,9 @@ const DRAWINGS = {
   locked: { Shape: PhoneShape, Glyph: Lock },
   underReview: { Shape: IdCardShape, Glyph: Hourglass },
   rejected: { Shape: IdCardShape, Glyph: TriangleAlert },
+  contactless: { Shape: PhoneShape, Glyph: Nfc },
+  cardError: { Shape: BankCardShape, Glyph: TriangleAlert },
+  cardMachine: { Shape: CardMachineShape },
 } satisfies Record<string, Drawing>;
 
 export type IllustrationName = keyof typeof DRAWINGS;

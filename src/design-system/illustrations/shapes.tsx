@@ -44,3 +44,27 @@ export function IdCardShape(): ReactElement {
     </G>
   );
 }
+
+export function BankCardShape(): ReactElement {
+  return (
+    <G transform="rotate(-8 80 78)">
+      <Rect x={22} y={42} width={116} height={74} rx={12} />
+      <Rect x={37} y={60} width={24} height={18} rx={5} strokeWidth={4} />
+      <Path d="M38 98h16M64 98h16M110 60q4 6 0 12M119 56q7 10 0 20" strokeWidth={4} />
+    </G>
+  );
+}
+
+export function CardMachineShape(): ReactElement {
+  return (
+    <G transform="rotate(-7 80 78)">
+      <Rect x={58} y={16} width={44} height={26} rx={4} />
+      <Rect x={44} y={32} width={72} height={106} rx={14} />
+      <Rect x={56} y={45} width={48} height={28} rx={6} strokeWidth={4} />
+      <Path
+        d="M58 89h6m13 0h6m13 0h6M58 104h6m13 0h6m13 0h6M58 119h6m13 0h6m13 0h6"
+        strokeWidth={7}
+      />
+    </G>
+  );
+}

@@ -9,7 +9,9 @@ import { useSettingsEditor } from '../../../hooks/paymentSettings/useSettingsEdi
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { getErrorMessage } from '../../../shared/i18n/getErrorMessage';
 import { OfflineBanner } from '../../elements/OfflineBanner';
+import { SALE_METHOD_ICONS } from '../../elements/saleDisplay';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { useCardMachineSummary } from '../cardMachines/useCardMachineSummary';
 import { PricingPlaceholder } from '../charge/PricingPlaceholder';
 import { ChargeDefaults } from './ChargeDefaults';
 import { MethodSwitches, type SettingsSectionProps } from './MethodSwitches';
@@ -32,6 +34,7 @@ function SettingsBanner({ saveError }: { saveError: Error | null }): ReactElemen
 function SettingsLinks(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const machineSummary = useCardMachineSummary();
   return (
     <ListCard>
       <ListRow
@@ -40,6 +43,13 @@ function SettingsLinks(): ReactElement {
         subtitle={t('paymentSettings.fees.subtitle')}
         hasChevron
         onPress={() => navigation.navigate('FeeTable')}
+      />
+      <ListRow
+        icon={SALE_METHOD_ICONS.machine}
+        title={t('cardMachine.title')}
+        subtitle={machineSummary}
+        hasChevron
+        onPress={() => navigation.navigate('CardMachines')}
       />
     </ListCard>
   );

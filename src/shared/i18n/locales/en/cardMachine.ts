@@ -1,1 +1,56 @@
-export const cardMachine = {} as const;
+export const cardMachine = {
+  title: 'Card machines',
+  summary_one: '{{name}} · connected',
+  summary_other: '{{count}} machines connected',
+  unpairedSummary: 'Pair your machine',
+  salesNote: 'A sale started on the machine shows up in Sales too.',
+  model: 'Model',
+  serialNumber: 'Serial number',
+  pairedAt: 'Paired on',
+  empty: {
+    title: 'No card machine yet',
+    message: 'Pair yours to send it charges, without typing the amount twice.',
+  },
+  pair: {
+    title: 'Pair a machine',
+    question: 'What code is on the machine?',
+    instructions: 'Switch it on and connect it to the internet. It shows a 6-digit code.',
+    code: 'Pairing code',
+    invalidCode: 'Type the 6 digits shown on the machine.',
+    submit: 'Pair',
+    done: 'Card machine paired',
+  },
+  name: {
+    label: 'Machine name',
+    hint: 'Where it stays, or who uses it.',
+    default_one: 'Counter',
+    default_other: 'Machine {{count}}',
+    missing: 'Give the machine a name.',
+    tooLong: 'Use up to {{maxLength}} characters.',
+    save: 'Save name',
+    saved: 'Name saved',
+  },
+  remove: {
+    action: 'Remove machine',
+    question: 'Remove {{name}}?',
+    message:
+      'It stops selling for your shop, and a charge waiting on it is canceled. Past sales stay in Sales.',
+    confirm: 'Remove',
+    done: 'Card machine removed',
+  },
+  chooseQuestion: 'Send to which machine?',
+  sending: 'Sending to the machine…',
+  waiting: {
+    title: 'Pay on the card machine',
+    message: 'Sent to {{name}}. Tap or insert the card there.',
+  },
+  cancel: {
+    action: 'Cancel charge',
+    question: 'Cancel this charge?',
+    message: 'It is still on the machine, waiting for a card.',
+    keepWaiting: 'Keep waiting',
+  },
+  canceled:
+    'If the machine had already approved the card, the sale still counts and shows in Sales.',
+  expired: 'No card was used on the machine in time.',
+} as const;

@@ -1,7 +1,7 @@
 export const tap = {
   allowNfc: 'Allow NFC',
   openSettings: 'Open settings',
-  otherMethod: 'Choose another method',
+  installmentTerms: 'Credit · {{installments}} × {{amount}}',
   prompts: {
     waiting: {
       title: 'Hold the card near',
@@ -12,7 +12,7 @@ export const tap = {
       message: 'Touch it to the phone again and hold until it vibrates.',
     },
     reading: { title: 'Reading the card…', message: 'Keep it still for a moment.' },
-    authorizing: { title: 'Authorizing…', message: 'Card read. You can take it away.' },
+    cardRead: { title: 'Authorizing…', message: 'Card read. You can take it away.' },
   },
   notices: {
     consentRequired: {

@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const tap: Translation<typeof en.tap> = {
   allowNfc: 'Permitir NFC',
   openSettings: 'Abrir configurações',
-  otherMethod: 'Escolher outra forma',
+  installmentTerms: 'Crédito · {{installments}}x de {{amount}}',
   prompts: {
     waiting: {
       title: 'Aproxime o cartão',
@@ -15,7 +15,7 @@ export const tap: Translation<typeof en.tap> = {
       message: 'Encoste de novo no celular e segure até vibrar.',
     },
     reading: { title: 'Lendo o cartão…', message: 'Segure só mais um instante.' },
-    authorizing: { title: 'Autorizando…', message: 'Cartão lido. Já pode afastar.' },
+    cardRead: { title: 'Autorizando…', message: 'Cartão lido. Já pode afastar.' },
   },
   notices: {
     consentRequired: {

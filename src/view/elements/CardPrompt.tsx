@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import {
+  Amount,
+  Column,
+  Text,
+  useAnnouncement,
+  useIsCompactHeight,
+  WaitingMark,
+  type IconComponent,
+} from '../../design-system';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Reserves two lines of message, so that the mark stays still while the text changes. */
+const TextBlock = styled(Column)`
+  align-self: center;
+  max-width: 300px;
+  min-height: 76px;
+`;
+
+interface CardPromptProps {
+  icon: IconComponent;
+  amountCents: number;
+  title: string;
+  message: string;
+}
+
+/** What the buyer sees while a card payment is in progress. */
+export function CardPrompt({ icon, amountCents, title, message }: CardPromptProps): ReactElement {
+  const { formatMoney } = useFormatters();
+  const isCompactHeight = useIsCompactHeight();
+  useAnnouncement(title);
+
+  return (
+    <Column gap={isCompactHeight ? 'md' : 'xl'}>
+      <WaitingMark icon={icon} size={isCompactHeight ? 200 : 300} />
+      <Column gap="xs">
+        <Amount variant="keypad" align="center">
+          {formatMoney(amountCents)}
+        </Amount>
+        <TextBlock gap="xs">
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          <Text variant="bodyLarge" color="textSecondary" align="center">
+            {message}
+          </Text>
+        </TextBlock>
+      </Column>
+    </Column>
+  );
+}
