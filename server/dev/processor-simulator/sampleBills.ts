@@ -7,7 +7,7 @@ import { utilityBillLayout } from '../../src/formats/utilityBillCode';
 import type { AccountHolder } from '../../src/processor/accountHolder';
 
 export const BENEFICIARY_BY_BILL_KIND: Record<BillKind, AccountHolder> = {
-  bankSlip: { name: 'Aviamentos Costa Sul Ltda.', taxId: '45723174000110', bankName: 'Bradesco' },
+  bankSlip: { name: 'Aviamentos Costa Sul Ltda.', taxId: '55667788000186', bankName: 'Bradesco' },
   utility: { name: 'Luz da Ilha S.A.', taxId: '11444777000161', bankName: 'Banco do Brasil' },
 };
 

@@ -32,3 +32,17 @@ it('adds nothing on a second run', async () => {
 
   expect(await database.selectFrom('sales').select('id').execute()).toHaveLength(sales.length);
 });
+
+it.each([
+  ['ted_out', 'completed'],
+  ['ted_out', 'reversed'],
+  ['pix_out', 'failed'],
+  ['pix_in', 'completed'],
+  ['p2p_in', 'completed'],
+  ['p2p_out', 'completed'],
+  ['bill', 'completed'],
+])('gives the active merchant a %s that is %s', async (type, status) => {
+  const { items } = await getResource(await signIn('activeMerchant'), '/movements', { type });
+
+  expect(items.map(movement => movement.status)).toContain(status);
+});

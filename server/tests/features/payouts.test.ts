@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { getAccount, getResource, listMovements, sendPix } from '../support/requests';
+import {
+  getAccount,
+  getResource,
+  listMovements,
+  postPix,
+  preparePix,
+  sendPix,
+} from '../support/requests';
 import {
   createMerchant,
   database,
@@ -9,6 +16,7 @@ import {
   runJobs,
   setTime,
 } from '../support/server';
+import { closeAccount } from '../support/transfers';
 
 /** Sends R$80.00 from a balance of R$100.00. */
 async function sendPayout(fault?) {
@@ -88,4 +96,33 @@ it('credits a reversal on the day that it happens', async () => {
   expect(await listMovements(merchant, { startDate: '2027-01-12' })).toMatchObject([
     { status: 'reversed', amountCents: 8_000, originalMovementId: movement.id },
   ]);
+});
+
+async function reverseAfterClosing(merchant) {
+  const { body: movement } = await sendPix(merchant, { amountCents: 8_000 });
+  await closeAccount(merchant);
+  await reportStatus(movement, 'reversed');
+}
+
+it('credits a reversal to a closed account as unclaimed', async () => {
+  const merchant = await createMerchant({ balanceCents: 8_000 });
+
+  await reverseAfterClosing(merchant);
+
+  const account = await database
+    .selectFrom('accounts')
+    .select(['balanceCents', 'unclaimedCents'])
+    .where('id', '=', merchant.accountId)
+    .executeTakeFirst();
+  expect(account).toEqual({ balanceCents: 8_000, unclaimedCents: 8_000 });
+});
+
+it('keeps an account closed to transfers after a reversal', async () => {
+  const merchant = await createMerchant({ balanceCents: 8_000 });
+  const sender = await createMerchant({ balanceCents: 8_000 });
+  const pixRequest = await preparePix(sender, { pixKeyOrCode: merchant.email });
+
+  await reverseAfterClosing(merchant);
+
+  expect((await postPix(sender, pixRequest)).body.code).toBe('recipient_not_found');
 });

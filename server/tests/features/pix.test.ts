@@ -1,5 +1,12 @@
 import { expect, it } from 'vitest';
-import { listMovements, lookUpPix, postPix, preparePix, sendPix } from '../support/requests';
+import {
+  getResource,
+  listMovements,
+  lookUpPix,
+  postPix,
+  preparePix,
+  sendPix,
+} from '../support/requests';
 import { advanceMinutes, createMerchant, processorRecords } from '../support/server';
 
 it('shows the recipient of a pasted key with a masked CPF', async () => {
@@ -68,4 +75,18 @@ it('refuses a lookup after an hour', async () => {
   advanceMinutes(60);
 
   expect((await postPix(merchant, pixRequest)).body.code).toBe('lookup_expired');
+});
+
+it('lists each recent recipient once, the latest first', async () => {
+  const merchant = await createMerchant({ balanceCents: 100_000 });
+  for (const pixKeyOrCode of ['+5521998765432', '11222333000181', '+5521998765432']) {
+    await sendPix(merchant, { pixKeyOrCode });
+  }
+
+  const { items } = await getResource(merchant, '/pix/recipients');
+
+  expect(items.map(item => item.recipient.name)).toEqual([
+    'Paulo Nogueira',
+    'Tecidos Aurora Ltda.',
+  ]);
 });

@@ -45,8 +45,8 @@ function requireOtherAccount(merchant: SessionMerchant, accountId: string | unde
   }
 }
 
-function buildInternalTransfer(
-  sender: SessionMerchant,
+export function buildInternalTransfer(
+  sender: Pick<SessionMerchant, 'accountId' | 'legalName' | 'taxId'>,
   debit: MovementRow,
   recipientAccountId: string,
 ): Statement[] {
