@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { apiMock } from '../support/apiMock';
 import { buildMovement } from '../support/fixtures';
-import { pressTab, renderApp } from '../support/renderApp';
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
 
 async function renderStatement(movement = buildMovement()) {
   const closingBalances = [{ date: '2027-01-08', balanceCents: 92_000 }];
@@ -31,4 +31,14 @@ it('keeps the statement and disables Pix while offline', async () => {
   expect(row).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pix' })).toBeDisabled();
+});
+
+it("opens a listed movement's receipt while offline", async () => {
+  const { device } = await renderStatement();
+  apiMock.onGet('/movements/movement-1').networkError();
+  await act(async () => device.network.setOnline(false));
+
+  await pressButton(/Carla Tavares/);
+
+  expect(await screen.findByRole('heading', { name: 'Pix sent' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { apiMock } from '../support/apiMock';
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { apiMock, buildProblem } from '../support/apiMock';
 import { buildMerchant, buildMovement } from '../support/fixtures';
 import { pressButton, renderScreen } from '../support/renderApp';
 
@@ -47,6 +47,7 @@ it("shares the receipt as text, with the merchant's CPF masked", async () => {
     'To: Carla Tavares\nCPF/CNPJ: ***.777.888-**\nBank: Banco do Brasil',
     "From: Marina D'Ávila\nCPF: ***.982.247-**",
     'Type: Pix',
+    'Transaction ID\nmovement-1',
     'Tilim',
   ]);
 });
@@ -60,4 +61,48 @@ it('shares the receipt as an image', async () => {
   expect(device.sharing.sharedFiles).toMatchObject([
     { fileName: 'tilim-receipt.png', mimeType: 'image/png' },
   ]);
+});
+
+it('masks a Pix key that is a CPF', async () => {
+  await renderReceipt({
+    destination: { kind: 'pix', pixKey: { type: 'cpf', value: '12345678909' } },
+  });
+
+  expect(await screen.findByText('***.456.789-**')).toBeOnTheScreen();
+});
+
+it.each([
+  ['completed', 1],
+  ['failed', 1],
+  ['pending', 0],
+])('gives a %s transfer %i "Send again" buttons', async (status, expectedCount) => {
+  await renderReceipt({ status, destination: { kind: 'p2p', accountId: 'account-2' } });
+  await screen.findByText('Share receipt');
+
+  expect(screen.queryAllByRole('button', { name: 'Send again' })).toHaveLength(expectedCount);
+});
+
+it.each([
+  [{}, 1],
+  [{ occurredAt: '2020-01-08T17:28:00.000Z' }, 0],
+  [{ returnMovementId: 'movement-2' }, 0],
+  [{ type: 'refund' }, 0],
+])('gives a received Pix with %j %i "Return Pix" buttons', async (overrides, expectedCount) => {
+  const occurredAt = new Date().toISOString();
+  await renderReceipt({ type: 'pix_in', amountCents: 8_000, occurredAt, ...overrides });
+  await screen.findByText('Share receipt');
+
+  expect(screen.queryAllByRole('button', { name: 'Return Pix' })).toHaveLength(expectedCount);
+});
+
+it('shows a TED as sent when its cancellation came too late', async () => {
+  await renderReceipt({ type: 'ted_out', status: 'pending', scheduledFor: '2027-01-11T09:30:00Z' });
+  await pressButton('Cancel TED');
+  apiMock.onPost('/movements/movement-1/cancel').reply(...buildProblem(409, 'ted_not_cancelable'));
+  apiMock.onGet('/movements/movement-1').reply(200, buildMovement({ type: 'ted_out' }));
+
+  const sheet = within(await screen.findByLabelText('Cancel this TED?'));
+  await userEvent.press(sheet.getByRole('button', { name: 'Cancel TED' }));
+
+  expect(await screen.findByRole('heading', { name: 'TED sent' })).toBeOnTheScreen();
 });

@@ -1,8 +1,10 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { STATUS_POLL_INTERVAL_MS } from '../../config/timing';
 import { getMovement } from '../../services/api/movements';
-import type { Movement } from '../../services/api/schema.generated';
+import type { Movement, MovementPage } from '../../services/api/schema.generated';
 import { getMovementState } from './getMovementState';
+import { STATEMENT_QUERY_KEY } from './useStatement';
 
 export function getMovementQueryKey(movementId: string): QueryKey {
   return ['movements', 'detail', movementId];
@@ -12,10 +14,30 @@ export function isMovementProcessing(movement: Movement): boolean {
   return getMovementState(movement) === 'pending';
 }
 
-/** Polls while the movement is processing, and refreshes the balance and lists when it ends. */
+/** Searches the most recently fetched list first, since an older one may hold an earlier status. */
+function findListedMovement(queryClient: QueryClient, movementId: string): Movement | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: STATEMENT_QUERY_KEY })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(
+      list => queryClient.getQueryData<InfiniteData<MovementPage>>(list.queryKey)?.pages ?? [],
+    )
+    .flatMap(page => page.items)
+    .find(movement => movement.id === movementId);
+}
+
+/**
+ * Starts from the movement's row in a cached list, so it opens offline too. Polls while the
+ * movement is processing, and refreshes the balance and lists when its status changes.
+ */
 export function useMovement(movementId: string): UseQueryResult<Movement> {
+  const queryClient = useQueryClient();
+
   return useQuery({
     queryKey: getMovementQueryKey(movementId),
+    initialData: () => findListedMovement(queryClient, movementId),
+    initialDataUpdatedAt: 0,
     async queryFn({ client, queryKey }) {
       const previousMovement = client.getQueryData<Movement>(queryKey);
       const movement = await getMovement(movementId);

@@ -1,7 +1,16 @@
 import { listMovements } from '../../services/api/movements';
 import type { MovementPage } from '../../services/api/schema.generated';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
+import { isFilterActive, toStatementQuery, type StatementFilter } from './statementFilter';
 
-export function useStatement(): PagedQuery<MovementPage> {
-  return usePagedQuery(['movements', 'list'], cursor => listMovements({ cursor }));
+export const STATEMENT_QUERY_KEY = ['movements', 'list'];
+
+/** Only the unfiltered lists are stored: on a later day, a stored "Today" would be wrong. */
+export function useStatement(filter: StatementFilter): PagedQuery<MovementPage> {
+  const query = toStatementQuery(filter);
+  return usePagedQuery(
+    [...STATEMENT_QUERY_KEY, query],
+    cursor => listMovements({ ...query, cursor }),
+    { isPersisted: !isFilterActive(filter) },
+  );
 }

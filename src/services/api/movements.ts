@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { downloadFile } from './downloadFile';
 import type { RequestQuery } from './RequestQuery';
 import type { Movement, MovementPage } from './schema.generated';
 
@@ -8,4 +9,12 @@ export async function listMovements(query: RequestQuery<'listMovements'>): Promi
 
 export async function getMovement(movementId: string): Promise<Movement> {
   return (await apiClient.get(`/movements/${movementId}`)).data;
+}
+
+export function exportMovements(query: RequestQuery<'exportMovements'>): Promise<ArrayBuffer> {
+  return downloadFile('/movements/export', query);
+}
+
+export async function cancelTed(movementId: string): Promise<Movement> {
+  return (await apiClient.post(`/movements/${movementId}/cancel`)).data;
 }

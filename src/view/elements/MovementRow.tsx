@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -9,6 +10,7 @@ import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getBusinessDate } from '../../../domain/isoDate';
 import {
   Badge,
   ListRow,
@@ -17,9 +19,12 @@ import {
   type IconComponent,
   type Tone,
 } from '../../design-system';
-import { useFormatters } from '../../hooks/useFormatters';
-import type { Movement, MovementType } from '../../services/api/schema.generated';
 import { getMovementState, type MovementState } from '../../hooks/account/getMovementState';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePreferences } from '../../hooks/usePreferences';
+import type { Movement, MovementType } from '../../services/api/schema.generated';
+import type { Formatters } from '../../shared/formatting/createFormatters';
+import { MASKED_AMOUNT } from './maskedAmount';
 
 const TYPE_ICONS: Record<MovementType, IconComponent> = {
   pix_in: ArrowDownLeft,
@@ -49,36 +54,71 @@ function getAmountColor({ status, amountCents }: Movement): ColorRole {
   return amountCents > 0 ? 'success' : 'text';
 }
 
-export function MovementRow({ movement }: { movement: Movement }): ReactElement {
-  const { t } = useTranslation();
-  const { formatSignedMoney, formatTime } = useFormatters();
-  const navigation = useNavigation();
-  const { counterpartyName, saleCount } = movement;
-  const typeName = t(`movements.type.${movement.type}`);
-  const state = getMovementState(movement);
+function getTypeName({ type, originalMovementId }: Movement, t: TFunction): string {
+  return originalMovementId ? t('movements.reversal') : t(`movements.type.${type}`);
+}
+
+function getSubtitle(movement: Movement, t: TFunction, formatters: Formatters): string {
+  const { counterpartyName, saleCount, scheduledFor, occurredAt } = movement;
   const details = [
-    formatTime(movement.occurredAt),
-    counterpartyName && typeName,
+    counterpartyName && getTypeName(movement, t),
     saleCount && t('sales.count', { count: saleCount }),
+    scheduledFor
+      ? formatters.formatDate(getBusinessDate(new Date(scheduledFor)), 'dayMonth')
+      : formatters.formatTime(occurredAt),
   ];
+  return details.filter(Boolean).join(' · ');
+}
+
+interface MovementRowProps {
+  movement: Movement;
+  /** Also labels a completed movement. */
+  isStatusAlwaysShown?: boolean;
+}
+
+function StatusBadge({ movement, isStatusAlwaysShown }: MovementRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const state = getMovementState(movement);
+
+  if (movement.returnMovementId) {
+    return <Badge label={t('movements.returned')} tone="neutral" />;
+  }
+  if (state === 'completed' && !isStatusAlwaysShown) {
+    return null;
+  }
+  return <Badge label={t(`movements.status.${state}`)} tone={STATE_TONES[state]} />;
+}
+
+export function MovementRow({ movement, isStatusAlwaysShown }: MovementRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { isBalanceMasked } = usePreferences().preferences;
+  const navigation = useNavigation();
+  const { id: movementId, settlementId, amountCents } = movement;
+
+  function openDetails(): void {
+    if (settlementId) {
+      navigation.navigate('Settlement', { settlementId });
+    } else {
+      navigation.navigate('MovementReceipt', { movementId });
+    }
+  }
 
   return (
     <ListRow
-      icon={TYPE_ICONS[movement.type]}
-      title={counterpartyName ?? typeName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      icon={movement.originalMovementId ? Undo2 : TYPE_ICONS[movement.type]}
+      title={movement.counterpartyName ?? getTypeName(movement, t)}
+      subtitle={getSubtitle(movement, t, formatters)}
       numberOfLines={1}
       trailing={
         <>
           <Text variant="rowTitle" color={getAmountColor(movement)}>
-            {formatSignedMoney(movement.amountCents)}
+            {isBalanceMasked ? MASKED_AMOUNT : formatters.formatSignedMoney(amountCents)}
           </Text>
-          {state !== 'completed' && (
-            <Badge label={t(`movements.status.${state}`)} tone={STATE_TONES[state]} />
-          )}
+          <StatusBadge movement={movement} isStatusAlwaysShown={isStatusAlwaysShown} />
         </>
       }
-      onPress={() => navigation.navigate('MovementReceipt', { movementId: movement.id })}
+      onPress={openDetails}
     />
   );
 }

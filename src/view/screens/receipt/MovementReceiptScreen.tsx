@@ -15,6 +15,7 @@ import { ReceiptCard } from '../../elements/ReceiptCard';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { ShareReceiptButton } from '../../elements/ShareReceiptButton';
 import { buildMovementReceipt } from './buildMovementReceipt';
+import { MovementAction } from './MovementAction';
 
 const SKELETON_HEIGHT = 440;
 
@@ -60,12 +61,13 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
             cardRef={cardRef}
             variant={state === 'completed' ? 'primary' : 'outline'}
           />
+          <MovementAction movement={movement} isNewPayment={isNewPayment} />
           {isNewPayment && <BackToHomeButton />}
         </>
       }
     >
-      <ReceiptCard ref={cardRef} receipt={receipt} />
       {state !== 'completed' && <Note align="center">{t(`receipt.notes.${state}`)}</Note>}
+      <ReceiptCard ref={cardRef} receipt={receipt} />
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import type { ResultStatus } from '../../../design-system';
 import { getMovementState, type MovementState } from '../../../hooks/account/getMovementState';
 import type { Merchant, Movement } from '../../../services/api/schema.generated';
 import type { Formatters } from '../../../shared/formatting/createFormatters';
-import type { Receipt } from '../../elements/ReceiptCard';
+import type { Receipt, ReceiptRow } from '../../elements/ReceiptCard';
+import { formatBillLine } from '../bills/billLineInput';
+import { listDestinationRows } from './listDestinationRows';
 
 const RESULT_STATUS_BY_STATE: Record<MovementState, ResultStatus> = {
   completed: 'success',
@@ -17,20 +19,39 @@ const RESULT_STATUS_BY_STATE: Record<MovementState, ResultStatus> = {
 /** Only a completed movement is titled as done, so that no other receipt passes for paid. */
 function getTitle(movement: Movement, t: TFunction): string {
   const state = getMovementState(movement);
-  return state === 'completed'
-    ? t(`receipt.completedTitles.${movement.type}`)
-    : t(`receipt.titles.${state}`);
+  if (state !== 'completed') {
+    return t(`receipt.titles.${state}`);
+  }
+  return movement.type === 'refund' && movement.amountCents > 0
+    ? t('receipt.returnReceived')
+    : t(`receipt.completedTitles.${movement.type}`);
+}
+
+function getFootnote({ id, endToEndId, destination }: Movement, t: TFunction): string {
+  if (endToEndId) {
+    return `${t('receipt.endToEndId')}\n${endToEndId}`;
+  }
+  const reference = `${t('receipt.reference')}\n${id}`;
+  return destination?.kind === 'bill'
+    ? `${t('bills.line')}\n${formatBillLine(destination.digitableLine)}\n\n${reference}`
+    : reference;
 }
 
 export function buildMovementReceipt(
   movement: Movement,
   merchant: Merchant,
   t: TFunction,
-  { formatDateTime, formatInteger, formatMoney, formatPublicTaxId }: Formatters,
+  formatters: Formatters,
 ): Receipt {
-  const { amountCents, endToEndId, failureReason, saleCount, scheduledFor } = movement;
-  const [counterpartyLabel, merchantLabel] =
-    amountCents < 0 ? [t('receipt.to'), t('receipt.from')] : [t('receipt.from'), t('receipt.to')];
+  const { formatDateTime, formatInteger, formatMoney, formatPublicTaxId } = formatters;
+  const { amountCents, failureReason, returnMovementId, saleCount, scheduledFor } = movement;
+  const isOutgoing = amountCents < 0;
+  const counterpartyRows: ReceiptRow[] = [
+    { label: t(isOutgoing ? 'receipt.to' : 'receipt.from'), value: movement.counterpartyName },
+    { label: t('receipt.taxId'), value: movement.counterpartyDoc },
+    { label: t('receipt.bank'), value: movement.counterpartyBank },
+    ...(isOutgoing ? listDestinationRows(movement.destination, t, formatters) : []),
+  ];
 
   return {
     status: RESULT_STATUS_BY_STATE[getMovementState(movement)],
@@ -44,14 +65,11 @@ export function buildMovementReceipt(
           value: failureReason && t(`receipt.failureReasons.${failureReason}`),
         },
         { label: t('receipt.scheduledFor'), value: scheduledFor && formatDateTime(scheduledFor) },
+        { label: t('receipt.status'), value: returnMovementId && t('receipt.returnedToPayer') },
       ],
+      counterpartyRows,
       [
-        { label: counterpartyLabel, value: movement.counterpartyName },
-        { label: t('receipt.taxId'), value: movement.counterpartyDoc },
-        { label: t('receipt.bank'), value: movement.counterpartyBank },
-      ],
-      [
-        { label: merchantLabel, value: merchant.legalName },
+        { label: t(isOutgoing ? 'receipt.from' : 'receipt.to'), value: merchant.legalName },
         { label: merchant.taxType, value: formatPublicTaxId(merchant.taxId) },
       ],
       [
@@ -60,6 +78,6 @@ export function buildMovementReceipt(
         { label: t('receipt.message'), value: movement.description },
       ],
     ],
-    footnote: endToEndId && `${t('receipt.endToEndId')}\n${endToEndId}`,
+    footnote: getFootnote(movement, t),
   };
 }

@@ -10,6 +10,9 @@ export const movements = {
     fee: 'Sales fees',
     refund: 'Pix return',
   },
+  reversal: 'Money back',
+  returned: 'Returned',
+  sendAgain: 'Send again',
   status: {
     pending: 'Pending',
     scheduled: 'Scheduled',

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { SampleMerchant } from '../../server/dev/seed/sampleMerchant';
+import type { Movement, PixLookup } from '../../src/services/api/schema.generated';
+import type { ApiClient } from '../support/ApiClient';
+import { EXTERNAL_PIX_KEY } from './pixSend';
+
+export async function openAccountTab(page: Page, t: TFunction): Promise<void> {
+  await page.getByRole('tab', { name: t('tabs.account') }).click();
+}
+
+export async function selectFilter(page: Page, chipLabel: string, option: string): Promise<void> {
+  await page.getByRole('button', { name: chipLabel, exact: true }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: option, exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Waits until the phone's storage holds `text`, since the query cache is written with a delay. */
+export async function waitUntilCached(page: Page, text: string): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(() => window.fakeDevice.storage.getItem('queryCache')))
+    .toContain(text);
+}
+
+export function postPayment(
+  api: ApiClient,
+  { pin }: SampleMerchant,
+  path: string,
+  body: object,
+): Promise<Movement> {
+  return api.post(path, { ...body, pin, idempotencyKey: randomUUID() });
+}
+
+export async function postPix(
+  api: ApiClient,
+  merchant: SampleMerchant,
+  amountCents: number,
+  pixKeyOrCode = EXTERNAL_PIX_KEY,
+): Promise<Movement> {
+  const { items } = await api.post<{ items: PixLookup[] }>('/pix/lookup', { pixKeyOrCode });
+  return postPayment(api, merchant, '/pix', { amountCents, lookupId: items[0].lookupId });
+}

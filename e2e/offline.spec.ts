@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import type { Sale } from '../src/services/api/schema.generated';
+import { openAccountTab, waitUntilCached } from './flows/account';
+import { getStatementRow } from './flows/outgoing';
+import { listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+const THREE_DAYS_MS = 3 * 24 * 60 * 60_000;
+/** Longer than a request's timeout and the health check that follows it. */
+const DETECTION_TIMEOUT_MS = 40_000;
+const SALE_DESCRIPTION = 'Linen dress';
+
+test.use({ merchantOptions: { balanceCents: 100_000 } });
+
+/** Hidden tabs stay in the page, outside the accessibility tree. */
+function getScreenText(page, text) {
+  return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden=true] *)'));
+}
+
+async function expectOfflineScreen(page, disabledActions, updateText) {
+  await expect(getScreenText(page, 'Offline')).toBeVisible({ timeout: DETECTION_TIMEOUT_MS });
+  await expect(getScreenText(page, updateText)).toBeVisible();
+  for (const name of disabledActions) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeDisabled();
+  }
+}
+
+async function expectCachedTabs(page, updateText) {
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expectOfflineScreen(page, ['Charge', 'Pix', 'Pay bill', 'Transfer'], updateText);
+  await expect(getScreenText(page, 'R$1,080.00')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await expectOfflineScreen(page, [], updateText);
+  await expect(page.getByRole('button', { name: SALE_DESCRIPTION })).toContainText('R$80.00');
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expectOfflineScreen(page, ['Pix', 'Pay bill', 'Transfer', 'Export CSV'], updateText);
+  await expect(getStatementRow(page, 'Paulo Nogueira')).toContainText('R$1,000.00');
+}
+
+function suspendResponses(page) {
+  return page.route(`${API_URL}/**`, () => undefined);
+}
+
+test('acceptance check 10: offline', async ({ signedInPage: page, t, device }) => {
+  await waitUntilCached(page, 'Paulo Nogueira');
+  await device.setOffline(true);
+
+  await openAccountTab(page, t);
+
+  await expect(getStatementRow(page, 'Paulo Nogueira')).toContainText('R$1,000.00');
+  await expectOfflineScreen(page, ['Pix'], /^Updated at /);
+});
+
+test('a Pix confirmed while offline is not sent on reconnect', async ({
+  signedInPage: page,
+  t,
+  api,
+  device,
+  keypad,
+  merchant,
+}) => {
+  await openPixPinSheet(page, t, 8_000);
+  await device.setOffline(true);
+  await keypad.enterPin(merchant.pin);
+
+  await device.setOffline(false);
+
+  await expect(getScreenText(page, 'Offline')).toBeHidden();
+  await device.restartApp();
+  await expect(getScreenText(page, 'R$1,000.00')).toBeVisible();
+  expect(await listOutgoingMovements(api)).toEqual([]);
+});
+
+test.describe('after a sale and a visit to Home', () => {
+  test.beforeEach(async ({ page, api, device, merchant, simulator }) => {
+    const sale = await api.post<Sale>('/charges', {
+      idempotencyKey: randomUUID(),
+      method: 'pix',
+      grossCents: 8_000,
+      installments: 1,
+      feePassThrough: false,
+      expectedBuyerTotalCents: 8_000,
+      description: SALE_DESCRIPTION,
+    });
+    await simulator.runControl('/charges/pay', { reference: sale.id });
+    await device.launchSignedIn(merchant);
+    await waitUntilCached(page, SALE_DESCRIPTION);
+    await waitUntilCached(page, 'Paulo Nogueira');
+  });
+
+  test('the tabs keep their data with no network', async ({ page, device }) => {
+    await device.setOffline(true);
+
+    await expectCachedTabs(page, /^Updated at /);
+  });
+
+  test('the tabs have their data on a cold start days later with no network', async ({
+    page,
+    device,
+  }) => {
+    await device.setOffline(true);
+    await device.setTime(new Date(Date.now() + THREE_DAYS_MS));
+
+    await device.restartApp();
+
+    await expectCachedTabs(page, /^Updated \d/);
+  });
+
+  test('the tabs have their data on a cold start days later with no answer from the server', async ({
+    page,
+    device,
+  }) => {
+    await suspendResponses(page);
+    await device.setTime(new Date(Date.now() + THREE_DAYS_MS));
+
+    await device.restartApp();
+
+    await expectCachedTabs(page, /^Updated \d/);
+  });
+
+  test('money actions return when the server answers again', async ({ page, t }) => {
+    await page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));
+    await openAccountTab(page, t);
+    await expectCachedTabs(page, /^Updated at /);
+
+    await page.unrouteAll();
+
+    await expect(page.getByRole('button', { name: 'Pix', exact: true })).toBeEnabled();
+  });
+});
