@@ -103,7 +103,7 @@ test.describe('with months of history', () => {
 
     await getStatementRow(page, 'Sales fees').first().click();
 
-    await expect(page.getByRole('heading', { name: t('SETTLEMENT_TITLE') })).toBeVisible();
+    await expect(page.getByRole('heading', { name: t('receivables.settlement') })).toBeVisible();
   });
 });
 

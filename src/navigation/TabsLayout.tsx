@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { usePrefetchStatement } from '../hooks/account/useStatement';
 import { useNotificationPresses } from '../hooks/notifications/useNotificationPresses';
 import { useResumePaymentAttempts } from '../hooks/payments/useResumePaymentAttempts';
 
@@ -10,6 +11,7 @@ interface TabsLayoutProps {
 function TabsLayout({ children }: TabsLayoutProps): ReactElement {
   useResumePaymentAttempts();
   useNotificationPresses();
+  usePrefetchStatement();
   return children;
 }
 

@@ -1,7 +1,12 @@
 import { listMovements } from '../../services/api/movements';
 import type { MovementPage } from '../../services/api/schema.generated';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
-import { isFilterActive, toStatementQuery, type StatementFilter } from './statementFilter';
+import {
+  createEmptyFilter,
+  isFilterActive,
+  toStatementQuery,
+  type StatementFilter,
+} from './statementFilter';
 
 export const STATEMENT_QUERY_KEY = ['movements', 'list'];
 
@@ -13,4 +18,10 @@ export function useStatement(filter: StatementFilter): PagedQuery<MovementPage> 
     cursor => listMovements({ ...query, cursor }),
     { isPersisted: !isFilterActive(filter) },
   );
+}
+
+/** Keeps the Account tab's lists stored and current, so they show offline before a first visit. */
+export function usePrefetchStatement(): void {
+  useStatement(createEmptyFilter('statement'));
+  useStatement(createEmptyFilter('transfers'));
 }

@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBusinessDate } from '../../../domain/isoDate';
@@ -9,7 +7,6 @@ import {
   Column,
   Divider,
   HeroCard,
-  IconButton,
   Row,
   Skeleton,
   StatPair,
@@ -19,6 +16,7 @@ import {
 import { usePreferences } from '../../hooks/usePreferences';
 import { useQueryAmountFormatter } from '../../hooks/useQueryAmountFormatter';
 import type { Account, SalesSummary } from '../../services/api/schema.generated';
+import { BalanceMaskButton } from './BalanceMaskButton';
 import { MASKED_AMOUNT } from './maskedAmount';
 
 interface BalanceCardProps {
@@ -29,8 +27,7 @@ interface BalanceCardProps {
 export function BalanceCard({ accountQuery, summaryQuery }: BalanceCardProps): ReactElement {
   const { t } = useTranslation();
   const formatQueryAmount = useQueryAmountFormatter();
-  const { preferences, updatePreferences } = usePreferences();
-  const { isBalanceMasked } = preferences;
+  const { isBalanceMasked } = usePreferences().preferences;
   const formatAmount = isBalanceMasked ? () => MASKED_AMOUNT : formatQueryAmount;
   const today = getBusinessDate(new Date());
   const todayTotals = summaryQuery.data?.series.find(day => day.startDate === today);
@@ -49,12 +46,7 @@ export function BalanceCard({ accountQuery, summaryQuery }: BalanceCardProps): R
             <Amount>{balance}</Amount>
           )}
         </Column>
-        <IconButton
-          icon={isBalanceMasked ? EyeOff : Eye}
-          label={t(isBalanceMasked ? 'home.showBalance' : 'home.hideBalance')}
-          color="accent"
-          onPress={() => updatePreferences({ isBalanceMasked: !isBalanceMasked })}
-        />
+        <BalanceMaskButton />
       </Row>
       <Divider />
       <StatPair

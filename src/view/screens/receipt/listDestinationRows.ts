@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
-import type { Destination } from '../../../services/api/schema.generated';
+import type { Movement } from '../../../services/api/schema.generated';
 import type { Formatters } from '../../../shared/formatting/createFormatters';
 import { formatPixKey } from '../../../shared/formatting/identifiers';
 import type { ReceiptRow } from '../../elements/ReceiptCard';
 
 /** Lists the key, bank account or bill that a payment went to. */
 export function listDestinationRows(
-  destination: Destination | null,
+  destination: Movement['destination'],
   t: TFunction,
   { formatDate, formatMoney, formatPublicTaxId }: Formatters,
 ): ReceiptRow[] {
