@@ -33,3 +33,13 @@ it('shows that a declined sale costs and pays nothing', async () => {
   expect(screen.getByText('R$0.00')).toBeOnTheScreen();
   expect(screen.queryByText('10% fee')).not.toBeOnTheScreen();
 });
+
+it.each<[string, Partial<Sale>]>([
+  ['Refund in progress', { refundStatus: 'pending' }],
+  ['Refund not completed', { refundStatus: 'failed' }],
+  ['Pix returned', { method: 'pix', status: 'paid', returnMovementId: 'movement-1' }],
+])('shows "%s" in the timeline', async (expectedTitle, overrides) => {
+  await renderSaleDetail(buildSale(overrides));
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock } from '../support/apiMock';
 import { buildSale } from '../support/fixtures';
-import { pressTab, renderApp } from '../support/renderApp';
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
 
 it("shows a sale's method, installments, amount and status", async () => {
   apiMock.onGet('/sales').reply(200, { items: [buildSale()], nextCursor: null, dayTotals: [] });
@@ -20,4 +20,28 @@ it('offers a first charge when there are no sales', async () => {
 
   expect(await screen.findByRole('heading', { name: 'No sales yet' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Make a charge' })).toBeEnabled();
+});
+
+it('says that nothing matches when all sales are outside the filter', async () => {
+  apiMock
+    .onGet('/sales/totals')
+    .reply(200, { saleCount: 0, grossCents: 0, netCents: 0, firstSaleDate: '2025-01-10' });
+  await renderApp();
+
+  await pressTab('Sales');
+
+  expect(await screen.findByRole('heading', { name: 'Nothing matches' })).toBeOnTheScreen();
+});
+
+it('says so when an export cannot be saved', async () => {
+  apiMock.onGet('/sales').reply(200, { items: [buildSale()], nextCursor: null, dayTotals: [] });
+  apiMock.onGet('/sales/export').reply(200, new ArrayBuffer(8));
+  const { device } = await renderApp();
+  jest.spyOn(device.files, 'writeCacheFile').mockRejectedValue(new Error('ENOSPC'));
+  await pressTab('Sales');
+  await screen.findByRole('button', { name: 'Export sales', disabled: false });
+
+  await pressButton('Export sales');
+
+  expect(await screen.findByText("We couldn't share the file. Try again.")).toBeOnTheScreen();
 });
