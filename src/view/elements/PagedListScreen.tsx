@@ -30,9 +30,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement
     );
   }
   return (
-    <Column paddingY="xl">
-      <Spinner label={t('common.loading')} />
-    </Column>
+    <Column paddingY="xl">{query.isFetching && <Spinner label={t('common.loading')} />}</Column>
   );
 }
 

@@ -39,6 +39,8 @@ export function HomeScreen(): ReactElement {
       <Row gap="sm">
         <ActionTile {...actions.charge} isPrimary />
         <ActionTile {...actions.pix} />
+        <ActionTile {...actions.payBill} />
+        <ActionTile {...actions.transfer} />
       </Row>
       <ReceivablesRow receivables={receivablesQuery.data} />
       {salesQuery.isLoadingError ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Row, WrappingText, type Tone } from '../../../design-system';
+import { Badge, Column, Text, type Tone } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 
@@ -22,11 +22,11 @@ export function GrossChange({ summary }: { summary: SalesSummary }): ReactElemen
   }
   const { sign, tone } = getChangeStyle(percent);
   return (
-    <Row gap="sm">
+    <Column accessible align="flex-end" gap="xs">
       <Badge label={`${sign}${formatInteger(Math.abs(percent))}%`} tone={tone} />
-      <WrappingText variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary">
         {t(`performance.comparison.${summary.interval}`)}
-      </WrappingText>
-    </Row>
+      </Text>
+    </Column>
   );
 }

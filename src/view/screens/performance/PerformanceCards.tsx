@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, Divider, StatPair, Text } from '../../../design-system';
+import { Amount, Card, Column, Divider, Row, StatPair, Text } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { NoSalesState } from '../../elements/NoSalesState';
@@ -41,13 +41,15 @@ export function PerformanceCards({ summary }: { summary: SalesSummary }): ReactE
   return (
     <>
       <Card paddingY="md">
-        <Column accessible paddingY="xs">
-          <Text variant="secondary" color="textSecondary">
-            {t('performance.grossSales')}
-          </Text>
-          <Amount variant="title">{formatMoney(summary.grossCents)}</Amount>
+        <Row wrap justify="space-between" gap="xs" paddingY="xs">
+          <Column accessible>
+            <Text variant="secondary" color="textSecondary">
+              {t('performance.grossSales')}
+            </Text>
+            <Amount variant="title">{formatMoney(summary.grossCents)}</Amount>
+          </Column>
           <GrossChange summary={summary} />
-        </Column>
+        </Row>
         <SalesBarChart key={`${summary.interval} ${summary.startDate}`} summary={summary} />
       </Card>
       <Card gap="md">

@@ -20,6 +20,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import type { Receivable, Receivables, Settlement } from '../../../services/api/schema.generated';
+import { capitalizeText } from '../../../shared/formatting/capitalizeText';
 import { MonthlyReportLink } from '../../elements/MonthlyReportLink';
 import { PagedListScreen } from '../../elements/PagedListScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -29,12 +30,13 @@ function useSettlementText({ settlementDate, saleCount }: Receivable): {
   title: string;
   subtitle: string;
 } {
-  const { formatDate, formatRelativeDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const formatSaleCount = useSaleCountFormatter();
+  const weekday = capitalizeText(formatDate(settlementDate, 'weekdayShort'));
 
   return {
-    title: formatRelativeDate(settlementDate),
-    subtitle: `${formatDate(settlementDate, 'weekdayShort')} · ${formatSaleCount(saleCount)}`,
+    title: `${weekday}, ${formatDate(settlementDate, 'numeric')}`,
+    subtitle: formatSaleCount(saleCount),
   };
 }
 
