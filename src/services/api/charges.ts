@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { downloadFile } from './downloadFile';
 import type { ChargeRequest, RefundRequest, Sale } from './schema.generated';
 
 export async function createCharge(request: ChargeRequest): Promise<Sale> {
@@ -12,4 +13,8 @@ export async function cancelCharge(saleId: string): Promise<Sale> {
 
 export async function refundSale(saleId: string, request: RefundRequest): Promise<Sale> {
   return (await apiClient.post(`/sales/${saleId}/refund`, request)).data;
+}
+
+export function downloadSlip(saleId: string): Promise<ArrayBuffer> {
+  return downloadFile(`/sales/${saleId}/slip`);
 }

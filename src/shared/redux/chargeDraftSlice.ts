@@ -14,6 +14,8 @@ export interface ChargeDraft {
   installments: number;
   feePassThrough: boolean;
   description: string;
+  /** For a link. Undefined leaves the default. */
+  expiresInDays?: number;
 }
 
 const initialState: ChargeDraft = {

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
   ListCard,
   ListRow,
@@ -50,9 +52,15 @@ interface MethodListProps {
 
 function MethodList({ methods, pricing }: MethodListProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSettings = (): void => navigation.navigate('PaymentSettings');
   if (methods.length === 0) {
     return (
-      <EmptyState title={t('charge.method.emptyTitle')} message={t('charge.method.emptyMessage')} />
+      <EmptyState
+        title={t('charge.method.emptyTitle')}
+        message={t('charge.method.emptyMessage')}
+        action={{ label: t('charge.method.emptyAction'), onPress: openSettings }}
+      />
     );
   }
   const sections = CHARGE_SECTIONS.filter(name => methods.some(({ section }) => section === name));
@@ -71,6 +79,12 @@ function MethodList({ methods, pricing }: MethodListProps): ReactElement {
           </ListCard>
         </Fragment>
       ))}
+      <Button
+        label={t('charge.method.settings')}
+        icon={SlidersHorizontal}
+        variant="text"
+        onPress={openSettings}
+      />
     </>
   );
 }

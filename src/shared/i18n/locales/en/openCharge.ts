@@ -1,1 +1,50 @@
-export const openCharge = {} as const;
+export const openCharge = {
+  title: 'Charge',
+  validUntil: 'Valid until',
+  dueDate: 'Due date',
+  payer: 'Payer',
+  issuing:
+    'The code is taking longer than usual. It will appear here, and you can find it later in Sales.',
+  shareFailed: "We couldn't share this charge. Try again.",
+  cancelTitle: 'Cancel this charge?',
+  cancelMessage:
+    'The customer will no longer be able to pay it. A payment that is already on its way still counts.',
+  keep: 'Keep it open',
+  closedMessage: 'If the customer has already paid, we will tell you as soon as the money arrives.',
+  refusedTitle: "We couldn't create this charge",
+  refusedMessage: 'Nothing was charged. Try again, or choose another way to pay.',
+  chargeAgain: 'Charge again',
+  viewMachineSale: 'Follow on the card machine',
+  link: {
+    view: 'View link',
+    copy: 'Copy link',
+    copied: 'Link copied',
+    share: 'Share link',
+    cancel: 'Cancel link',
+    closedTitle: 'This link no longer works',
+    message: '{{shop}} sent you a charge of {{amount}}. Pay by card here:\n{{url}}',
+  },
+  slip: {
+    view: 'View bank slip',
+    copy: 'Copy digitable line',
+    copied: 'Digitable line copied',
+    share: 'Share bank slip',
+    cancel: 'Cancel bank slip',
+    closedTitle: 'This slip is no longer valid',
+    message:
+      '{{shop}} sent you a bank slip of {{amount}}, due on {{dueDate}}.\n\nDigitable line:\n{{code}}\n\n{{url}}',
+    asPdf: 'As a PDF',
+    pdfDescription: 'With the barcode, ready to print',
+    textDescription: 'The digitable line and a link',
+    fileName: 'bank-slip-{{dueDate}}',
+  },
+  pix: {
+    view: 'Show QR code',
+    copy: 'Copy Pix code',
+    copied: 'Pix code copied',
+    share: 'Share Pix code',
+    cancel: 'Cancel charge',
+    closedTitle: 'This code no longer works',
+    confirmation: "This screen confirms the payment by itself. Don't rely on a screenshot.",
+  },
+} as const;

@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,6 +8,8 @@ import type { ChargeQuote, Pricing } from '../../../../hooks/charge/chargeQuote'
 import { useChargeQuote } from '../../../../hooks/charge/useChargeQuote';
 import { usePricing } from '../../../../hooks/charge/usePricing';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { getErrorMessage } from '../../../../shared/i18n/getErrorMessage';
+import type { ChargeDraft } from '../../../../shared/redux/chargeDraftSlice';
 import { useAppSelector } from '../../../../shared/redux/hooks';
 import { AmountDisplay } from '../../../elements/AmountDisplay';
 import { AmountKeypad } from '../../../elements/AmountKeypad';
@@ -18,6 +19,7 @@ import { useAvailableMethods } from '../methods/useAvailableMethods';
 import { PricingPlaceholder } from '../PricingPlaceholder';
 import { DraftChips } from './DraftChips';
 import { QuoteCard } from './QuoteCard';
+import { useAmountSubmission, type AmountSubmission } from './useAmountSubmission';
 
 const AmountArea = styled(Column)`
   flex-grow: 1;
@@ -31,18 +33,15 @@ function AmountHeader(): ReactElement {
   );
 }
 
-function ChargeButton({ quote }: { quote: ChargeQuote }): ReactElement {
+interface ChargeButtonProps {
+  quote: ChargeQuote;
+  submission: AmountSubmission;
+}
+
+function ChargeButton({ quote, submission }: ChargeButtonProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const navigation = useNavigation();
   const method = useAvailableMethods()?.find(({ id }) => id === quote.method);
-
-  function openNextScreen(): void {
-    if (method) {
-      const { name, params } = method.getNextRoute(quote);
-      navigation.dispatch(CommonActions.navigate(name, params));
-    }
-  }
 
   return (
     <OnlineButton
@@ -53,7 +52,8 @@ function ChargeButton({ quote }: { quote: ChargeQuote }): ReactElement {
       }
       isDisabled={!method || quote.violation !== null}
       disabledReason={method ? undefined : t('errors.method_disabled')}
-      onPress={openNextScreen}
+      isLoading={submission.isPending}
+      onPress={() => method && submission.run(method, quote)}
     />
   );
 }
@@ -63,9 +63,18 @@ function AmountForm({ pricing }: { pricing: Pricing }): ReactElement {
   const isCompactHeight = useIsCompactHeight();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const draftQuote = useChargeQuote(pricing);
-  const { quote, updateDraft } = draftQuote;
+  const { quote } = draftQuote;
+  const submission = useAmountSubmission();
+  const submissionError = submission.error ? getErrorMessage(submission.error, t) : undefined;
   // Every amount is below the minimum while its first digits are typed, which is no error.
   const violation = quote.grossCents < MIN_CHARGE_CENTS ? null : quote.violation;
+
+  function updateDraft(changes: Partial<ChargeDraft>): void {
+    if (!submission.isPending) {
+      submission.clearError();
+      draftQuote.updateDraft(changes);
+    }
+  }
 
   return (
     <Screen
@@ -79,7 +88,7 @@ function AmountForm({ pricing }: { pricing: Pricing }): ReactElement {
               onChange={grossCents => updateDraft({ grossCents })}
             />
           )}
-          <ChargeButton quote={quote} />
+          <ChargeButton quote={quote} submission={submission} />
         </>
       }
     >
@@ -87,11 +96,11 @@ function AmountForm({ pricing }: { pricing: Pricing }): ReactElement {
         <AmountDisplay
           label={t('charge.amount.label')}
           amountCents={quote.grossCents}
-          error={violation ? t(`errors.${violation}`) : undefined}
+          error={violation ? t(`errors.${violation}`) : submissionError}
         />
         <DraftChips draft={quote} onChange={updateDraft} />
       </AmountArea>
-      <QuoteCard {...draftQuote} />
+      <QuoteCard {...draftQuote} updateDraft={updateDraft} />
     </Screen>
   );
 }

@@ -6,13 +6,14 @@ import { MAX_DESCRIPTION_LENGTH } from '../../../../../domain/chargeLimits';
 import { CARD_FUNDINGS, resolveCardFunding } from '../../../../../domain/saleMethods';
 import { Chip, Row, TextField } from '../../../../design-system';
 import type { ChargeDraft } from '../../../../shared/redux/chargeDraftSlice';
+import { LinkExpiryChip } from './LinkExpiryChip';
 
 interface DraftChipsProps {
   draft: ChargeDraft;
   onChange: (changes: Partial<ChargeDraft>) => void;
 }
 
-/** Credit or debit, where the method takes both, and the description. */
+/** Credit or debit, where the method takes both, a link's expiry, and the description. */
 export function DraftChips({ draft, onChange }: DraftChipsProps): ReactElement {
   const { t } = useTranslation();
   const [isEditingDescription, setIsEditingDescription] = useState(false);
@@ -50,6 +51,14 @@ export function DraftChips({ draft, onChange }: DraftChipsProps): ReactElement {
               onPress={() => onChange({ cardFunding })}
             />
           ))}
+        </Row>
+      )}
+      {draft.method === 'link' && (
+        <Row>
+          <LinkExpiryChip
+            expiresInDays={draft.expiresInDays}
+            onChange={expiresInDays => onChange({ expiresInDays })}
+          />
         </Row>
       )}
       <Chip

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { Banner, Button, CardSkeleton, Screen } from '../../../../design-system';
+import { Banner, Button, Screen } from '../../../../design-system';
 import { useSale } from '../../../../hooks/sales/useSale';
 import { useMerchant } from '../../../../hooks/session/useMerchant';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -11,18 +11,16 @@ import { useResultVibration } from '../../../../hooks/useResultVibration';
 import type { Sale } from '../../../../services/api/schema.generated';
 import { BackToHomeButton } from '../../../elements/BackToHomeButton';
 import { OfflineBanner } from '../../../elements/OfflineBanner';
-import { QueryError } from '../../../elements/QueryError';
 import { ReceiptCard } from '../../../elements/ReceiptCard';
 import { ScreenHeader } from '../../../elements/ScreenHeader';
 import { ShareReceiptButton } from '../../../elements/ShareReceiptButton';
+import { SalePlaceholderScreen } from '../SalePlaceholderScreen';
 import { buildSaleReceipt } from './buildSaleReceipt';
 import { useRestartCharge } from './useRestartCharge';
 
-const SKELETON_HEIGHT = 440;
-
 function NextChargeActions({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
-  const { isLoading, restartCharge } = useRestartCharge(sale);
+  const { isLoading, startNewSale, repeatCharge } = useRestartCharge(sale);
   const { declineReason } = sale;
   const retryLabel =
     declineReason === 'processing_error' ? t('common.retry') : t('charge.receipt.tryAnotherCard');
@@ -38,16 +36,16 @@ function NextChargeActions({ sale }: { sale: Sale }): ReactElement {
         />
       )}
       <Button
-        label={sale.status === 'declined' ? retryLabel : t('charge.receipt.newSale')}
+        label={declineReason ? retryLabel : t('charge.receipt.newSale')}
         isLoading={isLoading}
-        onPress={restartCharge}
+        onPress={declineReason ? repeatCharge : startNewSale}
       />
       <BackToHomeButton />
     </>
   );
 }
 
-function SaleReceipt({ sale, isNewSale }: { sale: Sale; isNewSale: boolean }): ReactElement {
+export function SaleReceipt({ sale, isNewSale }: { sale: Sale; isNewSale: boolean }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const merchant = useMerchant();
@@ -88,22 +86,10 @@ type SaleReceiptScreenProps = StaticScreenProps<{
 export function SaleReceiptScreen({ route }: SaleReceiptScreenProps): ReactElement {
   const { saleId, isNewSale = false } = route.params;
   const { t } = useTranslation();
-  const { data: sale, error, refetch } = useSale(saleId);
+  const saleQuery = useSale(saleId);
 
-  if (sale) {
-    return <SaleReceipt sale={sale} isNewSale={isNewSale} />;
+  if (!saleQuery.data) {
+    return <SalePlaceholderScreen title={t('receipt.title')} query={saleQuery} />;
   }
-  return (
-    <Screen
-      width="form"
-      header={<ScreenHeader title={t('receipt.title')} />}
-      isCentered={error !== null}
-    >
-      {error ? (
-        <QueryError error={error} onRetry={refetch} />
-      ) : (
-        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
-      )}
-    </Screen>
-  );
+  return <SaleReceipt sale={saleQuery.data} isNewSale={isNewSale} />;
 }

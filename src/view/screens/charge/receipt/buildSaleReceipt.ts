@@ -12,7 +12,7 @@ const RESULT_STATUS_BY_SALE_STATUS: Record<SaleStatus, ResultStatus> = {
   declined: 'failure',
   expired: 'failure',
   canceled: 'failure',
-  refunded: 'failure',
+  refunded: 'success',
 };
 
 function buildTermsRows(sale: Sale, t: TFunction, { formatMoney }: Formatters): ReceiptRow[] {
@@ -50,14 +50,14 @@ export function buildSaleReceipt(
         ? t('charge.receipt.errorTitle')
         : t(`sales.detail.event.${sale.status}`),
     amount: formatMoney(sale.buyerTotalCents),
-    caption: formatDateTime(sale.occurredAt),
+    caption: formatDateTime(refundedAt ?? sale.occurredAt),
     sections: [
       [
         {
           label: t('receipt.reason'),
           value: declineReason && t(`charge.declines.${declineReason}.reason`),
         },
-        { label: t('charge.receipt.refundedAt'), value: refundedAt && formatDateTime(refundedAt) },
+        { label: t('charge.receipt.paidAt'), value: refundedAt && formatDateTime(sale.occurredAt) },
       ],
       [
         { label: t('charge.receipt.shop'), value: merchant.tradeName ?? merchant.legalName },
@@ -65,9 +65,11 @@ export function buildSaleReceipt(
         { label: t('sales.detail.description'), value: sale.description },
       ],
       [
+        { label: t('openCharge.payer'), value: sale.charge?.payerName },
         { label: t('charge.receipt.card'), value: formatCard(sale) },
         ...buildTermsRows(sale, t, formatters),
         { label: t('sales.detail.authorization'), value: sale.authorizationCode },
+        { label: t('receipt.endToEndId'), value: sale.method === 'pix' ? sale.processorRef : null },
       ],
     ],
   };

@@ -17,29 +17,23 @@ function getSaleDraft(sale: Sale): ChargeDraft {
 
 interface ChargeRestart {
   isLoading: boolean;
-  /** Keeps the method. A declined sale keeps its terms too; any other starts from an empty amount. */
-  restartCharge(): void;
+  /** Keeps the method, and starts from an empty amount. */
+  startNewSale(): void;
+  /** Keeps the method and the terms. */
+  repeatCharge(): void;
 }
 
+/** Both actions open the method list when the sale's method is no longer available. */
 export function useRestartCharge(sale: Sale): ChargeRestart {
   const dispatch = useAppDispatch();
   const replaceFlow = useReplaceFlow();
   const { pricing, error } = usePricing();
   const methods = useAvailableMethods();
+  const method = methods?.find(({ id }) => id === sale.method);
 
-  function restartCharge(): void {
-    const method = methods?.find(({ id }) => id === sale.method);
+  function startNewSale(): void {
     if (!pricing || !method) {
       replaceFlow(METHOD_ROUTE);
-      return;
-    }
-    if (sale.status === 'declined') {
-      const draft = getSaleDraft(sale);
-      const quote = quoteCharge(draft, pricing);
-      const isUnchanged = !quote.violation && quote.buyerTotalCents === sale.buyerTotalCents;
-      dispatch(chargeDraftStarted(draft));
-      // A price that has changed since the decline stops at the preview.
-      replaceFlow(METHOD_ROUTE, AMOUNT_ROUTE, ...(isUnchanged ? [method.getNextRoute(quote)] : []));
       return;
     }
     const feePassThrough = pricing.settings.feePassThroughDefault;
@@ -47,5 +41,19 @@ export function useRestartCharge(sale: Sale): ChargeRestart {
     replaceFlow(METHOD_ROUTE, AMOUNT_ROUTE);
   }
 
-  return { isLoading: !error && !(pricing && methods), restartCharge };
+  function repeatCharge(): void {
+    if (!pricing || !method) {
+      replaceFlow(METHOD_ROUTE);
+      return;
+    }
+    const draft = getSaleDraft(sale);
+    const quote = quoteCharge(draft, pricing);
+    // A price that has changed since the first attempt stops at the preview.
+    const isUnchanged = !quote.violation && quote.buyerTotalCents === sale.buyerTotalCents;
+    const nextRoutes = isUnchanged && 'getNextRoute' in method ? [method.getNextRoute(quote)] : [];
+    dispatch(chargeDraftStarted(draft));
+    replaceFlow(METHOD_ROUTE, AMOUNT_ROUTE, ...nextRoutes);
+  }
+
+  return { isLoading: !error && !(pricing && methods), startNewSale, repeatCharge };
 }
