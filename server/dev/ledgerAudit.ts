@@ -44,6 +44,14 @@ const QUERY_BY_INVARIANT = {
       left join (select settlement_id as id, sum(amount_cents) as posted_cents from movements group by 1) m
         using (id)
     where (net_cents, net_cents) is distinct from (sales_cents, posted_cents)`,
+  'a sale has the status and the total of its refund': `
+    select from sales left join refunds on refunds.sale_id = sales.id and refunds.status <> 'failed'
+    where nullif(refund_status, 'failed') is distinct from refunds.status
+      or (sales.status = 'refunded') <> (refunds.status is not distinct from 'completed')
+      or refunds.amount_cents <> buyer_total_cents`,
+  'no payment is both kept and sent back': `
+    select from sales join refunds on refunds.payment_id = sales.processor_ref
+    where refunds.status <> 'failed' and (settlement_id is not null or refunds.sale_id is null)`,
   'the daily rollup equals the sales': `
     (${RAW_DAILY_TOTALS} except ${STORED_DAILY_TOTALS})
     union all (${STORED_DAILY_TOTALS} except ${RAW_DAILY_TOTALS})`,

@@ -3,7 +3,7 @@ import type { Simulator } from './Simulator';
 
 const LABEL_BY_FAULT: Record<Fault, string> = {
   decline: 'Decline or fail',
-  pending: 'Leave a transfer pending',
+  pending: 'Leave a transfer or refund pending',
   timeout_after: 'Time out after acting',
   timeout_before: 'Time out before acting',
   error_after: 'Error after acting',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 /**
- * - `decline`: the card is declined, or the payout or refund fails.
- * - `pending`: a payout is accepted and waits for a result from the control page.
+ * - `decline`: the card is declined, the charge is refused, or the payout or refund fails.
+ * - `pending`: a payout or refund is accepted and waits for a result from the control page.
  * - `error_*`: status 503, before or after the simulator acts on the request.
  * - `timeout_*`: no response, before or after it acts.
  */
