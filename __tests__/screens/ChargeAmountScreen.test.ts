@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { mockPricing } from '../support/charge';
+import { apiMock, buildProblem } from '../support/apiMock';
+import { buildFeeRate, buildPricing, mockPricing } from '../support/charge';
 import { pressButton, pressDigits, renderScreen } from '../support/renderApp';
 
 async function enterAmount(digits) {
@@ -40,4 +41,19 @@ it('disables the charge while offline', async () => {
   await act(async () => device.network.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Charge R$5.00' })).toBeDisabled();
+});
+
+it("shows a link's new total when the fee has changed", async () => {
+  const { settings } = buildPricing({ feePassThroughDefault: true });
+  mockPricing({ settings, rates: [buildFeeRate({ method: 'link', rateBasisPoints: 1_000 })] });
+  await renderScreen('ChargeMethod');
+  await pressButton(/Payment link/);
+  await pressDigits('9000');
+  mockPricing({ settings, rates: [buildFeeRate({ method: 'link', rateBasisPoints: 2_500 })] });
+  apiMock.onPost('/charges').reply(...buildProblem(409, 'buyer_total_changed'));
+
+  await pressButton('Charge R$100.00');
+
+  expect(await screen.findByRole('button', { name: 'Charge R$120.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/The fee has changed/);
 });
