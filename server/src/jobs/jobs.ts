@@ -7,6 +7,7 @@ import {
 import { enqueueCardMachineRemovals, unpairCardMachine } from '../features/cardMachines/service';
 import { enqueueUnresolvedCharges, resolveCharge } from '../features/charges/lifecycleService';
 import { resolvePayout } from '../features/outgoing/payoutService';
+import { purgeUnmatchedRecoveries } from '../features/recovery/service';
 import { enqueuePendingRefunds, resolveRefund } from '../features/refunds/submissionService';
 import { enqueueDueSettlements, settleDueSales } from '../features/settlements/service';
 import { deleteExpiredRateLimits } from '../http/rateLimit';
@@ -31,4 +32,5 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   enqueuePendingAuthorizations,
   enqueuePendingRefunds,
   enqueueUnresolvedCharges,
+  purgeUnmatchedRecoveries,
 };
