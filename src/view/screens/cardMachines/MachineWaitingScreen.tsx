@@ -17,7 +17,7 @@ interface UnpaidSaleViewProps {
 
 function UnpaidSaleView({ sale, status }: UnpaidSaleViewProps): ReactElement {
   const { t } = useTranslation();
-  const { isLoading, restartCharge } = useRestartCharge(sale);
+  const { isLoading, startNewSale } = useRestartCharge(sale);
   const title = t(`sales.detail.event.${status}`);
   useAnnouncement(title);
 
@@ -30,7 +30,7 @@ function UnpaidSaleView({ sale, status }: UnpaidSaleViewProps): ReactElement {
           <Button
             label={t('charge.receipt.newSale')}
             isLoading={isLoading}
-            onPress={restartCharge}
+            onPress={startNewSale}
           />
           <BackToHomeButton />
         </>

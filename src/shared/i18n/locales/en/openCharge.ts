@@ -36,7 +36,7 @@ export const openCharge = {
     asPdf: 'As a PDF',
     pdfDescription: 'With the barcode, ready to print',
     textDescription: 'The digitable line and a link',
-    fileName: 'bank-slip-{{dueDate}}',
+    fileName: 'tilim-bank-slip',
   },
   pix: {
     view: 'Show QR code',

@@ -39,7 +39,7 @@ export const openCharge: Translation<typeof en.openCharge> = {
     asPdf: 'Como PDF',
     pdfDescription: 'Com código de barras, para imprimir',
     textDescription: 'A linha digitável e um link',
-    fileName: 'boleto-{{dueDate}}',
+    fileName: 'tilim-boleto',
   },
   pix: {
     view: 'Mostrar QR Code',

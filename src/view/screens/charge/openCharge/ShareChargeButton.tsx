@@ -18,17 +18,14 @@ function useChargeMessage(sale: OpenChargeSale): string | null {
   const { tradeName, legalName } = useMerchant();
   const { url, dueDate } = sale.charge;
   const code = getPayableCode(sale);
-  // A Pix code goes alone, because the buyer pastes the whole message into a bank's app.
-  if (!code || sale.method === 'pix') {
+  // A Pix code has no page, and goes alone: the buyer pastes the whole message into a bank's app.
+  if (!code || !url) {
     return code;
   }
-  return t(`openCharge.${sale.method}.message`, {
-    shop: tradeName ?? legalName,
-    amount: formatMoney(sale.buyerTotalCents),
-    dueDate: dueDate && formatDate(dueDate, 'long'),
-    code,
-    url,
-  });
+  const values = { shop: tradeName ?? legalName, amount: formatMoney(sale.buyerTotalCents), url };
+  return dueDate
+    ? t('openCharge.slip.message', { ...values, code, dueDate: formatDate(dueDate, 'long') })
+    : t('openCharge.link.message', values);
 }
 
 /** A slip asks first whether it goes as a PDF or as text. */
@@ -38,7 +35,7 @@ export function ShareChargeButton({ sale }: { sale: OpenChargeSale }): ReactElem
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const message = useChargeMessage(sale);
   const pdfExport = useFileExport({
-    baseName: t('openCharge.slip.fileName', { dueDate: sale.charge.dueDate }),
+    baseName: t('openCharge.slip.fileName'),
     format: 'pdf',
     downloadContent: () => downloadSlip(sale.id),
   });
