@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Illustration, Sheet, Text } from '../../design-system';
+import { Button, Column, Illustration, Sheet, Text, TextLink } from '../../design-system';
 import { usePinLock } from '../../hooks/pin/usePinLock';
 import type { PinPrompt } from '../../hooks/pin/usePinPrompt';
 import { formatCountdown } from '../../shared/formatting/dates';
@@ -31,6 +32,7 @@ interface PinSheetProps {
 
 export function PinSheet({ prompt, subtitle, onSubmit }: PinSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isLocked, remainingSeconds } = usePinLock();
   const { pinError, clearError } = prompt;
 
@@ -40,6 +42,11 @@ export function PinSheet({ prompt, subtitle, onSubmit }: PinSheetProps): ReactEl
       clearError();
     }
   }, [isLocked, pinError, clearError]);
+
+  function openRecovery(): void {
+    prompt.close();
+    navigation.navigate('ForgotCredentials');
+  }
 
   return (
     <Sheet
@@ -63,6 +70,9 @@ export function PinSheet({ prompt, subtitle, onSubmit }: PinSheetProps): ReactEl
           error={pinError ? getErrorMessage(pinError, t) : undefined}
         />
       )}
+      <Column align="center" paddingY="xs">
+        <TextLink label={t('pin.forgot')} isDisabled={prompt.isPending} onPress={openRecovery} />
+      </Column>
     </Sheet>
   );
 }

@@ -10,6 +10,8 @@ import {
   normalizePastedText,
   normalizeTaxId,
 } from '../../../../domain/pastedText';
+import type { ErrorCode } from '../../../services/api/schema.generated';
+import { translateErrorCode } from '../../../shared/i18n/getErrorMessage';
 
 type TextRule = z.ZodType<string, string>;
 
@@ -44,13 +46,21 @@ export function createEmailRule(t: TFunction): TextRule {
     .pipe(z.email(message));
 }
 
-export function createNewPasswordRule(t: TFunction): TextRule {
-  return z.string().superRefine((password, context) => {
-    const violation = getPasswordViolation(password);
+/** Adapts a domain rule, which returns an error code or null, to `superRefine`. */
+export function createViolationCheck(
+  t: TFunction,
+  getViolation: (text: string) => ErrorCode | null,
+): (text: string, context: z.RefinementCtx) => void {
+  return (text, context) => {
+    const violation = getViolation(text);
     if (violation) {
-      context.addIssue(t(`errors.${violation}`));
+      context.addIssue(translateErrorCode(violation, t));
     }
-  });
+  };
+}
+
+export function createNewPasswordRule(t: TFunction): TextRule {
+  return z.string().superRefine(createViolationCheck(t, getPasswordViolation));
 }
 
 /** Validates the value of a `DateField`. Its output is `YYYY-MM-DD`. */

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +8,15 @@ import { Banner, Button, Card, CoinMark, PageTitle, Screen } from '../../../desi
 import { useSignIn } from '../../../hooks/session/useSignIn';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorBanner } from '../../elements/ErrorBanner';
-import { FormField } from '../../elements/FormField';
+import { EmailField } from '../../elements/form/EmailField';
+import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
+import { PasswordField } from '../../elements/form/PasswordField';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { createSignInSchema } from './signInSchema';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const signIn = useSignIn();
   const hasSessionExpired = useAppSelector(state => state.session.status === 'expired');
   const { control, handleSubmit, setFocus } = useForm({
@@ -37,36 +39,27 @@ export function SignInScreen(): ReactElement {
       )}
       <ErrorBanner error={signIn.error} />
       <Card gap="lg">
-        <FormField
+        <EmailField
           control={control}
           name="email"
           label={t('signIn.email')}
-          icon={Mail}
-          inputMode="email"
-          autoComplete="email"
           textContentType="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          {...getNextFieldProps(() => setFocus('password'))}
         />
-        <FormField
+        <PasswordField
           control={control}
           name="password"
           label={t('signIn.password')}
-          icon={Lock}
-          secureToggle={{
-            showLabel: t('signIn.showPassword'),
-            hideLabel: t('signIn.hidePassword'),
-          }}
           autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
       </Card>
+      <Button
+        label={t('signIn.forgotPassword')}
+        variant="text"
+        onPress={() => navigation.navigate('ForgotCredentials')}
+      />
     </Screen>
   );
 }

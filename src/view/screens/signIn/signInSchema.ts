@@ -1,14 +1,11 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { normalizePastedText } from '../../../../domain/pastedText';
 import type { Credentials } from '../../../hooks/session/useSignIn';
+import { createEmailRule } from '../../elements/form/fieldRules';
 
 export function createSignInSchema(t: TFunction): z.ZodType<Credentials, Credentials> {
   return z.object({
-    email: z
-      .string()
-      .transform(normalizePastedText)
-      .pipe(z.email(t('signIn.invalidEmail'))),
+    email: createEmailRule(t),
     password: z.string().min(1, t('signIn.missingPassword')),
   });
 }

@@ -1,30 +1,81 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Store from 'lucide-react-native/icons/store';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../../design-system';
+import {
+  Button,
+  EmptyState,
+  PageTitle,
+  ResultMark,
+  Screen,
+  useAnnouncement,
+} from '../../../design-system';
 import { useMerchant, useMerchantQuery } from '../../../hooks/session/useMerchant';
 import { OfflineBanner } from '../../elements/OfflineBanner';
+import { RecoveryAlertBanner } from '../../elements/RecoveryAlertBanner';
+import { RejectReasonBanner } from '../../elements/RejectReasonBanner';
+import { ReviewTimeline } from '../../elements/ReviewTimeline';
 import { SignOutHeader } from '../../elements/SignOutHeader';
 
-const ILLUSTRATIONS = { underReview: 'underReview', rejected: 'error', blocked: 'locked' } as const;
+const VIEW_BY_STATUS = {
+  draft: { name: 'draft', illustration: 'empty', nextRoute: 'ApplicationPhotos' },
+  pending_review: { name: 'underReview', illustration: 'underReview', nextRoute: null },
+  rejected: { name: 'rejected', illustration: 'error', nextRoute: 'ApplicationReview' },
+  active: { name: 'approved', illustration: null, nextRoute: 'CreatePin' },
+  blocked: { name: 'blocked', illustration: 'locked', nextRoute: null },
+  deleted: { name: 'blocked', illustration: 'locked', nextRoute: null },
+} as const;
 
 export function StatusScreen(): ReactElement {
   const { t } = useTranslation();
-  const { status, rejectReason } = useMerchant();
+  const navigation = useNavigation();
+  const { status } = useMerchant();
   const { refetch } = useMerchantQuery();
-  const state = status === 'rejected' || status === 'blocked' ? status : 'underReview';
+  const view = VIEW_BY_STATUS[status];
+  const title = t(`status.${view.name}.title`);
+  const message = t(`status.${view.name}.message`);
+  useAnnouncement(title);
+
+  useEffect(() => {
+    if (status === 'draft') {
+      navigation.navigate('ApplicationPhotos');
+    }
+  }, [status, navigation]);
 
   return (
     <Screen
       isCentered
+      width="form"
       banner={<OfflineBanner />}
       header={<SignOutHeader title={t('status.title')} />}
+      footer={
+        view.nextRoute && (
+          <Button
+            label={t(`status.${view.name}.action`)}
+            onPress={() => navigation.navigate(view.nextRoute)}
+          />
+        )
+      }
       onRefresh={refetch}
     >
-      <EmptyState
-        illustration={ILLUSTRATIONS[state]}
-        title={t(`status.${state}.title`)}
-        message={t(`status.${state}.message`, { reason: rejectReason ?? '' })}
-      />
+      <RecoveryAlertBanner />
+      {view.illustration ? (
+        <EmptyState illustration={view.illustration} title={title} message={message} />
+      ) : (
+        <>
+          <ResultMark status="success" />
+          <PageTitle title={title} description={message} align="center" />
+        </>
+      )}
+      <RejectReasonBanner />
+      {(status === 'pending_review' || status === 'active') && (
+        <ReviewTimeline
+          isApproved={status === 'active'}
+          sentTitle={t('status.timeline.sent')}
+          nextTitle={t('status.timeline.next')}
+          nextIcon={Store}
+        />
+      )}
     </Screen>
   );
 }

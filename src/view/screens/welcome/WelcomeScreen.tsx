@@ -13,7 +13,16 @@ export function WelcomeScreen(): ReactElement {
     <Screen
       width="form"
       isCentered
-      footer={<Button label={t('welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />}
+      footer={
+        <>
+          <Button label={t('welcome.register')} onPress={() => navigation.navigate('Register')} />
+          <Button
+            label={t('welcome.signIn')}
+            variant="text"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
     >
       <WelcomeArtwork />
       <Column gap="sm" paddingY="lg">

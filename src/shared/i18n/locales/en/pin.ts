@@ -4,6 +4,7 @@ export const pin = {
   progress: '{{filledCount}} of {{length}} digits entered',
   wrongPin_one: 'Wrong PIN. {{count}} attempt left.',
   wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
+  forgot: 'Forgot PIN',
   mismatch: "The PINs don't match. Start again.",
   privacyNote: 'Tilim never asks for it by phone or message.',
   create: {

@@ -8,5 +8,6 @@ export const signIn = {
   hidePassword: 'Hide password',
   invalidEmail: 'Enter an e-mail such as name@example.com.',
   missingPassword: 'Enter your password.',
+  forgotPassword: 'Forgot password',
   submit: 'Sign in',
 } as const;

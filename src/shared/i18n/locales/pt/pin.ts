@@ -7,6 +7,7 @@ export const pin: Translation<typeof en.pin> = {
   progress: '{{filledCount}} de {{length}} dígitos preenchidos',
   wrongPin_one: 'Senha incorreta. Resta {{count}} tentativa.',
   wrongPin_other: 'Senha incorreta. Restam {{count}} tentativas.',
+  forgot: 'Esqueci minha senha',
   mismatch: 'As senhas não são iguais. Comece de novo.',
   privacyNote: 'O Tilim nunca pede sua senha por mensagem.',
   create: {

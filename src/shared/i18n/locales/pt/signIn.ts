@@ -11,5 +11,6 @@ export const signIn: Translation<typeof en.signIn> = {
   hidePassword: 'Ocultar senha',
   invalidEmail: 'Digite um e-mail como nome@exemplo.com.',
   missingPassword: 'Digite sua senha.',
+  forgotPassword: 'Esqueci minha senha',
   submit: 'Entrar',
 };

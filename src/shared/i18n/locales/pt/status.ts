@@ -3,16 +3,35 @@ import type * as en from '../en';
 
 export const status: Translation<typeof en.status> = {
   title: 'Sua conta',
+  reason: 'O que corrigir',
+  draft: {
+    title: 'Falta pouco',
+    message: 'Seus dados estão salvos. Conclua o cadastro para começar a vender.',
+    action: 'Concluir cadastro',
+  },
   underReview: {
     title: 'Em análise',
     message: 'Estamos conferindo seus dados. Você poderá vender assim que forem aprovados.',
   },
   rejected: {
     title: 'Cadastro não aprovado',
-    message: 'Motivo: {{reason}}',
+    message: 'Seus dados estão salvos. Faça a correção e envie o cadastro de novo.',
+    action: 'Corrigir e reenviar',
+  },
+  approved: {
+    title: 'Conta aprovada!',
+    message: 'Crie sua senha de 6 dígitos e faça sua primeira venda.',
+    action: 'Criar minha senha',
   },
   blocked: {
     title: 'Conta bloqueada',
-    message: 'Não é possível vender nem movimentar dinheiro enquanto a conta estiver bloqueada.',
+    message:
+      'Não é possível vender nem movimentar dinheiro durante o bloqueio. Seu saldo continua na conta.',
+  },
+  timeline: {
+    sent: 'Cadastro enviado',
+    review: 'Análise da equipe',
+    current: 'Agora',
+    next: 'Comece a vender',
   },
 };

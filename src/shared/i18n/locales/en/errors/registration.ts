@@ -8,7 +8,7 @@ export const registrationErrors = {
   future_date: "The date can't be in the future.",
   underage: 'You must be 18 or older to open an account.',
   invalid_postal_code: 'Enter a valid CEP, with 8 digits.',
-  invalid_state: 'Use the state code, such as SP.',
+  invalid_state: 'Use a code, such as SP.',
   password_too_short: 'Use at least 8 characters.',
   password_too_long: 'Use at most 128 characters.',
   email_taken: 'This e-mail already has an account. Sign in or use another.',

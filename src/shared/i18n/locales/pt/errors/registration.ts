@@ -8,7 +8,7 @@ export const registrationErrors = {
   future_date: 'A data não pode estar no futuro.',
   underage: 'É preciso ter 18 anos ou mais para abrir a conta.',
   invalid_postal_code: 'Digite um CEP válido, com 8 dígitos.',
-  invalid_state: 'Use a sigla do estado, como SP.',
+  invalid_state: 'Use a sigla, como SP.',
   password_too_short: 'Use pelo menos 8 caracteres.',
   password_too_long: 'Use no máximo 128 caracteres.',
   email_taken: 'Este e-mail já tem conta. Entre com ele ou use outro.',
