@@ -66,6 +66,7 @@
   gap: 12px;
 }
 .footnote {
+  text-wrap: balance;
   text-align: center;
 }
 
@@ -118,6 +119,7 @@
   font-size: 1rem;
   font-weight: 700;
   text-align: center;
+  text-wrap: balance;
   user-select: all;
 }
 

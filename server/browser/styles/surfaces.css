@@ -85,7 +85,8 @@
   flex-direction: column;
   align-items: center;
   gap: 8px;
-  padding: 24px 8px;
+  padding: 40px 24px;
+  text-wrap: balance;
   text-align: center;
 }
 .notice :is(h1, h2) {

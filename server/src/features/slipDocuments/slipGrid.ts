@@ -39,7 +39,7 @@ export function drawFittedText(document: PdfDocument, text: string, box: TextBox
   });
 }
 
-export function drawCell(
+function drawCell(
   document: PdfDocument,
   { label, lines, width, align, isHighlighted }: Cell,
   { x, y, height }: { x: number; y: number; height: number },
@@ -56,6 +56,22 @@ export function drawCell(
     const lineY = y + (index + 1) * LINE_HEIGHT;
     drawFittedText(document, line, { ...box, y: lineY, fontSize: VALUE_FONT_SIZE, align });
   }
+}
+
+/** Draws a cell at the left margin whose lines wrap instead of shrinking. */
+export function drawParagraphCell(
+  document: PdfDocument,
+  cell: Cell,
+  { y, height }: { y: number; height: number },
+): void {
+  drawCell(document, { ...cell, lines: [] }, { x: PDF_MARGIN, y, height });
+  document
+    .fontSize(VALUE_FONT_SIZE)
+    .text(removeEmoji(cell.lines.join('\n')), PDF_MARGIN + CELL_PADDING, y + LINE_HEIGHT, {
+      width: cell.width - 2 * CELL_PADDING,
+      height: height - LINE_HEIGHT,
+      ellipsis: true,
+    });
 }
 
 /** Draws rows of cells from `top` down, and returns the position below the last row. */

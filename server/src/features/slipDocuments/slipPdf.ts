@@ -9,7 +9,7 @@ import {
 } from '../../web/pdf';
 import { encodeBarcode } from './barcode';
 import type { SlipFields } from './slipFields';
-import { drawCell, drawFittedText, drawRows, GRID_WIDTH, type Cell } from './slipGrid';
+import { drawFittedText, drawParagraphCell, drawRows, GRID_WIDTH, type Cell } from './slipGrid';
 
 const POINTS_PER_MM = 72 / 25.4;
 const BARCODE_WIDTH = 103 * POINTS_PER_MM;
@@ -21,7 +21,8 @@ const VALUE_COLUMN_WIDTH = 145;
 const MAIN_COLUMN_WIDTH = GRID_WIDTH - VALUE_COLUMN_WIDTH;
 const BANK_HEADER_HEIGHT = 26;
 const SUMMARY_TOP = 84;
-const RECEIPT_TOP = 228;
+const RECEIPT_TOP = 220;
+const RECEIPT_BOTTOM = 412;
 const CUT_LINE_Y = 452;
 const CLEARING_FORM_TOP = 472;
 
@@ -110,8 +111,10 @@ function drawPayerReceipt(document: PdfDocument, fields: SlipFields): void {
       buildValueCell('(=) Valor do documento', fields.amount, true),
     ],
   ];
-  const bottom = drawRows(document, rows, drawBankHeader(document, fields, RECEIPT_TOP));
-  drawCaption(document, 'Autenticação mecânica - Recibo do Pagador', bottom + 4);
+  const y = drawRows(document, rows, drawBankHeader(document, fields, RECEIPT_TOP));
+  const details = buildCell('Demonstrativo', fields.instructions, GRID_WIDTH);
+  drawParagraphCell(document, details, { y, height: RECEIPT_BOTTOM - y });
+  drawCaption(document, 'Autenticação mecânica - Recibo do Pagador', RECEIPT_BOTTOM + 4);
 }
 
 function drawCutLine(document: PdfDocument): void {
@@ -130,7 +133,7 @@ function drawInstructions(document: PdfDocument, fields: SlipFields, top: number
     'Instruções (texto de responsabilidade do beneficiário)',
     fields.instructions,
   );
-  drawCell(document, cell, { x: LEFT, y: top, height: bottom - top });
+  drawParagraphCell(document, cell, { y: top, height: bottom - top });
   return bottom;
 }
 
