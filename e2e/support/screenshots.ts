@@ -36,13 +36,15 @@ export const SCREENSHOT_PROJECTS: Project[] = VARIANTS.map(variant => {
 export interface CaptureOptions {
   /** Captures a skeleton or spinner instead of waiting for it to disappear. */
   isLoading?: boolean;
+  /** Captures a page of the server to its end. Its security policy refuses an injected style. */
+  isWebPage?: boolean;
 }
 
 /** Writes `output/screenshots/VARIANT/NAME.png`. */
 export async function captureScreen(
   page: Page,
   name: string,
-  { isLoading = false }: CaptureOptions = {},
+  { isLoading = false, isWebPage = false }: CaptureOptions = {},
 ): Promise<void> {
   if (!isLoading) {
     await expect(page.getByRole('progressbar').and(page.locator(LOADING_INDICATOR))).toHaveCount(0);
@@ -55,8 +57,9 @@ export async function captureScreen(
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     const image = await page.screenshot({
       path: imagePath,
+      fullPage: isWebPage,
       animations: 'disabled',
-      style: HIDE_FAKE_DEVICE_STYLE,
+      style: isWebPage ? undefined : HIDE_FAKE_DEVICE_STYLE,
     });
     if (previousImage?.equals(image)) {
       return;
