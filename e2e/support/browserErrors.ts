@@ -4,6 +4,8 @@ import type { BrowserContext } from '@playwright/test';
 const IGNORED_MESSAGES = [
   // Chromium logs every 4xx response and every request made offline.
   /^Failed to load resource/,
+  // react-native-root-toast asks for the native animation driver, which a browser lacks.
+  /^Animated: `useNativeDriver` is not supported/,
   // The screenshots reduce motion on purpose.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
