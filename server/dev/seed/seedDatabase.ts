@@ -5,6 +5,7 @@ import type { Dependencies } from '../../src/dependencies';
 import { findReviewerByEmail } from '../../src/features/backOffice/reviewerQueries';
 import { saveReviewer } from '../../src/features/backOffice/reviewerService';
 import { listFeeRates } from '../../src/features/settings/queries';
+import { pairSampleCardMachine } from './charges';
 import { listExpenseEvents } from './expenses';
 import { listSaleEvents } from './sales';
 import { createSampleMerchant } from './sampleMerchant';
@@ -23,6 +24,7 @@ async function seedActiveMerchant(dependencies: Dependencies): Promise<void> {
       balanceCents: 500_000,
     },
   );
+  await pairSampleCardMachine(dependencies, merchant.id);
   const feeRates = await listFeeRates(dependencies.database);
   const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => addDays(firstDate, index));
   const events = dates.flatMap(date => [
