@@ -28,6 +28,7 @@ interface PixReturnTarget {
 interface P2pTarget {
   type: 'p2p';
   accountId: string;
+  tradeName?: string | null;
 }
 
 export type BankAccount = Pick<

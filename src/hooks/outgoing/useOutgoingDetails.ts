@@ -37,13 +37,12 @@ function getTedDetails(
   { branch, accountNumber, accountType }: BankAccount,
   schedule: TedSchedule | undefined,
   t: TFunction,
-  { formatDate, formatTime }: Formatters,
+  { formatDate, formatDateTime }: Formatters,
 ): DetailOverrides {
-  const execution = schedule?.scheduledFor && {
-    date: formatDate(getBusinessDate(new Date(schedule.scheduledFor)), 'weekdayDayMonth'),
-    time: formatTime(schedule.scheduledFor),
-  };
-  const executionText = execution ? t('ted.executionTime', execution) : t('outgoing.now');
+  const scheduledFor = schedule?.scheduledFor;
+  const executionText = scheduledFor ? formatDateTime(scheduledFor) : t('outgoing.now');
+  const date =
+    scheduledFor && formatDate(getBusinessDate(new Date(scheduledFor)), 'weekdayDayMonth');
   return {
     title: t('ted.title'),
     recipientIcon: Landmark,
@@ -53,8 +52,8 @@ function getTedDetails(
       { label: t(`ted.accountTypes.${accountType}`), value: accountNumber },
       { label: t('outgoing.when'), value: schedule && executionText },
     ],
-    notice: execution
-      ? { title: t('ted.scheduledTitle', execution), message: t('ted.scheduledMessage') }
+    notice: date
+      ? { title: t('ted.scheduledTitle', { date }), message: t('ted.scheduledMessage') }
       : undefined,
   };
 }
@@ -135,6 +134,7 @@ export function useOutgoingDetails(target: OutgoingTarget): OutgoingDetails {
         title: t('p2p.title'),
         recipientIcon: Store,
         reviewTitle: t('p2p.reviewTitle'),
+        reviewRows: [{ label: t('p2p.tradeName'), value: target.tradeName }, immediateRow],
       };
     case 'ted':
       return {

@@ -4,9 +4,14 @@ import type { OutgoingDraft } from '../outgoing/outgoingPayment';
 import { useLookup, type Lookup } from '../outgoing/useLookup';
 import { useStartOutgoingFlow } from '../outgoing/useStartOutgoingFlow';
 
-export function toP2pDraft({ accountId, name, maskedTaxId }: P2pRecipient): OutgoingDraft {
+export function toP2pDraft({
+  accountId,
+  name,
+  tradeName,
+  maskedTaxId,
+}: P2pRecipient): OutgoingDraft {
   return {
-    target: { type: 'p2p', accountId },
+    target: { type: 'p2p', accountId, tradeName },
     recipient: { name, taxId: maskedTaxId, bankName: 'Tilim' },
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
-import { BRAND_COLORS, RADIUS } from '../../../design-system';
+import { BRAND_COLORS, HERO_COLORS, RADIUS, SPACING } from '../../../design-system';
 import type { ScannerViewProps } from '../../../services/device/types';
 
 // A bill's barcode is long, so its frame follows the phone's long side.
@@ -18,7 +18,17 @@ const CORNER_STYLES: ViewStyle[] = [
 ];
 
 const Frame = styled.View`
+  align-items: center;
+  padding: ${SPACING.xl}px;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${HERO_COLORS.inputFill};
   pointer-events: none;
+`;
+
+const AlignmentLine = styled.View`
+  flex: 1;
+  width: 2px;
+  background-color: ${BRAND_COLORS.gold};
 `;
 
 const Corner = styled.View`
@@ -34,6 +44,7 @@ const Corner = styled.View`
 export function FramingGuide({ format }: Pick<ScannerViewProps, 'format'>): ReactElement {
   return (
     <Frame style={FRAME_SIZES[format]}>
+      {format === 'itf' && <AlignmentLine />}
       {CORNER_STYLES.map((style, index) => (
         <Corner key={index} style={style} />
       ))}

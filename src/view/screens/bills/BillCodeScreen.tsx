@@ -1,21 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard, ListRow, Note, Screen, TextField } from '../../../design-system';
+import { Card, Note, Screen, TextField } from '../../../design-system';
 import { useBillLookup } from '../../../hooks/bills/useBillLookup';
 import { useLookupField } from '../../../hooks/outgoing/useLookupField';
-import { useIsOffline } from '../../../hooks/useIsOffline';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { PasteButton } from '../../elements/PasteButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { countBillLineDigits, formatBillLine, isBillLineComplete } from './billLineInput';
+import { ScanBarcodeCard } from './ScanBarcodeCard';
 
 export function BillCodeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const billLookup = useBillLookup();
   const { inputProps, submitText, submitValue } = useLookupField(
     billLookup,
@@ -25,7 +21,7 @@ export function BillCodeScreen(): ReactElement {
 
   function changeLine(text: string): void {
     const line = formatBillLine(text);
-    if (isBillLineComplete(line)) {
+    if (isBillLineComplete(line) && line !== inputProps.value) {
       submitText(line);
     } else {
       inputProps.onChangeText(line);
@@ -44,16 +40,7 @@ export function BillCodeScreen(): ReactElement {
         />
       }
     >
-      <ListCard>
-        <ListRow
-          icon={ScanBarcode}
-          title={t('bills.scan.title')}
-          subtitle={t('bills.scan.description')}
-          hasChevron
-          isDisabled={isOffline}
-          onPress={() => navigation.navigate('BillScanner')}
-        />
-      </ListCard>
+      <ScanBarcodeCard />
       <Card>
         <TextField
           {...inputProps}

@@ -34,6 +34,8 @@ export function BankField({ control, banks, onSubmitEditing }: BankFieldProps): 
       <SearchField
         ref={field.ref}
         label={t('ted.searchBank')}
+        isLabelHidden={false}
+        placeholder={t('ted.searchPlaceholder')}
         clearLabel={t('ted.clearSearch')}
         value={searchText}
         onChangeText={searchBanks}

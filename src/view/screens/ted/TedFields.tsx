@@ -2,7 +2,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ACCOUNT_TYPES } from '../../../../domain/bankAccounts';
+import { ACCOUNT_TYPES, MAX_HOLDER_NAME_LENGTH } from '../../../../domain/bankAccounts';
 import { Card, SectionLabel, TextLink } from '../../../design-system';
 import { PickerField } from '../../../design-system/components/PickerField';
 import type { BankAccount } from '../../../hooks/outgoing/outgoingPayment';
@@ -13,7 +13,6 @@ import { TaxIdField } from '../../elements/form/TaxIdField';
 import { FormField } from '../../elements/FormField';
 import { BankField } from './BankField';
 
-const MAX_HOLDER_NAME_LENGTH = 140;
 const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 interface AccountFieldsProps {

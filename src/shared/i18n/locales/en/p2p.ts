@@ -7,5 +7,6 @@ export const p2p = {
   missingSearchText: "Enter the recipient's phone, CPF or CNPJ.",
   search: 'Find account',
   chooseAccount: 'Choose the account',
+  tradeName: 'Business',
   reviewTitle: 'Confirm transfer',
 } as const;

@@ -4,7 +4,8 @@ export const ted = {
   accountSection: 'Bank account',
   holderSection: 'Account holder',
   bank: 'Bank',
-  searchBank: 'Bank name or code',
+  searchBank: 'Search banks',
+  searchPlaceholder: 'Name or code',
   clearSearch: 'Clear search',
   chooseBank: 'Choose a bank',
   bankCount_one: '{{count}} bank found',
@@ -25,8 +26,7 @@ export const ted = {
   holderTaxId: 'CPF or CNPJ',
   useOwnDetails: "It's my account",
   reviewTitle: 'Confirm TED',
-  executionTime: '{{date}}, {{time}}',
-  scheduledTitle: 'This TED will be sent on {{date}}',
+  scheduledTitle: 'It goes out on {{date}}',
   scheduledMessage:
     'Banks are closed now. The amount stays reserved, and you can cancel until then.',
   discard: {

@@ -10,5 +10,6 @@ export const p2p: Translation<typeof en.p2p> = {
   missingSearchText: 'Digite o celular, CPF ou CNPJ de quem vai receber.',
   search: 'Buscar conta',
   chooseAccount: 'Escolha a conta',
+  tradeName: 'Loja',
   reviewTitle: 'Confirmar transferência',
 };

@@ -7,7 +7,8 @@ export const ted: Translation<typeof en.ted> = {
   accountSection: 'Dados bancários',
   holderSection: 'Titular da conta',
   bank: 'Banco',
-  searchBank: 'Nome ou código do banco',
+  searchBank: 'Buscar banco',
+  searchPlaceholder: 'Nome ou código',
   clearSearch: 'Limpar busca',
   chooseBank: 'Escolha o banco',
   bankCount_one: '{{count}} banco encontrado',
@@ -28,8 +29,7 @@ export const ted: Translation<typeof en.ted> = {
   holderTaxId: 'CPF ou CNPJ',
   useOwnDetails: 'A conta é minha',
   reviewTitle: 'Confirmar TED',
-  executionTime: '{{date}}, às {{time}}',
-  scheduledTitle: 'Esta TED será enviada {{date}}',
+  scheduledTitle: 'A TED sai {{date}}',
   scheduledMessage:
     'Estamos fora do horário bancário. O valor fica reservado, e você pode cancelar até lá.',
   discard: {
