@@ -9,6 +9,7 @@ import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import { BalanceCard } from '../../elements/BalanceCard';
 import { QueryError } from '../../elements/QueryError';
+import { RecoveryAlertBanner } from '../../elements/RecoveryAlertBanner';
 import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { HomeHeader } from './HomeHeader';
 import { LatestSales } from './LatestSales';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
       banner={<StaleDataBanner refresh={refresh} />}
       onRefresh={refresh.refetchQueries}
     >
+      <RecoveryAlertBanner />
       <BalanceCard accountQuery={accountQuery} summaryQuery={summaryQuery} />
       <Row gap="sm">
         <ActionTile {...actions.charge} isPrimary />

@@ -1,10 +1,8 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Amount,
-  Button,
   CardSkeleton,
   Column,
   HeroCard,
@@ -22,6 +20,7 @@ import { QueryError } from '../../elements/QueryError';
 import { formatCard } from '../../elements/saleDisplay';
 import { SaleStatusBadge } from '../../elements/SaleStatusBadge';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { hasSaleActions, SaleActions } from '../charge/saleActions/SaleActions';
 import { SaleAmountsCard } from './SaleAmountsCard';
 import { SalePaymentCard } from './SalePaymentCard';
 import { SaleTimeline } from './SaleTimeline';
@@ -54,19 +53,6 @@ function SaleSections({ sale }: { sale: Sale }): ReactElement {
   );
 }
 
-function ReceiptButton({ saleId }: { saleId: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <Button
-      icon={ReceiptText}
-      label={t('sales.detail.viewReceipt')}
-      onPress={() => navigation.navigate('SaleReceipt', { saleId })}
-    />
-  );
-}
-
 export function SaleDetailScreen({ route }: StaticScreenProps<{ saleId: string }>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
@@ -81,7 +67,7 @@ export function SaleDetailScreen({ route }: StaticScreenProps<{ saleId: string }
           subtitle={sale && formatRelativeDateTime(sale.occurredAt)}
         />
       }
-      footer={sale?.paidAt && <ReceiptButton saleId={sale.id} />}
+      footer={sale && hasSaleActions(sale) && <SaleActions sale={sale} />}
       banner={<OfflineBanner />}
       onRefresh={saleQuery.refetch}
     >
