@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Chip, Row, SPACING, Spinner } from '../../../design-system';
+import { Chip, Row, SIZES, SPACING, Spinner } from '../../../design-system';
 import { isRepeatable } from '../../../hooks/account/movementActions';
 import { useSendAgain } from '../../../hooks/outgoing/useSendAgain';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -10,7 +10,7 @@ import type { Movement } from '../../../services/api/schema.generated';
 import { MovementRow } from '../../elements/MovementRow';
 
 /** The width of a row's icon and gap, so that the action starts under the name. */
-const TITLE_OFFSET = 52;
+const TITLE_OFFSET = SIZES.iconTile + SPACING.md;
 
 const ActionRow = styled(Row)`
   padding: 0 0 ${SPACING.md}px ${TITLE_OFFSET}px;
