@@ -87,8 +87,9 @@ test.describe('after a sale and a visit to Home', () => {
     });
     await simulator.runControl('/charges/pay', { reference: sale.id });
     await device.launchSignedIn(merchant);
-    await waitUntilCached(page, SALE_DESCRIPTION);
-    await waitUntilCached(page, 'Paulo Nogueira');
+    for (const text of [SALE_DESCRIPTION, 'Paulo Nogueira', 'availableCents', 'last7Days']) {
+      await waitUntilCached(page, text);
+    }
   });
 
   test('the tabs keep their data with no network', async ({ page, device }) => {

@@ -5,6 +5,7 @@ import { test } from '../support/fixtures';
 test('Account with history', async ({ page, t, device, seededMerchant, captureScreen }) => {
   await device.launchSignedIn(seededMerchant);
   await openAccountTab(page, t);
+  await page.getByText(t('movements.type.fee')).first().waitFor();
   await captureScreen('account');
   await page.getByRole('radio', { name: t('account.views.transfers') }).click();
   await page.getByText(t('movements.sendAgain')).nth(2).scrollIntoViewIfNeeded();

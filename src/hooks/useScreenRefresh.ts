@@ -11,7 +11,7 @@ interface RefetchableQuery {
 
 export interface ScreenRefresh {
   refetchQueries(): Promise<unknown>;
-  /** When the oldest of the queries last succeeded, or 0 if one never has. */
+  /** When the oldest data on the screen was fetched, or 0 if it has none. */
   updatedAt: number;
   /** A request failed, but the screen has other or earlier data to show. */
   hasPartialFailure: boolean;
@@ -20,6 +20,7 @@ export interface ScreenRefresh {
 /** Refetches `queries` whenever the screen gains focus, since a tab stays mounted while hidden. */
 export function useScreenRefresh(queries: RefetchableQuery[]): ScreenRefresh {
   const navigation = useNavigation();
+  const updateTimes = queries.map(query => query.dataUpdatedAt).filter(time => time > 0);
 
   function refetchQueries(): Promise<unknown> {
     return Promise.all(queries.map(query => query.refetch({ cancelRefetch: false })));
@@ -28,7 +29,7 @@ export function useScreenRefresh(queries: RefetchableQuery[]): ScreenRefresh {
   useEffect(() => navigation.addListener('focus', refetchQueries));
   return {
     refetchQueries,
-    updatedAt: Math.min(...queries.map(query => query.dataUpdatedAt)),
+    updatedAt: updateTimes.length > 0 ? Math.min(...updateTimes) : 0,
     hasPartialFailure:
       queries.some(query => query.isError) && !queries.every(query => query.isLoadingError),
   };

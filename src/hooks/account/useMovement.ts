@@ -14,17 +14,19 @@ export function isMovementProcessing(movement: Movement): boolean {
   return getMovementState(movement) === 'pending';
 }
 
-/** Searches the most recently fetched list first, since an older one may hold an earlier status. */
-function findListedMovement(queryClient: QueryClient, movementId: string): Movement | undefined {
+/** Prefers the most recently fetched list, since an older one may hold an earlier status. */
+function findListedMovement(
+  queryClient: QueryClient,
+  movementId: string,
+): { movement: Movement; updatedAt: number } | undefined {
   return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: STATEMENT_QUERY_KEY })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(
-      list => queryClient.getQueryData<InfiniteData<MovementPage>>(list.queryKey)?.pages ?? [],
-    )
-    .flatMap(page => page.items)
-    .find(movement => movement.id === movementId);
+    .getQueriesData<InfiniteData<MovementPage>>({ queryKey: STATEMENT_QUERY_KEY })
+    .flatMap(([queryKey, list]) => {
+      const movement = list?.pages.flatMap(page => page.items).find(({ id }) => id === movementId);
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return movement ? [{ movement, updatedAt }] : [];
+    })
+    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
 /**
@@ -36,8 +38,8 @@ export function useMovement(movementId: string): UseQueryResult<Movement> {
 
   return useQuery({
     queryKey: getMovementQueryKey(movementId),
-    initialData: () => findListedMovement(queryClient, movementId),
-    initialDataUpdatedAt: 0,
+    initialData: () => findListedMovement(queryClient, movementId)?.movement,
+    initialDataUpdatedAt: () => findListedMovement(queryClient, movementId)?.updatedAt,
     async queryFn({ client, queryKey }) {
       const previousMovement = client.getQueryData<Movement>(queryKey);
       const movement = await getMovement(movementId);

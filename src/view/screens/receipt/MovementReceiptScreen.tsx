@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { CardSkeleton, Note, Screen } from '../../../design-system';
+import { Banner, CardSkeleton, Screen } from '../../../design-system';
 import { getMovementState } from '../../../hooks/account/getMovementState';
 import { useMovement } from '../../../hooks/account/useMovement';
 import { useMerchant } from '../../../hooks/session/useMerchant';
@@ -66,7 +67,9 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
         </>
       }
     >
-      {state !== 'completed' && <Note align="center">{t(`receipt.notes.${state}`)}</Note>}
+      {state !== 'completed' && (
+        <Banner tone="accent" icon={Wallet} title={t(`receipt.notes.${state}`)} />
+      )}
       <ReceiptCard ref={cardRef} receipt={receipt} />
     </Screen>
   );
