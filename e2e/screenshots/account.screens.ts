@@ -21,6 +21,7 @@ test('Account with history', async ({ page, t, device, seededMerchant, captureSc
   await clearButton.click({ trial: true });
   await captureScreen('account-no-match');
   await clearButton.click();
+  await page.getByText(t('account.blocked')).scrollIntoViewIfNeeded();
 
   await device.setOffline(true);
   await captureScreen('account-offline');

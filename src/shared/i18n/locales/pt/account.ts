@@ -20,7 +20,7 @@ export const account: Translation<typeof en.account> = {
     pix: 'Pix',
     ted: 'TED',
     p2p: 'Entre contas Tilim',
-    bill: 'Contas pagas',
+    bill: 'Contas',
     sales: 'Vendas',
     fee: 'Taxas',
     pixReturn: 'Devoluções de Pix',

@@ -15,7 +15,7 @@ export const receipt: Translation<typeof en.receipt> = {
   type: 'Tipo',
   message: 'Mensagem',
   reason: 'Motivo',
-  scheduledFor: 'Agendado para',
+  scheduledFor: 'Envio em',
   saleCount: 'Vendas',
   endToEndId: 'ID do Pix',
   reference: 'ID da transação',
