@@ -37,9 +37,8 @@ test('a wrong password is reported, and the e-mail is kept', async ({ page, t, m
 
 test('a revoked session returns to Sign in', async ({ signedInPage: page, t, api, merchant }) => {
   await expect(page.getByText('No sales yet')).toBeVisible();
-  await api.post('/auth/logout');
 
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await api.post('/auth/logout');
 
   await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
   await submitSignIn(page, t, merchant);

@@ -9,6 +9,8 @@ import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useMerchantQuery } from '../hooks/session/useMerchant';
 import { useAppSelector } from '../shared/redux/hooks';
+import { AccountDeletedScreen } from '../view/screens/deletion/AccountDeletedScreen';
+import { LockScreen } from '../view/screens/security/LockScreen';
 import { navigationRef } from './navigationRef';
 import { NotificationReceiver } from './NotificationReceiver';
 import { RootStack } from './RootStack';
@@ -26,6 +28,14 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactElement {
   const sessionStatus = useAppSelector(state => state.session.status);
   const { data: merchant } = useMerchantQuery();
+  const theme = useNavigationTheme();
+
+  if (sessionStatus === 'locked') {
+    return <LockScreen />;
+  }
+  if (sessionStatus === 'deleted') {
+    return <AccountDeletedScreen />;
+  }
   return (
     <>
       {sessionStatus === 'signedIn' && merchant && <NotificationReceiver merchant={merchant} />}
@@ -34,7 +44,7 @@ export function RootNavigator(): ReactElement {
         key={sessionStatus}
         ref={navigationRef}
         initialState={sessionStatus === 'expired' ? SIGN_IN_STATE : undefined}
-        theme={useNavigationTheme()}
+        theme={theme}
       />
     </>
   );

@@ -76,13 +76,16 @@ async function restoreSession(
   queryRestoration: Promise<void>,
 ): Promise<void> {
   // An unreadable keychain or cache must not prevent the launch: the app starts without it.
-  const [tokenResult] = await Promise.allSettled([
+  const [tokenResult, lockResult] = await Promise.allSettled([
     deviceServices.keychain.getToken(),
+    deviceServices.biometricLock.isEnabled(),
     restoreState(store, deviceServices.storage),
     queryRestoration,
   ]);
   if (tokenResult.status === 'fulfilled' && tokenResult.value !== null) {
-    store.dispatch(resumeSession(tokenResult.value));
+    // A lock whose state is unreadable counts as enabled.
+    const isLocked = lockResult.status === 'rejected' || lockResult.value;
+    store.dispatch(resumeSession(tokenResult.value, { isLocked }));
   } else {
     await store.dispatch(endSession('signedOut'));
   }

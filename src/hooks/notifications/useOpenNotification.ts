@@ -16,6 +16,8 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
     switch (type) {
       case 'sale_paid':
         return navigation.navigate('SaleDetail', { saleId: subjectId });
+      case 'sales_settled':
+        return navigation.navigate('Settlement', { settlementId: subjectId });
       case 'money_received':
       case 'transfer_failed':
       case 'transfer_reversed':

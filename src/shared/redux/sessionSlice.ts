@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `expired`: the server answered 401. */
-export type SessionEndReason = 'signedOut' | 'expired';
+/** `expired`: the server answered 401. `deleted`: the account was deleted from this phone. */
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
-  status: 'restoring' | 'signedIn' | SessionEndReason;
+  /** `locked`: a session exists, and the biometric prompt has not been passed since the launch. */
+  status: 'restoring' | 'locked' | 'signedIn' | SessionEndReason;
 }
 
 const initialState: SessionState = { status: 'restoring' };
@@ -13,8 +14,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted(state) {
-      state.status = 'signedIn';
+    sessionStarted(state, action: PayloadAction<{ isLocked: boolean }>) {
+      state.status = action.payload.isLocked ? 'locked' : 'signedIn';
+    },
+    sessionUnlocked(state) {
+      // A 401 can end the session while the prompt is open.
+      if (state.status === 'locked') {
+        state.status = 'signedIn';
+      }
     },
     /** A slice that holds a merchant's data resets itself on this action. */
     sessionEnded(state, action: PayloadAction<SessionEndReason>) {
@@ -23,4 +30,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { sessionStarted, sessionUnlocked, sessionEnded } = sessionSlice.actions;

@@ -9,11 +9,11 @@ function authorizeRequests(token: string, dispatch: AppDispatch): void {
 }
 
 /** Continues the session of an earlier launch from the cache, without waiting for a request. */
-export function resumeSession(token: string): AppThunk<void> {
+export function resumeSession(token: string, lockState: { isLocked: boolean }): AppThunk<void> {
   return (dispatch, _getState, { queryClient }) => {
     authorizeRequests(token, dispatch);
     queryClient.prefetchQuery(merchantQuery);
-    dispatch(sessionStarted());
+    dispatch(sessionStarted(lockState));
   };
 }
 
@@ -23,7 +23,7 @@ export function startSession(token: string): AppThunk<Promise<void>> {
     await deviceServices.keychain.setToken(token);
     // A response that arrived after the previous sign out may have been cached.
     queryClient.clear();
-    dispatch(resumeSession(token));
+    dispatch(resumeSession(token, { isLocked: false }));
   };
 }
 

@@ -4,4 +4,6 @@ export const STATUS_BY_SECURITY_ERROR = {
   pin_already_set: 409,
   wrong_pin: 403,
   pin_locked: 423,
+  wrong_password: 403,
+  deletion_refused: 409,
 } as const;

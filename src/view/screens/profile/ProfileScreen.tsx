@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
-  Card,
   Column,
   ConfirmSheet,
-  DetailRow,
   HeroCard,
+  ListCard,
+  ListRow,
   Row,
   Screen,
   Text,
@@ -18,29 +21,46 @@ import { useSignOut } from '../../../hooks/session/useSignOut';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { PreferenceControls } from './PreferenceControls';
+import { SecuritySection } from './SecuritySection';
 
-function MerchantSummary(): ReactElement {
-  const { t } = useTranslation();
-  const { formatPhone, formatTaxId } = useFormatters();
-  const merchant = useMerchant();
-  const displayName = merchant.tradeName ?? merchant.legalName;
+function MerchantCard(): ReactElement {
+  const { tradeName, legalName, email } = useMerchant();
+  const displayName = tradeName ?? legalName;
   return (
-    <>
-      <HeroCard>
-        <Row gap="lg">
-          <Avatar name={displayName} isLarge />
-          <Column flex gap="xxs">
-            <Text variant="heading">{displayName}</Text>
-            <Text color="textSecondary">{merchant.email}</Text>
-          </Column>
-        </Row>
-      </HeroCard>
-      <Card>
-        <DetailRow label={t(`profile.legalName.${merchant.taxType}`)} value={merchant.legalName} />
-        <DetailRow label={merchant.taxType} value={formatTaxId(merchant.taxId)} />
-        <DetailRow label={t('profile.phone')} value={formatPhone(merchant.phone)} />
-      </Card>
-    </>
+    <HeroCard>
+      <Row gap="lg">
+        <Avatar name={displayName} isLarge />
+        <Column flex gap="xxs">
+          <Text variant="heading">{displayName}</Text>
+          <Text color="textSecondary" numberOfLines={1}>
+            {email}
+          </Text>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}
+
+function BusinessSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon={UserRound}
+        title={t('profile.details.title')}
+        subtitle={t('profile.details.subtitle')}
+        hasChevron
+        onPress={() => navigation.navigate('MerchantDetails')}
+      />
+      <ListRow
+        icon={HandCoins}
+        title={t('paymentSettings.title')}
+        subtitle={t('profile.paymentSettingsSubtitle')}
+        hasChevron
+        onPress={() => navigation.navigate('PaymentSettings')}
+      />
+    </ListCard>
   );
 }
 
@@ -72,11 +92,19 @@ function SignOutButton(): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen header={<ScreenHeader title={t('profile.title')} />}>
-      <MerchantSummary />
+      <MerchantCard />
+      <BusinessSection />
+      <SecuritySection />
       <PreferenceControls />
       <SignOutButton />
+      <Button
+        label={t('deletion.title')}
+        variant="text"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }

@@ -1,1 +1,50 @@
-export const deletion = {} as const;
+export const deletion = {
+  title: 'Delete account',
+  submit: 'Delete my account',
+  pinPurpose: 'To delete your account for good',
+  refused: {
+    title: "You can't delete it yet",
+    description: 'So that no money is left behind, settle these first.',
+    reason: 'Settle the items above first.',
+  },
+  obstacles: {
+    balance: {
+      title: 'Balance of {{amount}}',
+      nextStep: 'The balance must be zero. Transfer it to another account.',
+    },
+    pending_movement: {
+      title_one: '{{count}} pending payment',
+      title_other: '{{count}} pending payments',
+      nextStep: 'Wait for {{amount}} to be sent, or cancel what is scheduled.',
+    },
+    unsettled_sale: {
+      title_one: '{{count}} sale to receive',
+      title_other: '{{count}} sales to receive',
+      nextStep: 'Wait for {{amount}} to reach your balance, then transfer it.',
+    },
+    open_charge: {
+      title_one: '{{count}} open charge',
+      title_other: '{{count}} open charges',
+      nextStep: 'Customers can still pay {{amount}}. Cancel in Sales, or wait.',
+    },
+  },
+  allowed: { title: 'Before you go', description: "Deleting your account can't be undone." },
+  consequences: {
+    access: {
+      title: 'You lose access',
+      message: 'Every device is signed out. Export your statement and sales first.',
+    },
+    payments: {
+      title: 'You stop receiving',
+      message: 'Your Pix keys and card machines stop working.',
+    },
+    records: {
+      title: 'Records are kept',
+      message: 'We keep your registration and transactions, as the law requires.',
+    },
+  },
+  done: {
+    title: 'Account deleted',
+    description: 'Thank you for selling with Tilim. You can open a new account whenever you like.',
+  },
+} as const;

@@ -1,1 +1,52 @@
-export const security = {} as const;
+export const security = {
+  title: 'Security',
+  pin: {
+    title: 'Change PIN',
+    heading: "First, confirm that it's you",
+    description: 'Enter your current PIN, then choose the 6 new digits.',
+    currentPin: 'The one that you use today',
+    forgot: "I don't remember my PIN",
+    changed: 'PIN changed',
+  },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least {{minLength}} characters.',
+    missingCurrent: 'Enter your current password.',
+    unchanged: 'Choose a password other than the current one.',
+    signOutNote: 'Your other devices will be signed out.',
+    forgot: "I don't remember my password",
+    submit: 'Save password',
+    changed: 'Password changed',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    current: 'This phone',
+    others: 'Other devices',
+    unnamed: 'Unnamed device',
+    activeNow: 'In use now',
+    lastActive: 'Last used: {{time}}',
+    noOthers: { title: 'No other device', message: 'Only this phone is signed in.' },
+    advice: "Don't recognize one? Sign it out and change your password.",
+  },
+  revoke: {
+    title: 'Sign this device out?',
+    message: 'It loses access now, and needs your password to sign in again.',
+    device: 'Device',
+    signedIn: 'Signed in',
+    confirm: 'Sign device out',
+    done: 'Device signed out',
+  },
+  biometricLock: {
+    title: 'Biometric lock',
+    description: 'Fingerprint or face to open the app',
+    unavailable: "Add a fingerprint or face in the phone's settings first",
+    prompt: "Confirm that it's you",
+  },
+  lockScreen: {
+    title: 'Tilim is locked',
+    message: 'Use your fingerprint or face to open your account.',
+    unlock: 'Unlock',
+  },
+} as const;

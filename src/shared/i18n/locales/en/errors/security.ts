@@ -4,4 +4,6 @@ export const securityErrors = {
   pin_already_set: 'This account already has a PIN.',
   wrong_pin: 'Wrong PIN.',
   pin_locked: 'Three wrong PINs. Outgoing money is locked for 30 minutes.',
+  wrong_password: 'Wrong password.',
+  deletion_refused: 'The account was not deleted: it still has money to settle.',
 } as const;

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../database/connection';
+import type { MerchantIds } from '../merchants/queries';
+import type { DeletionObstacle } from './schemas';
+
+/** One statement has one snapshot, so money that moves between two obstacles is seen in one. */
+export async function listDeletionObstacles(
+  database: Database,
+  { id, accountId }: MerchantIds,
+): Promise<DeletionObstacle[]> {
+  const { rows } = await sql<DeletionObstacle>`
+    select type, count, amount_cents::bigint from (
+      select 1 as ordinal, 'balance' as type, 1 as count, balance_cents as amount_cents
+      from accounts where id = ${accountId}
+      union all
+      select 2, 'pending_movement', count(*), sum(abs(amount_cents))
+      from movements where account_id = ${accountId} and status = 'pending'
+      union all
+      select 3, 'unsettled_sale', count(*), sum(net_cents) from sales
+      where merchant_id = ${id} and settlement_id is null and status in ('approved', 'paid')
+      union all
+      select 4, 'open_charge', count(*), sum(buyer_total_cents)
+      from sales where merchant_id = ${id} and status = 'pending'
+    ) as obstacles
+    where amount_cents > 0
+    order by ordinal`.execute(database);
+  return rows;
+}
+
+export async function lockAccount(
+  transaction: DatabaseTransaction,
+  accountId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', accountId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Removes the credentials and, with them, the sessions. Financial records are retained. */
+export async function closeMerchant(
+  transaction: DatabaseTransaction,
+  { id, accountId, userId }: MerchantIds,
+  closedAt: Date,
+): Promise<void> {
+  await transaction.updateTable('accounts').set({ closedAt }).where('id', '=', accountId).execute();
+  await transaction
+    .updateTable('merchants')
+    .set({ status: 'deleted' })
+    .where('id', '=', id)
+    .execute();
+  await transaction.deleteFrom('users').where('id', '=', userId).execute();
+}

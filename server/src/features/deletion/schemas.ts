@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+const deletionObstacleSchema = z
+  .object({
+    type: z
+      .enum(['balance', 'pending_movement', 'unsettled_sale', 'open_charge'])
+      .meta({ id: 'DeletionObstacleType' }),
+    count: z.int(),
+    amountCents: z.int(),
+  })
+  .meta({ id: 'DeletionObstacle' });
+export type DeletionObstacle = z.infer<typeof deletionObstacleSchema>;
+
+export const deletionObstacleListSchema = z
+  .object({ items: z.array(deletionObstacleSchema) })
+  .meta({ id: 'DeletionObstacleList' });

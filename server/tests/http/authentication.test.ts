@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import openApiDocument from '../../openapi.json' with { type: 'json' };
+import { apiRoutes } from '../../src/apiRoutes';
+import { requestAs } from '../support/server';
+
+const PUBLIC_OPERATIONS = ['GET /health', 'POST /auth/login'];
+
+const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
+  Object.keys(pathItem).map(method => `${method.toUpperCase()} ${path}`),
+);
+const protectedOperations = operations.filter(operation => !PUBLIC_OPERATIONS.includes(operation));
+
+function sendRequest(operation, caller?) {
+  const [method, path] = operation.split(' ');
+  return requestAs(caller)[method.toLowerCase()](path.replace(/\{\w+\}/g, randomUUID()));
+}
+
+it('finds every route of the server in openapi.json', () => {
+  const routes = apiRoutes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
+
+  expect(operations.toSorted()).toEqual(routes.toSorted());
+});
+
+it('lists only existing operations as public', () => {
+  expect(operations).toEqual(expect.arrayContaining(PUBLIC_OPERATIONS));
+});
+
+it.each(protectedOperations)('%s refuses a request without a token', async operation => {
+  const response = await sendRequest(operation);
+
+  expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+});
+
+it.each(protectedOperations)('%s refuses an unknown token', async operation => {
+  const response = await sendRequest(operation, { token: 'unknown-token' });
+
+  expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+});

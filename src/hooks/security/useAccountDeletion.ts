@@ -1,0 +1,35 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { DeletionObstacleList } from '../../services/api/schema.generated';
+import { deleteAccount, listDeletionObstacles } from '../../services/api/security';
+import { useAppDispatch } from '../../shared/redux/hooks';
+import { endSession } from '../../shared/redux/sessionThunks';
+import { usePaymentAttemptStore } from '../payments/usePaymentAttemptStore';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+
+const OBSTACLES_QUERY_KEY = ['deletionObstacles'];
+
+export function useDeletionObstacles(): UseQueryResult<DeletionObstacleList> {
+  // An earlier answer is never shown: the user has usually left to remove an obstacle.
+  return useQuery({ queryKey: OBSTACLES_QUERY_KEY, queryFn: listDeletionObstacles, gcTime: 0 });
+}
+
+export function useDeleteAccount(): AsyncAction<[pin: string]> {
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
+  const attemptStore = usePaymentAttemptStore();
+
+  return useAsyncAction(async pin => {
+    try {
+      await deleteAccount({ pin });
+    } catch (error) {
+      // Money may have arrived since the obstacles were listed.
+      queryClient.invalidateQueries({ queryKey: OBSTACLES_QUERY_KEY });
+      throw error;
+    }
+    await dispatch(endSession('deleted'));
+    // Attempts outlive a sign out for the merchant's next sign-in, which will not happen.
+    for (const { attempt } of await attemptStore.listAttempts()) {
+      await attemptStore.removeAttempt(attempt.idempotencyKey);
+    }
+  });
+}

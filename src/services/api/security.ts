@@ -1,0 +1,39 @@
+import { apiClient } from './client';
+import type {
+  DeletionObstacleList,
+  PasswordChangeRequest,
+  PinChangeRequest,
+  PinRequest,
+  SessionList,
+} from './schema.generated';
+
+export async function verifyPin(request: PinRequest): Promise<void> {
+  await apiClient.post('/pin/verify', request);
+}
+
+export async function changePin(request: PinChangeRequest): Promise<void> {
+  await apiClient.put('/pin', request);
+}
+
+export async function changePassword(request: PasswordChangeRequest): Promise<void> {
+  await apiClient.put('/password', request);
+}
+
+export async function listSessions(): Promise<SessionList> {
+  return (await apiClient.get('/sessions')).data;
+}
+
+export async function revokeSession(sessionId: string): Promise<void> {
+  await apiClient.delete(`/sessions/${sessionId}`, {
+    // A 404 means that the device is already signed out.
+    validateStatus: status => status === 204 || status === 404,
+  });
+}
+
+export async function listDeletionObstacles(): Promise<DeletionObstacleList> {
+  return (await apiClient.get('/me/deletion-obstacles')).data;
+}
+
+export async function deleteAccount(request: PinRequest): Promise<void> {
+  await apiClient.delete('/me', { data: request });
+}

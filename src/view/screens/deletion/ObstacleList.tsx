@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Link from 'lucide-react-native/icons/link';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ListCard,
+  ListRow,
+  PageTitle,
+  useAnnouncement,
+  type IconComponent,
+} from '../../../design-system';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useQuickActions } from '../../../hooks/useQuickActions';
+import type {
+  DeletionObstacle,
+  DeletionObstacleType,
+} from '../../../services/api/schema.generated';
+
+const OBSTACLE_ICONS: Record<DeletionObstacleType, IconComponent> = {
+  balance: Wallet,
+  pending_movement: Clock,
+  unsettled_sale: CalendarClock,
+  open_charge: Link,
+};
+
+/** Each row opens the screen on which its obstacle is removed or followed. */
+export function ObstacleList({ obstacles }: { obstacles: DeletionObstacle[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const navigation = useNavigation();
+  const { transfer } = useQuickActions();
+  useAnnouncement(t('deletion.refused.title'));
+
+  const nextSteps: Record<DeletionObstacleType, () => void> = {
+    balance: transfer.onPress,
+    pending_movement: () => navigation.navigate('Tabs', { screen: 'Account' }, { pop: true }),
+    unsettled_sale: () => navigation.navigate('Receivables'),
+    open_charge: () => navigation.navigate('Tabs', { screen: 'Sales' }, { pop: true }),
+  };
+
+  return (
+    <>
+      <PageTitle
+        title={t('deletion.refused.title')}
+        description={t('deletion.refused.description')}
+      />
+      <ListCard>
+        {obstacles.map(({ type, count, amountCents }) => {
+          const values = { count, amount: formatMoney(amountCents) };
+          return (
+            <ListRow
+              key={type}
+              icon={OBSTACLE_ICONS[type]}
+              tone="warning"
+              title={t(`deletion.obstacles.${type}.title`, values)}
+              subtitle={t(`deletion.obstacles.${type}.nextStep`, values)}
+              hasChevron
+              onPress={nextSteps[type]}
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}
