@@ -4,7 +4,16 @@ import openApiDocument from '../../openapi.json' with { type: 'json' };
 import { apiRoutes } from '../../src/apiRoutes';
 import { requestAs } from '../support/server';
 
-const PUBLIC_OPERATIONS = ['GET /health', 'POST /auth/login'];
+const PUBLIC_OPERATIONS = [
+  'GET /health',
+  'POST /auth/login',
+  'POST /auth/register',
+  'POST /recovery',
+  // These take the secret of a recovery request instead of a session token.
+  'POST /recovery/status',
+  'POST /recovery/withdraw',
+  'POST /recovery/complete',
+];
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
   Object.keys(pathItem).map(method => `${method.toUpperCase()} ${path}`),

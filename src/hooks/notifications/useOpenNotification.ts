@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AccountNotification } from '../../services/api/schema.generated';
+import type { AccountNotification, NotificationType } from '../../services/api/schema.generated';
 import { useMarkNotificationsRead } from './useInbox';
 
 export type NotificationTarget = Pick<AccountNotification, 'type' | 'subjectId' | 'sequenceNumber'>;
@@ -9,10 +9,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   const navigation = useNavigation();
   const markRead = useMarkNotificationsRead();
 
-  function openSubject({ type, subjectId }: NotificationTarget): void {
-    if (subjectId === null) {
-      return navigation.navigate('Inbox');
-    }
+  function openSubject(type: NotificationType, subjectId: string): void {
     switch (type) {
       case 'sale_paid':
         return navigation.navigate('SaleDetail', { saleId: subjectId });
@@ -22,14 +19,16 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
       case 'transfer_failed':
       case 'transfer_reversed':
         return navigation.navigate('MovementReceipt', { movementId: subjectId });
+      case 'recovery_requested':
+        return navigation.navigate('RecoveryAlert');
       default:
-        return navigation.navigate('Inbox');
+        // The subject of a review result or a block is the account itself.
+        return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
   }
 
-  return target => {
-    const { sequenceNumber } = target;
+  return ({ type, subjectId, sequenceNumber }) => {
     markRead.mutate({ firstSequenceNumber: sequenceNumber, lastSequenceNumber: sequenceNumber });
-    openSubject(target);
+    openSubject(type, subjectId ?? '');
   };
 }

@@ -20,7 +20,10 @@ export function AccountDeletedScreen(): ReactElement {
       width="form"
       isCentered
       footer={
-        <Button label={t('common.close')} onPress={() => dispatch(sessionEnded('signedOut'))} />
+        <Button
+          label={t('deletion.done.dismiss')}
+          onPress={() => dispatch(sessionEnded('signedOut'))}
+        />
       }
     >
       <Column align="center">

@@ -13,7 +13,6 @@ import {
   type IconComponent,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useQuickActions } from '../../../hooks/useQuickActions';
 import type {
   DeletionObstacle,
   DeletionObstacleType,
@@ -31,11 +30,10 @@ export function ObstacleList({ obstacles }: { obstacles: DeletionObstacle[] }): 
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
-  const { transfer } = useQuickActions();
   useAnnouncement(t('deletion.refused.title'));
 
   const nextSteps: Record<DeletionObstacleType, () => void> = {
-    balance: transfer.onPress,
+    balance: () => navigation.navigate('PixRecipient'),
     pending_movement: () => navigation.navigate('Tabs', { screen: 'Account' }, { pop: true }),
     unsettled_sale: () => navigation.navigate('Receivables'),
     open_charge: () => navigation.navigate('Tabs', { screen: 'Sales' }, { pop: true }),

@@ -46,5 +46,6 @@ export const deletion = {
   done: {
     title: 'Account deleted',
     description: 'Thank you for selling with Tilim. You can open a new account whenever you like.',
+    dismiss: 'Done',
   },
 } as const;

@@ -49,5 +49,6 @@ export const deletion: Translation<typeof en.deletion> = {
   done: {
     title: 'Conta excluída',
     description: 'Obrigado por vender com o Tilim. Você pode abrir uma nova conta quando quiser.',
+    dismiss: 'Concluir',
   },
 };

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import type { SampleMerchant } from '../../server/dev/seed/sampleMerchant';
+import { EXTERNAL_PIX_KEY } from '../flows/pixSend';
+import {
+  createLink,
+  launchUntilPolling,
+  openProfileItem,
+  receivePix,
+  signInOtherDevice,
+  submitPasswordChange,
+} from '../flows/security';
+import type { ApiClient } from '../support/ApiClient';
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+
+async function sendPix(api: ApiClient, { pin }: SampleMerchant): Promise<void> {
+  const { items } = await api.post<{ items: { lookupId: string }[] }>('/pix/lookup', {
+    pixKeyOrCode: EXTERNAL_PIX_KEY,
+  });
+  await api.post('/pix', {
+    idempotencyKey: randomUUID(),
+    pin,
+    amountCents: 4_800,
+    lookupId: items[0]?.lookupId,
+  });
+}
+
+test('Profile and credentials', async ({ signedInPage: page, t, keypad, captureScreen }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+  await pressButton(t('profile.title'));
+  await captureScreen('profile');
+  await pressButton(t('profile.details.title'));
+  await captureScreen('profile-details');
+  await pressButton(t('common.back'));
+
+  await pressButton(t('security.password.title'));
+  await captureScreen('security-password');
+  await submitPasswordChange(page, t, '', 'short');
+  await captureScreen('security-password-invalid');
+  await pressButton(t('common.back'));
+
+  await pressButton(t('security.pin.title'));
+  await captureScreen('security-pin');
+  await pressButton(t('common.continue'));
+  await keypad.enterPin('482');
+  await captureScreen('security-pin-current');
+  await keypad.pressDigits('913');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureScreen('security-pin-new');
+  await keypad.enterPin('905172');
+  await keypad.enterPin('905172');
+  await page.getByRole('button', { name: t('deletion.title') }).scrollIntoViewIfNeeded();
+  await captureScreen('profile-end');
+});
+
+test.describe(() => {
+  test.use({ deviceSettings: { isBiometryAccepted: false } });
+
+  test('devices and the lock', async ({
+    signedInPage: page,
+    t,
+    api,
+    merchant,
+    device,
+    captureScreen,
+  }) => {
+    await signInOtherDevice(api, merchant, 'Samsung Galaxy A55');
+    await openProfileItem(page, t, t('security.devices.title'));
+    await captureScreen('security-devices');
+    await page.getByRole('button', { name: 'Samsung' }).click();
+    await captureScreen('security-devices-revoke');
+    await page.getByRole('button', { name: t('security.revoke.confirm') }).click();
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await captureScreen('security-devices-none');
+
+    await page.getByRole('button', { name: t('common.back') }).click();
+    await device.updateSettings({ isBiometryAccepted: true });
+    await page.getByRole('switch').click();
+    await page.getByRole('switch', { checked: true }).waitFor();
+    await device.restartApp();
+    await page.getByText(t('security.lockScreen.title')).waitFor();
+    await captureScreen('security-lock');
+  });
+});
+
+test('deletion', async ({ signedInPage: page, t, keypad, captureScreen }) => {
+  await page.route(`${API_URL}/me/deletion-obstacles`, route => route.abort());
+  await openProfileItem(page, t, t('deletion.title'));
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('deletion-error');
+  await page.unroute(`${API_URL}/me/deletion-obstacles`);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await page.getByText(t('deletion.allowed.title')).waitFor();
+  await captureScreen('deletion-allowed');
+  await page.getByRole('button', { name: t('deletion.submit') }).click();
+  await captureScreen('deletion-pin');
+  await keypad.enterPin('482913');
+  await page.getByText(t('deletion.done.title')).waitFor();
+  await captureScreen('deletion-done');
+});
+
+test('a full inbox and every deletion obstacle', async ({
+  page,
+  t,
+  api,
+  simulator,
+  merchant,
+  device,
+  captureScreen,
+}) => {
+  const payLink = async (grossCents: number, description?: string) =>
+    simulator.runControl('/charges/pay', {
+      reference: (await createLink(api, grossCents, description)).id,
+    });
+  await payLink(152_000);
+  await simulator.settleSales(merchant.id);
+  for (const fault of ['decline', 'pending'] as const) {
+    await simulator.queueFault(merchant.id, fault, '/payouts');
+    await sendPix(api, merchant);
+  }
+  await receivePix(simulator, merchant, 64_000);
+  await payLink(28_990, 'Vestido de linho');
+  await createLink(api, 15_800);
+  await api.post('/notifications/read', { firstSequenceNumber: 1, lastSequenceNumber: 3 });
+
+  await launchUntilPolling(page, merchant);
+  const bell = page.getByRole('button', { name: t('notifications.titleWithUnread', { count: 2 }) });
+  await bell.waitFor();
+  await captureScreen('inbox-bell');
+  await bell.click();
+  await captureScreen('inbox');
+  await device.setOffline(true);
+  await captureScreen('inbox-offline');
+  await device.setOffline(false);
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+
+  await openProfileItem(page, t, t('deletion.title'));
+  await page.getByText(t('deletion.refused.title')).waitFor();
+  await captureScreen('deletion-refused');
+});
+
+test.describe(() => {
+  test.use({ deviceSettings: { notificationPermission: 'denied', isBiometryAvailable: false } });
+
+  test('an empty inbox, no biometrics and no connection', async ({
+    signedInPage: page,
+    t,
+    device,
+    captureScreen,
+  }) => {
+    await page.getByRole('button', { name: t('notifications.title') }).click();
+    await page.getByText(t('notifications.empty.title')).waitFor();
+    await captureScreen('inbox-empty-denied');
+    await page.getByRole('button', { name: t('common.back') }).click();
+
+    await page.getByRole('button', { name: t('profile.title') }).click();
+    await page.getByRole('switch').scrollIntoViewIfNeeded();
+    await captureScreen('profile-no-biometrics');
+    await page.route(
+      `${API_URL}/sessions`,
+      async route => {
+        await captureScreen('security-devices-loading', { isLoading: true });
+        await device.setOffline(true);
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await page.getByRole('button', { name: t('security.devices.title') }).click();
+    await page.getByText(t('common.loadFailed')).waitFor();
+    await captureScreen('security-devices-offline');
+  });
+});

@@ -1,0 +1,168 @@
+import { describe, expect, it } from 'vitest';
+import { createOpenCharge, postOpenCharge } from '../support/charges';
+import {
+  createCharge,
+  getResource,
+  lookUpPix,
+  postPix,
+  preparePix,
+  sendPix,
+} from '../support/requests';
+import {
+  createMerchant,
+  database,
+  queueFault,
+  requestAs,
+  runControl,
+  runInParallel,
+  runJobs,
+} from '../support/server';
+import { isSignedIn, postSignIn, signInOtherDevice } from '../support/sessions';
+
+function deleteAccount(merchant, pin = merchant.pin) {
+  return requestAs(merchant).delete('/me').send({ pin });
+}
+
+async function createMerchantWithEveryObstacle() {
+  const merchant = await createMerchant({ balanceCents: 20_000 });
+  await createCharge(merchant).expect(201);
+  await createOpenCharge(merchant, 'link');
+  await createOpenCharge(merchant, 'slip');
+  queueFault('pending', '/payouts');
+  await sendPix(merchant, { amountCents: 8_000 });
+  return merchant;
+}
+
+describe('a refused deletion', () => {
+  it('is announced with the count and amount of each obstacle', async () => {
+    const merchant = await createMerchantWithEveryObstacle();
+
+    expect((await getResource(merchant, '/me/deletion-obstacles')).items).toEqual([
+      { type: 'balance', count: 1, amountCents: 20_000 },
+      { type: 'pending_movement', count: 1, amountCents: 8_000 },
+      { type: 'unsettled_sale', count: 1, amountCents: 9_651 },
+      { type: 'open_charge', count: 2, amountCents: 20_000 },
+    ]);
+  });
+
+  it('names every obstacle', async () => {
+    const response = await deleteAccount(await createMerchantWithEveryObstacle());
+
+    expect(response.body).toMatchObject({
+      status: 409,
+      code: 'deletion_refused',
+      obstacles: ['balance', 'pending_movement', 'unsettled_sale', 'open_charge'],
+    });
+  });
+
+  it.each([
+    ['a balance of one cent', { balanceCents: 1 }, undefined, 'deletion_refused'],
+    ['a wrong PIN', {}, '000000', 'wrong_pin'],
+    ['a block', { status: 'blocked' }, undefined, 'merchant_not_active'],
+  ])('keeps the account after %s', async (_cause, options, pin, expectedCode) => {
+    const merchant = await createMerchant(options);
+
+    const response = await deleteAccount(merchant, pin);
+
+    expect(response.body.code).toBe(expectedCode);
+    expect(await isSignedIn(merchant)).toBe(true);
+  });
+});
+
+describe('a deleted account', () => {
+  it('is signed out on every device', async () => {
+    const merchant = await createMerchant();
+    const otherDevice = await signInOtherDevice(merchant);
+
+    await deleteAccount(merchant).expect(204);
+
+    expect(await isSignedIn(merchant)).toBe(false);
+    expect(await isSignedIn(otherDevice)).toBe(false);
+  });
+
+  it('cannot sign in', async () => {
+    const merchant = await createMerchant();
+
+    await deleteAccount(merchant);
+
+    expect((await postSignIn(merchant)).body.code).toBe('invalid_credentials');
+  });
+
+  it('is not found by its Pix key', async () => {
+    const merchant = await createMerchant();
+
+    await deleteAccount(merchant);
+
+    expect((await lookUpPix(await createMerchant(), merchant.email)).body.code).toBe(
+      'pix_key_not_found',
+    );
+  });
+
+  it('has its card machines unpaired', async () => {
+    const merchant = await createMerchant();
+    const { pairingCode } = await runControl('/machines', {});
+    await requestAs(merchant)
+      .post('/card-machines')
+      .send({ pairingCode, name: 'Counter' })
+      .expect(201);
+
+    await deleteAccount(merchant);
+    await runJobs();
+
+    const machines = database.selectFrom('cardMachines').where('merchantId', '=', merchant.id);
+    expect(await machines.select('status').execute()).toEqual([{ status: 'removed' }]);
+  });
+
+  it('retains its financial records', async () => {
+    const merchant = await createMerchant({ balanceCents: 8_000 });
+    await sendPix(merchant, { amountCents: 8_000 });
+
+    await deleteAccount(merchant).expect(204);
+
+    const entries = database
+      .selectFrom('ledgerEntries')
+      .where('accountId', '=', merchant.accountId);
+    expect(await entries.select('amountCents').orderBy('id').execute()).toEqual([
+      { amountCents: 8_000 },
+      { amountCents: -8_000 },
+    ]);
+  });
+
+  it('frees its e-mail and tax ID for a new registration', async () => {
+    const merchant = await createMerchant();
+    const profile = await getResource(merchant, '/me');
+    await deleteAccount(merchant);
+
+    const response = await requestAs()
+      .post('/auth/register')
+      .send({ ...profile, password: 'another password' });
+
+    expect(response.status).toBe(201);
+  });
+});
+
+describe('a deletion in parallel', () => {
+  async function countSuccesses(requests) {
+    return (await Promise.all(requests)).filter(response => response.ok).length;
+  }
+
+  it('with a credit lets exactly one of the two succeed', async () => {
+    const successCounts = await runInParallel(10, async () => {
+      const merchant = await createMerchant();
+      const sender = await createMerchant({ balanceCents: 8_000 });
+      const pixRequest = await preparePix(sender, { pixKeyOrCode: merchant.email });
+      return countSuccesses([deleteAccount(merchant), postPix(sender, pixRequest)]);
+    });
+
+    expect(new Set(successCounts)).toEqual(new Set([1]));
+  });
+
+  it('with a charge lets exactly one of the two succeed', async () => {
+    const successCounts = await runInParallel(10, async () => {
+      const merchant = await createMerchant();
+      return countSuccesses([deleteAccount(merchant), postOpenCharge(merchant, 'link')]);
+    });
+
+    expect(new Set(successCounts)).toEqual(new Set([1]));
+  });
+});
