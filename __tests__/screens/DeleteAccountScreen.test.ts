@@ -8,7 +8,7 @@ function mockObstacles(...types) {
 }
 
 it.each([
-  ['balance', /Balance of R\$50.00/, 'PixRecipient'],
+  ['balance', /Balance of R\$50.00/, 'TransferMethod'],
   ['pending_movement', /2 pending payments/, 'Account'],
   ['unsettled_sale', /2 sales to receive/, 'Receivables'],
   ['open_charge', /2 open charges/, 'Sales'],

@@ -94,7 +94,7 @@ describe('a deleted account', () => {
     await deleteAccount(merchant);
 
     expect((await lookUpPix(await createMerchant(), merchant.email)).body.code).toBe(
-      'pix_key_not_found',
+      'recipient_not_found',
     );
   });
 

@@ -33,7 +33,7 @@ export function ObstacleList({ obstacles }: { obstacles: DeletionObstacle[] }): 
   useAnnouncement(t('deletion.refused.title'));
 
   const nextSteps: Record<DeletionObstacleType, () => void> = {
-    balance: () => navigation.navigate('PixRecipient'),
+    balance: () => navigation.navigate('TransferMethod'),
     pending_movement: () => navigation.navigate('Tabs', { screen: 'Account' }, { pop: true }),
     unsettled_sale: () => navigation.navigate('Receivables'),
     open_charge: () => navigation.navigate('Tabs', { screen: 'Sales' }, { pop: true }),
