@@ -9,6 +9,7 @@ import { Button, Card, Note, Screen, showToast } from '../../../design-system';
 import { useChangePassword } from '../../../hooks/security/useChangePassword';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { ErrorBanner } from '../../elements/ErrorBanner';
+import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { PasswordField } from '../../elements/form/PasswordField';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -54,9 +55,7 @@ export function ChangePasswordScreen(): ReactElement {
           name="currentPassword"
           label={t('security.password.current')}
           autoComplete="current-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
+          {...getNextFieldProps(() => setFocus('newPassword'))}
         />
         <PasswordField
           control={control}
@@ -70,7 +69,7 @@ export function ChangePasswordScreen(): ReactElement {
       </Card>
       <Note icon={Smartphone}>{t('security.password.signOutNote')}</Note>
       <Button
-        label={t('security.password.forgot')}
+        label={t('signIn.forgotPassword')}
         variant="text"
         onPress={() => navigation.navigate('ForgotCredentials')}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, showToast } from '../../../design-system';
+import { EmptyState, Screen, showToast } from '../../../design-system';
 import { usePinPrompt } from '../../../hooks/pin/usePinPrompt';
 import { usePinChange } from '../../../hooks/security/usePinChange';
 import type { AsyncAction } from '../../../hooks/useAsyncAction';
@@ -13,7 +13,6 @@ import { ScreenHeader } from '../../elements/ScreenHeader';
 
 function CurrentPinStep({ verifyPin }: { verifyPin: AsyncAction<[pin: string]> }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const prompt = usePinPrompt(verifyPin);
   return (
     <Screen
@@ -24,11 +23,6 @@ function CurrentPinStep({ verifyPin }: { verifyPin: AsyncAction<[pin: string]> }
         <>
           <ErrorBanner error={prompt.requestError} />
           <OnlineButton label={t('common.continue')} onPress={prompt.open} />
-          <Button
-            label={t('security.pin.forgot')}
-            variant="text"
-            onPress={() => navigation.navigate('ForgotCredentials')}
-          />
         </>
       }
     >

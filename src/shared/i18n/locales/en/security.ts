@@ -5,7 +5,6 @@ export const security = {
     heading: "First, confirm that it's you",
     description: 'Enter your current PIN, then choose the 6 new digits.',
     currentPin: 'The one that you use today',
-    forgot: "I don't remember my PIN",
     changed: 'PIN changed',
   },
   password: {
@@ -16,7 +15,6 @@ export const security = {
     missingCurrent: 'Enter your current password.',
     unchanged: 'Choose a password other than the current one.',
     signOutNote: 'Your other devices will be signed out.',
-    forgot: "I don't remember my password",
     submit: 'Save password',
     changed: 'Password changed',
   },

@@ -8,7 +8,6 @@ export const security: Translation<typeof en.security> = {
     heading: 'Primeiro, confirme que é você',
     description: 'Digite sua senha atual e depois escolha os 6 novos dígitos.',
     currentPin: 'A que você usa hoje',
-    forgot: 'Não lembro minha senha',
     changed: 'Senha de 6 dígitos alterada',
   },
   password: {
@@ -19,7 +18,6 @@ export const security: Translation<typeof en.security> = {
     missingCurrent: 'Digite sua senha atual.',
     unchanged: 'Escolha uma senha diferente da atual.',
     signOutNote: 'Seus outros aparelhos serão desconectados.',
-    forgot: 'Não lembro minha senha',
     submit: 'Salvar senha',
     changed: 'Senha de acesso alterada',
   },
