@@ -1,9 +1,10 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { NotificationUpdate } from '../../services/api/schema.generated';
 import { pollNotifications } from '../../shared/notifications/pollNotifications';
 import { useAppStore } from '../../shared/redux/hooks';
 import { notificationPositionUpdated } from '../../shared/redux/notificationPositionSlice';
+import { useIsForeground } from '../useIsForeground';
 import { useIsOffline } from '../useIsOffline';
 import { useDisplayNotifications } from './useDisplayNotifications';
 
@@ -13,7 +14,7 @@ export function useNotificationPolling(merchantId: string): void {
   const queryClient = useQueryClient();
   const displayNotifications = useDisplayNotifications(merchantId);
   const isOffline = useIsOffline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   const handleUpdate = useEffectEvent((update: NotificationUpdate) => {
     store.dispatch(notificationPositionUpdated(update.lastSequenceNumber));
