@@ -154,7 +154,7 @@ test.describe(() => {
     await page.getByRole('button', { name: t('common.back') }).click();
 
     await page.getByRole('button', { name: t('profile.title') }).click();
-    await page.getByRole('switch').scrollIntoViewIfNeeded();
+    await page.getByText(t('security.biometricLock.unavailable')).scrollIntoViewIfNeeded();
     await captureScreen('profile-no-biometrics');
     await page.route(
       `${API_URL}/sessions`,

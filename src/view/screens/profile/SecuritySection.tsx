@@ -38,16 +38,22 @@ export function SecuritySection(): ReactElement {
           hasChevron
           onPress={() => navigation.navigate('Devices')}
         />
-        <SwitchRow
-          icon={FingerprintPattern}
-          title={t('security.biometricLock.title')}
-          subtitle={t(
-            `security.biometricLock.${isLockUnavailable ? 'unavailable' : 'description'}`,
-          )}
-          value={lockState?.isEnabled ?? false}
-          isDisabled={isLockUnavailable}
-          onChange={setEnabled.run}
-        />
+        {isLockUnavailable ? (
+          <ListRow
+            icon={FingerprintPattern}
+            tone="neutral"
+            title={t('security.biometricLock.title')}
+            subtitle={t('security.biometricLock.unavailable')}
+          />
+        ) : (
+          <SwitchRow
+            icon={FingerprintPattern}
+            title={t('security.biometricLock.title')}
+            subtitle={t('security.biometricLock.description')}
+            value={lockState?.isEnabled ?? false}
+            onChange={setEnabled.run}
+          />
+        )}
       </ListCard>
       <ErrorBanner error={setEnabled.error} />
     </>

@@ -7,7 +7,7 @@ export const deletion: Translation<typeof en.deletion> = {
   pinPurpose: 'Para excluir sua conta de vez',
   refused: {
     title: 'Ainda não dá para excluir',
-    description: 'Para nenhum dinheiro ficar para trás, resolva isto antes.',
+    description: 'Resolva antes estas pendências, para nenhum dinheiro ficar para trás.',
     reason: 'Resolva antes as pendências acima.',
   },
   obstacles: {

@@ -47,7 +47,7 @@ export const security: Translation<typeof en.security> = {
   },
   lockScreen: {
     title: 'Seu Tilim está protegido',
-    message: 'Use sua digital ou seu rosto para abrir sua conta.',
+    message: 'Use sua digital ou seu rosto para entrar.',
     unlock: 'Desbloquear',
   },
 };
