@@ -18,7 +18,6 @@ import {
 } from '../../../design-system';
 import { useMerchant } from '../../../hooks/session/useMerchant';
 import { useSignOut } from '../../../hooks/session/useSignOut';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { PreferenceControls } from './PreferenceControls';
 import { SecuritySection } from './SecuritySection';
