@@ -35,11 +35,15 @@ test('sales list', async ({ page, device, seededMerchant, t, captureScreen }) =>
   await page.getByRole('textbox').fill('sapato');
   await expect(page.getByText(t('sales.noMatch.title'))).toBeVisible();
   await captureScreen('sales-no-match');
+  await page.getByRole('button', { name: t('sales.search.clear') }).click();
+  await captureScreen('sales-search-open');
 });
 
 test('receivables and deposits', async ({ page, device, seededMerchant, t, captureScreen }) => {
   await device.launchSignedIn(seededMerchant);
-  await page.getByRole('button', { name: t('receivables.amount', { amount: '' }) }).click();
+  await expect(getSaleRows(page).first()).toBeVisible();
+  await captureScreen('home-receivables');
+  await page.getByRole('button', { name: /a receber|to receive/ }).click();
   await expect(page.getByRole('heading', { name: t('receivables.past') })).toBeVisible();
   await captureScreen('receivables');
 

@@ -14,6 +14,9 @@ import { SaleStatusBadge } from './SaleStatusBadge';
 function describeSale(sale: Sale, t: TFunction): { title: string; detail: string } {
   const method = t(`sales.shortMethod.${sale.method}`);
   const saleName = sale.description ?? sale.charge?.payerName;
+  if (sale.returnMovementId) {
+    return { title: saleName ?? method, detail: t('sales.detail.event.returned') };
+  }
   if (!saleName) {
     return { title: method, detail: formatSaleTerms(sale, t) };
   }

@@ -6,6 +6,7 @@ import {
   PDF_COLORS,
   PDF_FONTS,
   PDF_MARGIN,
+  removeEmoji,
   renderPdf,
   type PdfDocument,
 } from '../../web/pdf';
@@ -58,7 +59,7 @@ function drawHeader(document: PdfDocument, { report, merchant, language }: Repor
   document.text(texts.title, PDF_MARGIN, PDF_MARGIN, { align: 'right' });
   document.font(PDF_FONTS.regular).fontSize(11);
   document.text(report.isClosed ? month : `${month} (${texts.inProgress})`, { align: 'right' });
-  document.font(PDF_FONTS.bold).fontSize(12).moveDown(0.5).text(merchant.legalName);
+  document.font(PDF_FONTS.bold).fontSize(12).moveDown(0.5).text(removeEmoji(merchant.legalName));
   if (taxId.valid) {
     document.font(PDF_FONTS.regular).fontSize(10).text(`${taxId.taxType} ${taxId.formatted}`);
   }

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { Badge, Column, Text, type Tone } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
+
+const Container = styled(Column)`
+  max-width: 36%;
+`;
 
 function getChangeStyle(percent: number): { sign: string; tone: Tone } {
   if (percent === 0) {
@@ -22,11 +27,11 @@ export function GrossChange({ summary }: { summary: SalesSummary }): ReactElemen
   }
   const { sign, tone } = getChangeStyle(percent);
   return (
-    <Column accessible align="flex-end" gap="xs">
+    <Container accessible align="flex-end" gap="xs">
       <Badge label={`${sign}${formatInteger(Math.abs(percent))}%`} tone={tone} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" align="right">
         {t(`performance.comparison.${summary.interval}`)}
       </Text>
-    </Column>
+    </Container>
   );
 }

@@ -41,8 +41,8 @@ export function PerformanceCards({ summary }: { summary: SalesSummary }): ReactE
   return (
     <>
       <Card paddingY="md">
-        <Row wrap justify="space-between" gap="xs" paddingY="xs">
-          <Column accessible>
+        <Row gap="sm" paddingY="xs">
+          <Column accessible flex>
             <Text variant="secondary" color="textSecondary">
               {t('performance.grossSales')}
             </Text>

@@ -28,7 +28,7 @@ export function SaleSearchField({
     <SearchField
       autoFocus
       label={t('sales.search.open')}
-      hint={t('sales.search.hint')}
+      placeholder={t('sales.search.placeholder')}
       clearLabel={t('sales.search.clear')}
       maxLength={MAX_SEARCH_LENGTH}
       value={searchText}

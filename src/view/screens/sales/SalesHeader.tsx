@@ -27,7 +27,7 @@ export function SalesHeader({
   return (
     <Header
       title={t('tabs.sales')}
-      subtitle={range ? formatDateRange(range) : t('sales.subtitle')}
+      subtitle={range ? formatDateRange(range) : t('period.unbounded')}
       trailing={
         <>
           <IconButton

@@ -14,6 +14,7 @@ export const period = {
   apply: 'Apply',
   previous: 'Previous period',
   next: 'Next period',
+  unbounded: 'Since the beginning',
   range: '{{start}} to {{end}}',
   rangeInMonth: '{{start}} to {{endDay}}',
 } as const;

@@ -1,5 +1,4 @@
 export const sales = {
-  subtitle: 'Newest first',
   gross: 'Gross',
   net: 'Net',
   count_one: '{{count}} sale',
@@ -17,7 +16,7 @@ export const sales = {
     open: 'Search sales',
     close: 'Close search',
     clear: 'Clear search',
-    hint: "Description, payer, amount or card's last 4 digits",
+    placeholder: 'Item, payer, amount or last 4 digits',
   },
   noMatch: {
     title: 'Nothing matches',

@@ -9,7 +9,7 @@ export const period: Translation<typeof en.period> = {
   last30Days: '30 dias',
   thisMonth: 'Este mês',
   lastMonth: 'Mês passado',
-  allTime: 'Desde o início',
+  allTime: 'Tudo',
   custom: 'Escolher datas',
   startDate: 'Primeiro dia',
   endDate: 'Último dia',
@@ -17,6 +17,7 @@ export const period: Translation<typeof en.period> = {
   apply: 'Aplicar',
   previous: 'Período anterior',
   next: 'Próximo período',
+  unbounded: 'Desde o início',
   range: '{{start}} a {{end}}',
   rangeInMonth: '{{startDay}} a {{end}}',
 };

@@ -2,7 +2,6 @@ import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
 export const sales: Translation<typeof en.sales> = {
-  subtitle: 'Mais recentes primeiro',
   gross: 'Bruto',
   net: 'Líquido',
   count_one: '{{count}} venda',
@@ -20,7 +19,7 @@ export const sales: Translation<typeof en.sales> = {
     open: 'Buscar vendas',
     close: 'Fechar busca',
     clear: 'Limpar busca',
-    hint: 'Descrição, pagador, valor ou final do cartão',
+    placeholder: 'Item, nome, valor ou final do cartão',
   },
   noMatch: {
     title: 'Nada encontrado',
