@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Screen, Text, useIsCompactHeight } from '../../../design-system';
+import { OwnRecoveryBanner } from '../../elements/OwnRecoveryBanner';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 export function WelcomeScreen(): ReactElement {
@@ -13,6 +14,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen
       width="form"
       isCentered
+      banner={<OwnRecoveryBanner />}
       footer={
         <>
           <Button label={t('welcome.register')} onPress={() => navigation.navigate('Register')} />
