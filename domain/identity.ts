@@ -8,8 +8,13 @@ export const MAX_LEGAL_NAME_LENGTH = 150;
 export const MAX_TRADE_NAME_LENGTH = 60;
 export const MAX_EMAIL_LENGTH = 254;
 
+const CPF_LENGTH = 11;
 const ADULT_AGE_MONTHS = 18 * 12;
 const WORD_OF_LETTERS = /^\p{L}+(?:['-]\p{L}+)*$/u;
+
+export function getTaxType(normalizedTaxId: string): TaxType {
+  return normalizedTaxId.length === CPF_LENGTH ? 'CPF' : 'CNPJ';
+}
 
 /** Returns `text` with composed accents, plain apostrophes and single spaces. */
 export function normalizeName(text: string): string {

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { generateCpf } from '@brazilian-utils/brazilian-utils';
 import { z } from 'zod';
+import { getTaxType } from '../../../domain/identity';
 import { createId } from '../../src/database/ids';
 import { executeStatement } from '../../src/database/statements';
 import type { Dependencies } from '../../src/dependencies';
@@ -71,7 +72,7 @@ export async function createSampleMerchant(
   const ids = await database.transaction().execute(transaction =>
     insertMerchant(transaction, {
       ...profile,
-      taxType: profile.taxId.length === 11 ? 'CPF' : 'CNPJ',
+      taxType: getTaxType(profile.taxId),
       birthOrOpeningDate: '1991-03-14',
       address: SAMPLE_ADDRESS,
       passwordHash,

@@ -2,6 +2,7 @@ import {
   DOCUMENT_KINDS,
   getBirthOrOpeningDateViolation,
   getLegalNameViolation,
+  getTaxType,
 } from '../../../../domain/identity';
 import { getBusinessDate } from '../../../../domain/isoDate';
 import type { DatabaseTransaction } from '../../database/connection';
@@ -17,7 +18,6 @@ import { insertMerchant, lockMerchant, type MerchantRow } from '../merchants/que
 import { isTaxIdReserved, updateMerchant } from './queries';
 import type { ApplicationRequest, RegistrationRequest } from './schemas';
 
-const CPF_LENGTH = 11;
 // Editing shares the limit, because it also tells whether an e-mail or a tax ID is taken.
 const APPLICATION_RATE_LIMIT: RateLimit = {
   name: 'applicationByAddress',
@@ -32,7 +32,7 @@ async function validateApplication(
   clientAddress: string,
 ): Promise<Pick<MerchantRow, keyof ApplicationRequest | 'taxType'>> {
   const { legalName, tradeName, taxId, birthOrOpeningDate, address } = application;
-  const taxType = taxId.length === CPF_LENGTH ? 'CPF' : 'CNPJ';
+  const taxType = getTaxType(taxId);
   const nameViolation = getLegalNameViolation(legalName, taxType);
   if (nameViolation) {
     throw createFieldError('legalName', nameViolation);
