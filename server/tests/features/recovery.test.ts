@@ -139,7 +139,7 @@ describe('a new request', () => {
   });
 
   it('cannot be canceled by another merchant', async () => {
-    await cancelRecovery(await createRecovery(), await createMerchant());
+    await cancelRecovery(await createRecovery(), await createMerchant()).expect(404);
 
     expect(await listOpenRecoveries()).toHaveLength(1);
   });

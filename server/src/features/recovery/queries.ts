@@ -3,6 +3,7 @@ import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { RecoveryRequests, RecoveryStatus } from '../../database/schema.generated';
 
 export type RecoveryRow = Selectable<RecoveryRequests>;
+type RecoveryFilter = { merchantId: string; id?: string } | { tokenHash: string };
 
 const OPEN_STATUSES = ['pending', 'approved'] as const;
 
@@ -24,14 +25,14 @@ export function findRecoverableAccount(
     .executeTakeFirst();
 }
 
-export function findRecoveryByTokenHash(
+export function findRecovery(
   database: Database,
-  tokenHash: string,
+  filter: RecoveryFilter,
 ): Promise<RecoveryRow | undefined> {
   return database
     .selectFrom('recoveryRequests')
     .selectAll()
-    .where('tokenHash', '=', tokenHash)
+    .where(builder => builder.and(filter))
     .executeTakeFirst();
 }
 
@@ -53,7 +54,7 @@ export function listOpenRecoveries(
 
 export async function cancelOpenRecoveries(
   database: Database,
-  filter: { merchantId: string; id?: string } | { tokenHash: string },
+  filter: RecoveryFilter,
 ): Promise<void> {
   await database
     .updateTable('recoveryRequests')

@@ -13,7 +13,7 @@ import {
   recoverySecretSchema,
   recoveryUploadSchema,
 } from './schemas';
-import { completeRecovery, getRecoveryProgress, requestRecovery } from './service';
+import { cancelRecovery, completeRecovery, getRecoveryProgress, requestRecovery } from './service';
 
 const ADDRESS_RATE_LIMIT: RateLimit = {
   name: 'recoveryByAddress',
@@ -92,9 +92,6 @@ export const recoveryRoutes = [
     successStatus: 204,
     response: z.void(),
     handleRequest: ({ dependencies, merchant, params }) =>
-      cancelOpenRecoveries(dependencies.database, {
-        merchantId: merchant.id,
-        id: params.recoveryId,
-      }),
+      cancelRecovery(dependencies, merchant.id, params.recoveryId),
   }),
 ];

@@ -1,7 +1,7 @@
 import { createId } from '../../database/ids';
 import { executeStatement } from '../../database/statements';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, requireFound } from '../../http/ApiError';
 import { consumeAttempt, type RateLimit } from '../../http/rateLimit';
 import type { SessionToken } from '../auth/schemas';
 import { createToken, hashPassword, hashToken } from '../auth/secrets';
@@ -14,7 +14,7 @@ import {
   cancelOpenRecoveries,
   deleteExpiredUnmatchedRecoveries,
   findRecoverableAccount,
-  findRecoveryByTokenHash,
+  findRecovery,
   insertRecovery,
   resetCredentials,
   transitionRecovery,
@@ -69,12 +69,22 @@ export async function getRecoveryProgress(
   { database, clock }: Dependencies,
   secret: string,
 ): Promise<RecoveryProgress> {
-  const recovery = await findRecoveryByTokenHash(database, hashToken(secret));
+  const recovery = await findRecovery(database, { tokenHash: hashToken(secret) });
   if (!recovery || recovery.expiresAt <= clock.now() || recovery.status === 'completed') {
     return { status: 'expired' };
   }
   const { id, status, expiresAt } = recovery;
   return { id, status: status === 'approved' ? 'approved' : 'pending', expiresAt };
+}
+
+export async function cancelRecovery(
+  { database }: Dependencies,
+  merchantId: string,
+  recoveryId: string,
+): Promise<void> {
+  const filter = { merchantId, id: recoveryId };
+  requireFound(await findRecovery(database, filter), 'the recovery request');
+  await cancelOpenRecoveries(database, filter);
 }
 
 function rejectUnapprovedRecovery(): never {
@@ -85,7 +95,7 @@ export async function completeRecovery(
   { database, clock, pinKeys }: Dependencies,
   { secret, password, pin }: RecoveryCompletion,
 ): Promise<SessionToken> {
-  const recovery = await findRecoveryByTokenHash(database, hashToken(secret));
+  const recovery = await findRecovery(database, { tokenHash: hashToken(secret) });
   if (recovery?.status !== 'approved' || recovery.merchantId === null) {
     rejectUnapprovedRecovery();
   }
