@@ -22,7 +22,7 @@ test('the form', async ({ page, t, captureScreen }) => {
   await captureScreen('register-invalid-tax-id');
   await pressButton(page, t('common.back'));
   await captureScreen('register-discard');
-  await pressButton(page, t('register.discard.cancel'));
+  await page.getByText(t('register.discard.cancel')).click();
 
   await fillIdentity(page, t, applicant.taxId);
   await pressButton(page, t('common.continue'));

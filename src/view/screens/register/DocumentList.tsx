@@ -37,8 +37,8 @@ const STATUS_ICONS = {
 } as const;
 
 const Thumbnail = styled.Image`
-  width: ${SIZES.input}px;
-  height: ${SIZES.input}px;
+  width: ${SIZES.iconTile}px;
+  height: ${SIZES.iconTile}px;
   border-radius: ${RADIUS.tile}px;
 `;
 
@@ -81,7 +81,7 @@ function DocumentRow({
           state.photo ? (
             <Thumbnail source={{ uri: state.photo.uri }} />
           ) : (
-            <IconTile icon={KIND_ICONS[kind]} size={SIZES.input} />
+            <IconTile icon={KIND_ICONS[kind]} />
           )
         }
         trailing={<Icon {...STATUS_ICONS[state.status]} />}

@@ -17,7 +17,7 @@ export const status = {
   },
   approved: {
     title: 'Account approved!',
-    message: 'Create your 6-digit PIN and make your first sale.',
+    message: 'One last step: create your 6-digit PIN.',
     action: 'Create my PIN',
   },
   blocked: {

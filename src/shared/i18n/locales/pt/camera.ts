@@ -25,11 +25,11 @@ export const camera: Translation<typeof en.camera> = {
     },
     selfie: {
       title: 'Selfie',
-      hint: 'Centralize o rosto, sem boné nem óculos escuros.',
+      hint: 'Centralize o rosto, sem boné nem óculos.',
     },
     selfie_with_id: {
       title: 'Selfie com documento',
-      hint: 'Segure o documento abaixo do queixo, com a foto à mostra.',
+      hint: 'Mostre a foto do documento sob o queixo.',
     },
   },
 };

@@ -5,7 +5,7 @@ export const recovery: Translation<typeof en.recovery> = {
   title: 'Recuperar acesso',
   view: 'Ver',
   request: {
-    heading: 'Vamos confirmar que é você',
+    heading: 'Confirme que é você',
     description:
       'Envie uma selfie segurando seu documento. Com a aprovação da nossa equipe, você cria novas senhas.',
     email: 'E-mail da conta',

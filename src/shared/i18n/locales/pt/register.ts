@@ -40,7 +40,7 @@ export const register: Translation<typeof en.register> = {
   },
   contact: {
     edit: 'Editar contato',
-    heading: 'Como falamos com você?',
+    heading: 'Qual é o seu contato?',
     description: 'Você vai entrar no app com este e-mail.',
     phone: 'Celular',
     passwordHint: 'Pelo menos 8 caracteres.',

@@ -20,7 +20,7 @@ export const status: Translation<typeof en.status> = {
   },
   approved: {
     title: 'Conta aprovada!',
-    message: 'Crie sua senha de 6 dígitos e faça sua primeira venda.',
+    message: 'Só falta criar sua senha de 6 dígitos.',
     action: 'Criar minha senha',
   },
   blocked: {
