@@ -51,7 +51,7 @@ export function BillCodeScreen(): ReactElement {
           trailing={<PasteButton onPaste={text => submitText(formatBillLine(text))} />}
           inputMode="numeric"
           multiline
-          numberOfLines={3}
+          numberOfLines={4}
           textAlignVertical="top"
           submitBehavior="blurAndSubmit"
         />

@@ -4,10 +4,8 @@ import { outgoingOperation } from '../../../hooks/outgoing/outgoingOperation';
 import type { OutgoingPayment } from '../../../hooks/outgoing/outgoingPayment';
 import { useOutgoingSummary } from '../../../hooks/outgoing/useOutgoingSummary';
 import { usePaymentStatus } from '../../../hooks/payments/usePaymentStatus';
-import { usePinPrompt } from '../../../hooks/pin/usePinPrompt';
 import type { PaymentAttempt } from '../../../shared/storage/paymentAttempts';
-import { PaymentStatusView } from '../../elements/PaymentStatusView';
-import { PinSheet } from '../../elements/PinSheet';
+import { PinPaymentStatusView } from '../../elements/PinPaymentStatusView';
 
 export function OutgoingStatusScreen({
   route,
@@ -15,18 +13,5 @@ export function OutgoingStatusScreen({
   const { attempt } = route.params;
   const summary = useOutgoingSummary(attempt.request);
   const status = usePaymentStatus(outgoingOperation, attempt);
-  const pinPrompt = usePinPrompt(status.resend);
-
-  return (
-    <PaymentStatusView
-      status={status}
-      summary={summary}
-      onResend={pinPrompt.open}
-      resendError={pinPrompt.requestError}
-    >
-      {status.phase === 'notFound' && (
-        <PinSheet prompt={pinPrompt} subtitle={summary} onSubmit={status.resend.run} />
-      )}
-    </PaymentStatusView>
-  );
+  return <PinPaymentStatusView status={status} summary={summary} />;
 }

@@ -9,11 +9,10 @@ import type { BankAccount } from '../../../hooks/outgoing/outgoingPayment';
 import { useMerchant } from '../../../hooks/session/useMerchant';
 import type { Bank } from '../../../services/api/schema.generated';
 import { formatTaxId } from '../../../shared/formatting/identifiers';
+import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { TaxIdField } from '../../elements/form/TaxIdField';
 import { FormField } from '../../elements/FormField';
 import { BankField } from './BankField';
-
-const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 interface AccountFieldsProps {
   form: UseFormReturn<BankAccount>;
@@ -32,18 +31,16 @@ export function AccountFields({
       <Card gap="lg">
         <BankField control={control} banks={banks} onSubmitEditing={() => setFocus('branch')} />
         <FormField
-          {...NEXT_FIELD_PROPS}
           control={control}
           name="branch"
           label={t('ted.branch')}
           placeholder="0000"
           inputMode="numeric"
           autoComplete="off"
-          onSubmitEditing={() => setFocus('accountNumber')}
+          {...getNextFieldProps(() => setFocus('accountNumber'))}
           hint={t('ted.branchHint')}
         />
         <FormField
-          {...NEXT_FIELD_PROPS}
           control={control}
           name="accountNumber"
           label={t('ted.accountNumber')}
@@ -53,7 +50,7 @@ export function AccountFields({
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          onSubmitEditing={() => setFocus('holderName')}
+          {...getNextFieldProps(() => setFocus('holderName'))}
         />
         <PickerField
           label={t('ted.accountType')}
@@ -90,7 +87,6 @@ export function HolderFields({ form, onSubmit }: HolderFieldsProps): ReactElemen
       />
       <Card gap="lg">
         <FormField
-          {...NEXT_FIELD_PROPS}
           control={control}
           name="holderName"
           label={t('ted.holderName')}
@@ -99,7 +95,7 @@ export function HolderFields({ form, onSubmit }: HolderFieldsProps): ReactElemen
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          onSubmitEditing={() => setFocus('holderTaxId')}
+          {...getNextFieldProps(() => setFocus('holderTaxId'))}
         />
         <TaxIdField
           control={control}
