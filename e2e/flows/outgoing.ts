@@ -22,5 +22,6 @@ export async function openStatement(page: Page, t: TFunction): Promise<void> {
 }
 
 export function getStatementRow(page: Page, text: string): Locator {
-  return page.getByRole('button', { name: text });
+  // A notification of the same movement is also a button.
+  return page.getByRole('button', { name: text }).and(page.locator(':not(#system-banner)'));
 }

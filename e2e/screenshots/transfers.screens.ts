@@ -1,0 +1,49 @@
+import { addDays } from '../../domain/isoDate';
+import { confirmPayment, submitAmount } from '../flows/outgoing';
+import {
+  fillTedForm,
+  getBusinessNoon,
+  getFutureBusinessMonday,
+  openTransfer,
+  searchP2pRecipient,
+} from '../flows/transfers';
+import { test } from '../support/fixtures';
+
+test.use({ merchantOptions: { balanceCents: 248_035 } });
+
+test('P2P', async ({ signedInPage: page, t, simulator, captureScreen }) => {
+  const recipient = await simulator.createMerchant({ legalName: 'Otávio Prado' });
+  await page.getByRole('button', { name: t('outgoing.transfer.title'), exact: true }).click();
+  await captureScreen('transfer-method');
+  await page.getByRole('button', { name: t('p2p.title') }).click();
+  await captureScreen('p2p-search');
+  await searchP2pRecipient(page, t, '(11) 91234-0000');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('p2p-not-found');
+  await searchP2pRecipient(page, t, recipient.phone);
+  await submitAmount(page, t, 12_000);
+  await captureScreen('p2p-review');
+});
+
+test('TED', async ({ signedInPage: page, t, device, merchant, captureScreen }) => {
+  const continueButton = page.getByRole('button', { name: t('common.continue') });
+  const searchField = page.getByRole('textbox', { name: t('ted.searchBank') });
+  await device.setTime(getBusinessNoon(addDays(getFutureBusinessMonday(), -2)));
+  await openTransfer(page, t, 'ted');
+  await searchField.waitFor();
+  await captureScreen('ted-form');
+  await searchField.fill('xyz');
+  await continueButton.click();
+  await captureScreen('ted-form-errors');
+
+  await fillTedForm(page, t);
+  await captureScreen('ted-form-holder');
+  await searchField.click();
+  await captureScreen('ted-form-filled');
+  await continueButton.click();
+  await submitAmount(page, t, 150_000);
+  await captureScreen('ted-review-scheduled');
+  await confirmPayment(page, t, merchant.pin);
+  await page.getByRole('button', { name: t('common.backToHome') }).waitFor();
+  await captureScreen('ted-receipt-scheduled');
+});
