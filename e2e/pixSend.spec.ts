@@ -94,7 +94,7 @@ test('a delayed request cannot pay after the user canceled it', async ({
   const delayedRequest = page.waitForRequest(`${API_URL}/pix`);
   await keypad.enterPin(merchant.pin);
 
-  await page.getByRole('button', { name: 'Cancel payment' }).click();
+  await page.getByRole('button', { name: 'Cancel this attempt' }).click();
 
   await expect(page.getByRole('heading', { name: 'Payment canceled' })).toBeVisible();
   const body = (await delayedRequest).postDataJSON();

@@ -82,7 +82,7 @@ describe('an empty lookup', () => {
     apiMock.onPost(CANCEL_URL).reply(200, { canceled: true, saleId: null, movementId: null });
     const { device } = await sendPixWithoutResponse();
 
-    await pressButton('Cancel payment');
+    await pressButton('Cancel this attempt');
 
     expect(await screen.findByText('Payment canceled')).toBeOnTheScreen();
     expect(await getStoredAttempts(device)).toEqual([]);
@@ -95,7 +95,7 @@ describe('an empty lookup', () => {
     });
     await sendPixWithoutResponse();
 
-    await pressButton('Cancel payment');
+    await pressButton('Cancel this attempt');
 
     expect(await findReceipt()).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ export const paymentStatus = {
   title: 'Checking status…',
   canceledTitle: 'Payment canceled',
   resend: 'Send again',
-  cancel: 'Cancel payment',
+  cancel: 'Cancel this attempt',
   messages: {
     checking: "We're confirming this payment. Don't repeat it.",
     processing:

@@ -5,7 +5,7 @@ export const paymentStatus: Translation<typeof en.paymentStatus> = {
   title: 'Verificando…',
   canceledTitle: 'Pagamento cancelado',
   resend: 'Enviar de novo',
-  cancel: 'Cancelar pagamento',
+  cancel: 'Cancelar esta tentativa',
   messages: {
     checking: 'Estamos confirmando este pagamento. Não faça outro.',
     processing:
