@@ -10,7 +10,7 @@ import { insertSale, type SaleRow } from '../sales/queries';
 import { listFeeRates } from '../settings/queries';
 import { findCardMachineOwner } from './queries';
 
-/** Returns undefined when no rate exists for `terms`. */
+/** Returns undefined when no rate exists for `terms`, or when the fee leaves no net. */
 async function insertPricedSale(
   transaction: DatabaseTransaction,
   terms: SaleTerms & { cardFunding: CardFunding },
@@ -19,7 +19,8 @@ async function insertPricedSale(
   if (!findFeeRate(feeRates, terms)) {
     return undefined;
   }
-  return insertSale(transaction, priceSale(feeRates, terms));
+  const sale = priceSale(feeRates, terms);
+  return sale.netCents > 0 ? insertSale(transaction, sale) : undefined;
 }
 
 /**
