@@ -52,6 +52,14 @@ const QUERY_BY_INVARIANT = {
   'no payment is both kept and sent back': `
     select from sales join refunds on refunds.payment_id = sales.processor_ref
     where refunds.status <> 'failed' and (settlement_id is not null or refunds.sale_id is null)`,
+  'the settlement rollup equals the settled sales': `
+    select from settlement_daily_totals full join (
+      select merchant_id, settlement_date,
+        (paid_at at time zone '${BUSINESS_TIME_ZONE}')::date as payment_date,
+        sum(net_cents) as sales_cents
+      from sales where settlement_id is not null group by 1, 2, 3
+    ) settled using (merchant_id, settlement_date, payment_date)
+    where net_cents is distinct from sales_cents`,
   'the daily rollup equals the sales': `
     (${RAW_DAILY_TOTALS} except ${STORED_DAILY_TOTALS})
     union all (${STORED_DAILY_TOTALS} except ${RAW_DAILY_TOTALS})`,
