@@ -5,6 +5,7 @@ import type { Sale, SaleStatus } from '../../src/services/api/schema.generated';
 import type { ApiClient } from '../support/ApiClient';
 import type { SimulatorClient } from '../support/SimulatorClient';
 import { enterChargeAmount, getChargeButton, listSales } from './charge';
+import { getSaleRows } from './sales';
 
 export function getQrCode(page: Page, t: TFunction): Locator {
   return page.getByRole('img', { name: t('pix.qrCode') });
@@ -63,7 +64,7 @@ export async function openSalesTab(page: Page, t: TFunction): Promise<void> {
 }
 
 export function getSaleRow(page: Page, t: TFunction, status: SaleStatus): Locator {
-  return page.getByRole('button', { name: 'R$' }).filter({ hasText: t(`sales.status.${status}`) });
+  return getSaleRows(page).filter({ hasText: t(`sales.status.${status}`) });
 }
 
 /** Goes from Home to the detail of the merchant's only paid sale. */

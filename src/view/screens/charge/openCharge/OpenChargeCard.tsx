@@ -113,7 +113,6 @@ function ClosedNotice({ sale: { method, status } }: SaleProps): ReactElement {
   }
   return (
     <EmptyState
-      illustration={status === 'expired' ? 'underReview' : 'empty'}
       title={t(`openCharge.${method}.closedTitle`)}
       message={t('openCharge.closedMessage')}
     />

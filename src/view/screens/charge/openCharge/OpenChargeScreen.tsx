@@ -8,6 +8,7 @@ import {
   type OpenChargeSale,
 } from '../../../../hooks/charge/openChargeOperation';
 import { useSale } from '../../../../hooks/sales/useSale';
+import { useMerchant } from '../../../../hooks/session/useMerchant';
 import { BackToHomeButton } from '../../../elements/BackToHomeButton';
 import { OfflineBanner } from '../../../elements/OfflineBanner';
 import { ScreenHeader } from '../../../elements/ScreenHeader';
@@ -41,6 +42,7 @@ function PendingChargeActions({ sale }: { sale: OpenChargeSale }): ReactElement 
 /** Follows a link, slip or Pix sale, and becomes its receipt when the payment is confirmed. */
 export function OpenChargeScreen({ route }: StaticScreenProps<{ saleId: string }>): ReactElement {
   const { t } = useTranslation();
+  const { tradeName, legalName } = useMerchant();
   const queryClient = useQueryClient();
   const saleQuery = useSale(route.params.saleId);
   const sale = saleQuery.data;
@@ -66,7 +68,7 @@ export function OpenChargeScreen({ route }: StaticScreenProps<{ saleId: string }
         <ScreenHeader
           backIcon="close"
           title={t(`sales.method.${sale.method}`)}
-          subtitle={sale.description ?? undefined}
+          subtitle={sale.description ?? tradeName ?? legalName}
         />
       }
       banner={<OfflineBanner updatedAt={saleQuery.dataUpdatedAt} />}
