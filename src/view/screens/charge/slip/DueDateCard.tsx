@@ -13,7 +13,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { DateField } from '../../../elements/form/DateField';
 import { createDateRule } from '../../../elements/form/fieldRules';
 
-const SUGGESTED_DAY_COUNTS = [3, 7, 15, 30];
+const SUGGESTED_DAY_COUNTS = [3, 15, 30];
 
 export function DueDateCard({ form }: { form: UseFormReturn<SlipTerms> }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function DueDateCard({ form }: { form: UseFormReturn<SlipTerms> }): React
         maximumDate={addDays(today, MAX_SLIP_DUE_DAYS)}
         returnKeyType="done"
       />
-      <Row gap="xs" wrap justify="space-between">
+      <Row gap="sm" wrap>
         {SUGGESTED_DAY_COUNTS.map(count => (
           <Chip
             key={count}
