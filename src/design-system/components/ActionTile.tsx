@@ -20,6 +20,8 @@ const StackedTile = styled(Touchable)`
 
 const InlineTile = styled(StackedTile)`
   flex-direction: row;
+  flex-wrap: wrap;
+  align-content: center;
   justify-content: center;
   min-height: ${SIZES.touchTarget}px;
   border-radius: ${RADIUS.input}px;
