@@ -15,6 +15,7 @@ const Container = styled(Touchable)<{ $isSelected: boolean }>`
   flex-direction: row;
   flex-shrink: 1;
   align-items: center;
+  justify-content: center;
   gap: ${SPACING.xs}px;
   min-height: ${CHIP_HEIGHT}px;
   padding: 0 14px;

@@ -23,10 +23,17 @@ interface CardPromptProps {
   amountCents: number;
   title: string;
   message: string;
+  isWarning?: boolean;
 }
 
 /** What the buyer sees while a card payment is in progress. */
-export function CardPrompt({ icon, amountCents, title, message }: CardPromptProps): ReactElement {
+export function CardPrompt({
+  icon,
+  amountCents,
+  title,
+  message,
+  isWarning = false,
+}: CardPromptProps): ReactElement {
   const { formatMoney } = useFormatters();
   const isCompactHeight = useIsCompactHeight();
   useAnnouncement(title);
@@ -39,7 +46,12 @@ export function CardPrompt({ icon, amountCents, title, message }: CardPromptProp
           {formatMoney(amountCents)}
         </Amount>
         <TextBlock gap="xs">
-          <Text role="heading" variant="heading" align="center">
+          <Text
+            role="heading"
+            variant="heading"
+            color={isWarning ? 'warning' : 'text'}
+            align="center"
+          >
             {title}
           </Text>
           <Text variant="bodyLarge" color="textSecondary" align="center">

@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { MAX_INSTALLMENTS } from '../../../../domain/chargeLimits';
-import { ListCard, ListRow, OptionSheet, SwitchRow } from '../../../design-system';
+import { Chip, Column, ListCard, ListRow, Row, Sheet, SwitchRow } from '../../../design-system';
 import type { SettingsSectionProps } from './MethodSwitches';
 
 const INSTALLMENT_COUNTS = Array.from({ length: MAX_INSTALLMENTS }, (_, index) => index + 1);
+
+const GridCell = styled(Column)`
+  width: 25%;
+`;
 
 export function ChargeDefaults({
   pricing: { settings },
@@ -13,6 +18,11 @@ export function ChargeDefaults({
 }: SettingsSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectMaximum(maxInstallments: number): void {
+    setIsSheetOpen(false);
+    onChange({ maxInstallments });
+  }
 
   return (
     <>
@@ -32,20 +42,25 @@ export function ChargeDefaults({
           onPress={() => setIsSheetOpen(true)}
         />
       </ListCard>
-      <OptionSheet
+      <Sheet
         isOpen={isSheetOpen}
-        isHeightLimited
         title={t('paymentSettings.maxInstallments')}
         subtitle={t('paymentSettings.maxInstallmentsHint')}
         closeLabel={t('common.close')}
-        options={INSTALLMENT_COUNTS.map(count => ({
-          value: count,
-          label: t('paymentSettings.installmentLimit', { count }),
-        }))}
-        value={settings.maxInstallments}
-        onChange={maxInstallments => onChange({ maxInstallments })}
         onClose={() => setIsSheetOpen(false)}
-      />
+      >
+        <Row wrap>
+          {INSTALLMENT_COUNTS.map(count => (
+            <GridCell key={count} padding="xs">
+              <Chip
+                label={`${count}x`}
+                isSelected={count === settings.maxInstallments}
+                onPress={() => selectMaximum(count)}
+              />
+            </GridCell>
+          ))}
+        </Row>
+      </Sheet>
     </>
   );
 }

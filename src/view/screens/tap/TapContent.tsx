@@ -48,6 +48,7 @@ export function TapContent({ state, amountCents }: TapContentProps): ReactElemen
       amountCents={amountCents}
       title={t(`tap.prompts.${state}.title`)}
       message={t(`tap.prompts.${state}.message`)}
+      isWarning={state === 'cardRemoved'}
     />
   );
 }

@@ -12,7 +12,7 @@ export const tap: Translation<typeof en.tap> = {
     },
     cardRemoved: {
       title: 'Cartão afastado cedo demais',
-      message: 'Encoste de novo no celular e segure até vibrar.',
+      message: 'Encoste de novo na parte de trás do celular e segure até vibrar.',
     },
     reading: { title: 'Lendo o cartão…', message: 'Segure só mais um instante.' },
     cardRead: { title: 'Autorizando…', message: 'Cartão lido. Já pode afastar.' },
