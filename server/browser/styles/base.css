@@ -66,20 +66,9 @@ a {
   flex-wrap: wrap;
   justify-content: space-between;
 }
-.centered {
-  justify-content: center;
-}
 .secondary {
   color: var(--text-secondary);
   font-size: 0.8125rem;
-}
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
-  white-space: nowrap;
 }
 
 .icon {

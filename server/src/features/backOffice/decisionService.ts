@@ -45,21 +45,21 @@ export function getApplicationVersion(merchant: MerchantRow, documents: Document
 }
 
 /** Saves the status, the audit entry and the notification together, or none of them. */
-export async function saveMerchantDecision(
+export function saveMerchantDecision(
   { database, clock }: Dependencies,
   { reviewerId, merchantId }: { reviewerId: string; merchantId: string },
   form: MerchantDecisionForm,
 ): Promise<DecisionOutcome> {
   const { fromStatus, toStatus, needsReason } = TRANSITIONS[form.decision];
   const reason = needsReason ? reasonSchema.safeParse(form.reason).data : null;
-  if (reason === undefined) {
-    return 'invalidReason';
-  }
   return database.transaction().execute(async transaction => {
     const merchant = await lockMerchant(transaction, merchantId);
     const version = getApplicationVersion(merchant, await listDocuments(transaction, merchantId));
     if (version !== form.version || merchant.status !== fromStatus) {
       return 'staleVersion';
+    }
+    if (reason === undefined) {
+      return 'invalidReason';
     }
     const now = clock.now();
     const rejectReason = toStatus === 'rejected' ? reason : null;
