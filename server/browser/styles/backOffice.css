@@ -115,6 +115,11 @@
   font-weight: 700;
   text-decoration: none;
 }
+.table-plain .row-link {
+  color: var(--accent);
+  font: inherit;
+  text-decoration: underline;
+}
 .row-link::after {
   position: absolute;
   inset: 0;
