@@ -155,5 +155,5 @@ export const en = {
     recovery_approved: 'Recovery approved',
     recovery_rejected: 'Recovery rejected',
   } satisfies Record<AuditAction, string>,
-  savedMessage: 'The merchant sees the result in the app.',
+  savedMessage: 'The decision is in the audit log.',
 };

@@ -148,5 +148,5 @@ export const pt: typeof en = {
     recovery_approved: 'Recuperação aprovada',
     recovery_rejected: 'Recuperação recusada',
   },
-  savedMessage: 'O lojista vê o resultado no app.',
+  savedMessage: 'A decisão ficou registrada na auditoria.',
 };
