@@ -1,18 +1,12 @@
-import {
-  BinaryBitmap,
-  DecodeHintType,
-  HybridBinarizer,
-  ITFReader,
-  RGBLuminanceSource,
-} from '@zxing/library';
-import sharp from 'sharp';
-import { extractText, renderPageAsImage } from 'unpdf';
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { scanRGBABuffer } from '@undecaf/zbar-wasm';
 import { describe, expect, it } from 'vitest';
 import { bankSlipLayout } from '../../src/formats/bankSlipCode';
 import { createPublicCharge, getBuyerPage } from '../support/buyer';
 import { createMerchant, queueFault, requestAs, runControl } from '../support/server';
 
-const PIXELS_PER_MM = 10;
+const PIXELS_PER_POINT = 300 / 72;
+const pdfium = await PDFiumLibrary.init();
 
 /** The slip is due on a Saturday. */
 function createSlip(overrides = {}) {
@@ -25,37 +19,29 @@ function createSlip(overrides = {}) {
   });
 }
 
-async function downloadPdf({ merchant, sale }) {
+async function downloadPdfPage({ merchant, sale }) {
   const { body } = await requestAs(merchant).get(`/sales/${sale.id}/slip`).expect(200);
-  return new Uint8Array(body);
+  return (await pdfium.loadDocument(body)).getPage(0);
 }
 
-async function scanBarcode(pdf) {
-  const image = await renderPageAsImage(pdf, 1, {
-    canvasImport: () => import('@napi-rs/canvas'),
-    width: 210 * PIXELS_PER_MM,
-  });
-  const { data, info } = await sharp(image)
-    .removeAlpha()
-    .grayscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const source = new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height);
-  const hints = new Map([[DecodeHintType.TRY_HARDER, true]]);
-  return new ITFReader().decode(new BinaryBitmap(new HybridBinarizer(source)), hints);
+async function scanBarcode(page) {
+  const { data, width, height } = await page.render({ scale: PIXELS_PER_POINT, render: 'bitmap' });
+  const [symbol] = await scanRGBABuffer(data, width, height);
+  return symbol;
 }
 
 describe('slip PDF', () => {
   it('has a barcode that decodes to the digitable line', async () => {
     const slip = await createSlip();
 
-    const barcode = await scanBarcode(await downloadPdf(slip));
+    const barcode = await scanBarcode(await downloadPdfPage(slip));
 
-    expect(bankSlipLayout.toDigitableLine(barcode.getText())).toBe(slip.sale.charge.digitableLine);
+    expect(barcode.typeName).toBe('ZBAR_I25');
+    expect(bankSlipLayout.toDigitableLine(barcode.decode())).toBe(slip.sale.charge.digitableLine);
   });
 
   it('prints the payer, the amount and the dates', async () => {
-    const { text } = await extractText(await downloadPdf(await createSlip()), { mergePages: true });
+    const text = (await downloadPdfPage(await createSlip())).getText();
 
     expect(text).toContain('João Conceição');
     expect(text).toMatch(/R\$\s100,00/);
@@ -64,9 +50,9 @@ describe('slip PDF', () => {
   });
 
   it('leaves out the emoji of a description', async () => {
-    const pdf = await downloadPdf(await createSlip({ description: 'Bolo 🎂 de 2 kg' }));
+    const page = await downloadPdfPage(await createSlip({ description: 'Bolo 🎂 de 2 kg' }));
 
-    expect((await extractText(pdf, { mergePages: true })).text).toContain('Bolo de 2 kg');
+    expect(page.getText()).toContain('Bolo de 2 kg');
   });
 
   it("downloads from the slip's page without a session", async () => {
