@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createPreviewDeviceServices } from './fakes/preview/createPreviewDeviceServices';
+import { applyBrowserFontScale } from './fontScale';
 
 const apiUrl: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3000';
 const deviceServices = createPreviewDeviceServices();
@@ -14,5 +15,6 @@ function PreviewApp(): ReactElement {
   return <App deviceServices={deviceServices} apiUrl={apiUrl} />;
 }
 
+applyBrowserFontScale(document.body);
 AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

@@ -1,23 +1,50 @@
 import path from 'node:path';
 import { expect, test, type Page, type Project } from '@playwright/test';
-import { LOCALE_BY_LANGUAGE } from '../../src/shared/i18n/language';
-import { SCREENSHOT_DIRECTORY } from './environment';
+import { LOCALE_BY_LANGUAGE, type Language } from '../../src/shared/i18n/language';
+import { findChromiumPath, SCREENSHOT_DIRECTORY } from './environment';
 
-const VARIANTS = [
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  language: Language;
+  width: number;
+  height: number;
+  textPercent?: number;
+}
+
+const DEFAULT_VARIANTS: Variant[] = [
   { colorScheme: 'light', language: 'pt', width: 390, height: 844 },
   { colorScheme: 'dark', language: 'en', width: 390, height: 844 },
   { colorScheme: 'light', language: 'en', width: 360, height: 640 },
   { colorScheme: 'dark', language: 'pt', width: 360, height: 640 },
-] as const;
+];
+const LARGE_TEXT_VARIANT: Variant = {
+  colorScheme: 'light',
+  language: 'pt',
+  width: 360,
+  height: 640,
+  textPercent: 130,
+};
 
+const hasLargeTextVariant = process.env.SCREENSHOT_LARGE_TEXT === '1';
+const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
+
+const DEFAULT_FONT_SIZE = 16;
 const LOADING_INDICATOR = ':not([aria-valuenow]):visible';
 const HIDE_FAKE_DEVICE_STYLE =
   '[data-testid=card-picker], [data-testid=system-banner] { display: none !important }';
 const MAX_CAPTURE_COUNT = 5;
 
-export const SCREENSHOT_PROJECTS: Project[] = VARIANTS.map(variant => {
-  const { colorScheme, language, width, height } = variant;
-  const variantName = `${colorScheme}-${language}-${width}x${height}`;
+function createProject({
+  colorScheme,
+  language,
+  width,
+  height,
+  textPercent = 100,
+}: Variant): Project {
+  const textSuffix = textPercent === 100 ? '' : `-text${textPercent}`;
+  const variantName = `${colorScheme}-${language}-${width}x${height}${textSuffix}`;
+  // The preview takes its font scale from the browser's font size (dev/fontScale.ts).
+  const fontSize = Math.round((DEFAULT_FONT_SIZE * textPercent) / 100);
   return {
     name: `screenshots-${variantName}`,
     testMatch: 'screenshots/*.screens.ts',
@@ -27,11 +54,20 @@ export const SCREENSHOT_PROJECTS: Project[] = VARIANTS.map(variant => {
       colorScheme,
       locale: LOCALE_BY_LANGUAGE[language],
       viewport: { width, height },
-      deviceScaleFactor: 2,
+      deviceScaleFactor,
       contextOptions: { reducedMotion: 'reduce' },
+      launchOptions: {
+        executablePath: findChromiumPath(),
+        args: [`--blink-settings=defaultFontSize=${fontSize}`],
+      },
     },
   };
-});
+}
+
+export const SCREENSHOT_PROJECTS: Project[] = [
+  ...DEFAULT_VARIANTS,
+  ...(hasLargeTextVariant ? [LARGE_TEXT_VARIANT] : []),
+].map(createProject);
 
 export interface CaptureOptions {
   /** Captures a skeleton or spinner instead of waiting for it to disappear. */
