@@ -1,0 +1,39 @@
+import {
+  formatBillLine,
+  isBillLineComplete,
+} from '../../../../src/view/screens/bills/billLineInput';
+
+const BANK_LINE = '00190.50095 40144.816069 06809.350314 3 37370000000100';
+const UTILITY_LINE = '83640000001-1 33120138000-2 81288462711-6 08013618155-1';
+
+describe('formatBillLine', () => {
+  it.each([
+    ['47 digits', '00190500954014481606906809350314337370000000100', BANK_LINE],
+    ['48 digits', '836400000011331201380002812884627116080136181551', UTILITY_LINE],
+    ['a partial line', '001905009540', '00190.50095 40'],
+    ['a line with a label and line breaks', `Linha digitável:\n${UTILITY_LINE}\n`, UTILITY_LINE],
+    ['non-breaking spaces', BANK_LINE.replace(/ /g, '\u00a0'), BANK_LINE],
+  ])('groups %s', (_name, text, expectedLine) => {
+    expect(formatBillLine(text)).toBe(expectedLine);
+  });
+
+  it('keeps a digit beyond the length of the line', () => {
+    expect(formatBillLine(`${BANK_LINE}7`)).toBe(`${BANK_LINE}7`);
+  });
+
+  it('drops a trailing separator, so that backspace always deletes a digit', () => {
+    expect(formatBillLine('00190.')).toBe('00190');
+  });
+});
+
+describe('isBillLineComplete', () => {
+  it.each([
+    [BANK_LINE, true],
+    [UTILITY_LINE, true],
+    [UTILITY_LINE.slice(0, -1), false],
+    [`${BANK_LINE}7`, false],
+    ['', false],
+  ])('"%s" gives %s', (line, isComplete) => {
+    expect(isBillLineComplete(line)).toBe(isComplete);
+  });
+});

@@ -1,0 +1,34 @@
+import { addDays, getBusinessDate } from '../../../../../domain/isoDate';
+import { i18n } from '../../../../../src/shared/i18n/i18n';
+import { createSlipSchema } from '../../../../../src/view/screens/charge/slip/slipSchema';
+
+function parseSlip({ dueInDays = 3, ...fields }) {
+  return createSlipSchema(i18n.getFixedT('en')).safeParse({
+    payerName: 'Carla Tavares',
+    payerTaxId: '111.777.888-61',
+    dueDate: addDays(getBusinessDate(new Date()), dueInDays),
+    ...fields,
+  });
+}
+
+it('normalizes a pasted payer', () => {
+  const result = parseSlip({
+    payerName: ' Carla\u00a0Tavares\n',
+    payerTaxId: '12.abc.345/01de-35',
+  });
+
+  expect(result.data).toMatchObject({ payerName: 'Carla Tavares', payerTaxId: '12ABC34501DE35' });
+});
+
+it.each([1, 60])('accepts a due date %i days ahead', dueInDays => {
+  expect(parseSlip({ dueInDays }).success).toBe(true);
+});
+
+it.each([
+  [{ payerName: ' ' }, 'payerName'],
+  [{ payerTaxId: '111.777.888-62' }, 'payerTaxId'],
+  [{ dueInDays: 0 }, 'dueDate'],
+  [{ dueInDays: 61 }, 'dueDate'],
+])('refuses %j at %s', (fields, expectedField) => {
+  expect(parseSlip(fields).error?.issues).toMatchObject([{ path: [expectedField] }]);
+});

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { apiMock, buildProblem } from '../../../support/apiMock';
+import { pressButton, pressDigits, renderScreen } from '../../../support/renderApp';
+
+function mockObstacles(...types) {
+  const items = types.map(type => ({ type, count: 2, amountCents: 5_000 }));
+  apiMock.onGet('/me/deletion-obstacles').reply(200, { items });
+}
+
+it.each([
+  ['balance', /Balance of R\$50.00/, 'TransferMethod'],
+  ['pending_movement', /2 pending payments/, 'Account'],
+  ['unsettled_sale', /2 sales to receive/, 'Receivables'],
+  ['open_charge', /2 open charges/, 'Sales'],
+])('leads from the obstacle %s to its next step', async (type, rowName, expectedRouteName) => {
+  mockObstacles(type);
+  const { navigation } = await renderScreen('DeleteAccount');
+
+  await pressButton(rowName);
+
+  expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+it('does not ask for the PIN while there is an obstacle', async () => {
+  mockObstacles('balance');
+
+  await renderScreen('DeleteAccount');
+
+  expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+it('shows an obstacle that appeared while the PIN was typed', async () => {
+  mockObstacles();
+  await renderScreen('DeleteAccount');
+  await pressButton('Delete my account');
+  mockObstacles('balance');
+  apiMock.onDelete('/me').reply(...buildProblem(409, 'deletion_refused'));
+
+  await pressDigits('482913');
+
+  expect(await screen.findByText('Balance of R$50.00')).toBeOnTheScreen();
+});
