@@ -6,7 +6,7 @@ import { connectDatabase } from './database/connection';
 import type { Dependencies } from './dependencies';
 import { createDocumentStore } from './documentStore';
 import { NotificationWatcher } from './features/notifications/NotificationWatcher';
-import { bindServer, closeServer } from './http/server';
+import { bindServer, closeServer, createAppServer } from './http/server';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import { createProcessorClient } from './processor/client';
@@ -34,8 +34,7 @@ const dependencies: Dependencies = {
 
 const app = createApp(dependencies).set('trust proxy', config.TRUSTED_PROXY_COUNT);
 const worker = await startWorker(dependencies);
-const { server, url } = await bindServer(config.HOST, config.PORT);
-server.on('request', app);
+const { server, url } = await bindServer(config.HOST, config.PORT, createAppServer(app));
 logger.info({ url }, 'server started');
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

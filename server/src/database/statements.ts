@@ -1,5 +1,6 @@
+import DataLoader from 'dataloader';
 import { CompiledQuery } from 'kysely';
-import pg, { type Pool } from 'pg';
+import pg, { type Pool, type QueryResult } from 'pg';
 import type { Database } from './connection';
 
 /**
@@ -13,20 +14,47 @@ export interface Statement {
   values: unknown[];
 }
 
+const MAX_BATCH_SIZE = 32;
+const loaderByPool = new WeakMap<Pool, DataLoader<Statement, QueryResult>>();
+
+/** Sends `queries` on one connection in one round trip, and returns each result or error. */
+async function sendPipeline(
+  pool: Pool,
+  queries: readonly (Statement | string)[],
+): Promise<(QueryResult | Error)[]> {
+  const client = await pool.connect();
+  // Corking turns the writes of all queries into one system call.
+  client.connection.stream.cork();
+  const results = queries.map(query => client.query(query).catch((error: Error) => error));
+  client.connection.stream.uncork();
+  return Promise.all(results).finally(() => client.release());
+}
+
 /** Runs `statements` as one transaction in one round trip. Rejects with the first error. */
 export async function executeAtomically(pool: Pool, statements: Statement[]): Promise<void> {
-  const client = await pool.connect();
   // After an error PostgreSQL refuses the remaining statements and turns the commit into a rollback.
-  const results = await Promise.allSettled([
-    client.query('begin'),
-    ...statements.map(statement => client.query(statement)),
-    client.query('commit'),
-  ]);
-  client.release();
-  const failure = results.find(result => result.status === 'rejected');
-  if (failure) {
-    throw failure.reason;
+  const results = await sendPipeline(pool, ['begin', ...statements, 'commit']);
+  const firstError = results.find(result => result instanceof Error);
+  if (firstError) {
+    throw firstError;
   }
+}
+
+/**
+ * Returns the first row of `statement`. Reads that concurrent requests start in one iteration of
+ * the event loop share a round trip, so `statement` must be quick and must take no row lock.
+ */
+export async function readRow<Row>(pool: Pool, statement: Statement): Promise<Row | undefined> {
+  let loader = loaderByPool.get(pool);
+  if (!loader) {
+    loader = new DataLoader(statements => sendPipeline(pool, statements), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: dispatchBatch => setImmediate(dispatchBatch),
+    });
+    loaderByPool.set(pool, loader);
+  }
+  return (await loader.load(statement)).rows[0];
 }
 
 /** Runs `statement` through the query builder's connection, such as an open transaction. */

@@ -2,6 +2,7 @@ import type { Insertable } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { MerchantStatus, Sessions } from '../../database/schema.generated';
+import { readRow } from '../../database/statements';
 
 /** The caller of an authenticated route. */
 export interface SessionMerchant {
@@ -15,12 +16,12 @@ export interface SessionMerchant {
   pinHash: string | null;
 }
 
-export async function findSessionMerchant(
+export function findSessionMerchant(
   pool: Pool,
   tokenHash: string,
   now: Date,
 ): Promise<SessionMerchant | undefined> {
-  const { rows } = await pool.query<SessionMerchant>({
+  return readRow(pool, {
     name: 'findSessionMerchant',
     text: `
       select merchants.id, users.id as "userId", accounts.id as "accountId",
@@ -33,7 +34,6 @@ export async function findSessionMerchant(
       where token_hash = $1 and expires_at > $2`,
     values: [tokenHash, now],
   });
-  return rows[0];
 }
 
 export function findCredentials(

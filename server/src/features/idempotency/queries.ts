@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
-import type { Statement } from '../../database/statements';
+import { readRow, type Statement } from '../../database/statements';
 
 /** What a key produced. Both are null for a canceled key. */
 export interface KeyResult {
@@ -18,19 +18,18 @@ export interface KeyClaim {
   fingerprint: string;
 }
 
-export async function findKeyRecord(
+export function findKeyRecord(
   pool: Pool,
   merchantId: string,
   key: string,
 ): Promise<KeyRecord | undefined> {
-  const { rows } = await pool.query<KeyRecord>({
+  return readRow(pool, {
     name: 'findKeyRecord',
     text: `
       select fingerprint, sale_id as "saleId", movement_id as "movementId"
       from idempotency_keys where merchant_id = $1 and key = $2`,
     values: [merchantId, key],
   });
-  return rows[0];
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
+import { readRow } from '../../database/statements';
 
 /** One owner may register several businesses with the same phone. */
 const MAX_MATCH_COUNT = 10;
@@ -26,11 +27,8 @@ export function searchActiveHolders(
     .execute();
 }
 
-export async function findActiveHolder(
-  pool: Pool,
-  accountId: string,
-): Promise<ActiveHolder | undefined> {
-  const { rows } = await pool.query<ActiveHolder>({
+export function findActiveHolder(pool: Pool, accountId: string): Promise<ActiveHolder | undefined> {
+  return readRow(pool, {
     name: 'findActiveHolder',
     text: `
       select accounts.id as "accountId", legal_name as "legalName", tax_id as "taxId"
@@ -38,5 +36,4 @@ export async function findActiveHolder(
       where accounts.id = $1 and status = 'active'`,
     values: [accountId],
   });
-  return rows[0];
 }

@@ -7,6 +7,7 @@ const PIN_LOCK_DURATION = '30 minutes';
 /**
  * Counts a PIN attempt under the row's lock and commits it, so parallel attempts are counted one
  * by one. Returns the attempts that remain, which is 0 when the PIN is, or already was, locked.
+ * Only a failure waits for the disk: a crash that loses a reset leaves the count too high, not low.
  */
 export async function recordPinAttempt(
   pool: Pool,
@@ -21,7 +22,8 @@ export async function recordPinAttempt(
           case when not $2 and pin_failure_count + 1 = $4 then $3::timestamptz + $5::interval end
       where id = $1 and (pin_locked_until is null or pin_locked_until <= $3)
       returning case when pin_locked_until is null then $4 - pin_failure_count else 0 end
-        as "remainingAttempts"`,
+        as "remainingAttempts",
+        case when $2 then set_config('synchronous_commit', 'off', true) end`,
     values: [attempt.userId, attempt.isCorrect, attempt.now, MAX_PIN_ATTEMPTS, PIN_LOCK_DURATION],
   });
   return rows[0]?.remainingAttempts ?? 0;
