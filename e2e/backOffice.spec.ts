@@ -2,14 +2,15 @@ import {
   approveApplication,
   BACK_OFFICE_URL,
   blockMerchant,
-  createRecoveryRequest,
   openRow,
   signInReviewer,
   unblockMerchant,
 } from './flows/backOffice';
+import { createRecoveryRequest } from './flows/recovery';
+import { listAccessibilityViolations } from './support/accessibility';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { listAccessibilityViolations, recordRequestOrigins } from './support/webPages';
+import { recordRequestOrigins } from './support/webPages';
 
 test.use({
   viewport: { width: 1280, height: 800 },

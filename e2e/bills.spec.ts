@@ -1,3 +1,4 @@
+import { addDays, getBusinessDate } from '../domain/isoDate';
 import {
   createBill,
   getBillLineField,
@@ -7,9 +8,15 @@ import {
 } from './flows/bills';
 import { confirmPayment, getStatementRow, openStatement, submitAmount } from './flows/outgoing';
 import { listOutgoingMovements } from './flows/pixSend';
+import { getBusinessNoon } from './flows/transfers';
 import { expect, test } from './support/fixtures';
 
 test.use({ merchantOptions: { balanceCents: 50_000 } });
+
+// A bill's lookup expires at midnight.
+test.beforeEach(({ device }) =>
+  device.setTime(getBusinessNoon(addDays(getBusinessDate(new Date()), 1))),
+);
 
 test('a scanned bank slip reaches the statement', async ({
   signedInPage: page,

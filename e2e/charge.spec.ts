@@ -10,8 +10,10 @@ import {
   selectInstallments,
   submitCard,
 } from './flows/charge';
+import { pressButton, shareFile } from './flows/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { dropRequest, dropResponses, STATUS_LOOKUP_URL } from './support/network';
 
 test('acceptance check 4: fee pass-through preview', async ({ signedInPage: page, t }) => {
   await enterChargeAmount(page, t, 'typed', 90_000);
@@ -67,7 +69,7 @@ test('a processor timeout shows "Checking status…" until the sale is confirmed
   // The server can recover before the first lookup, so the lookup is held until the screen is seen.
   const statusHeading = page.getByRole('heading', { name: 'Checking status…' });
   const statusShown = statusHeading.waitFor({ timeout: 60_000 });
-  await page.route(/idempotencyKey=/, route => statusShown.then(() => route.continue()));
+  await page.route(STATUS_LOOKUP_URL, route => statusShown.then(() => route.continue()));
   await openCardForm(page, t, 10_000);
   await submitCard(page, t, APPROVED_CARD_NUMBER);
 
@@ -83,11 +85,8 @@ test('a dropped response and a restart end in one receipt and one sale', async (
   device,
 }) => {
   await openCardForm(page, t, 10_000);
-  await page.route(`${API_URL}/charges`, async route => {
-    await route.fetch();
-    await route.abort();
-  });
-  await page.route(/idempotencyKey=/, route => route.abort());
+  await dropResponses(page, `${API_URL}/charges`);
+  await page.route(STATUS_LOOKUP_URL, route => route.abort());
   await submitCard(page, t, APPROVED_CARD_NUMBER);
   await expect(page.getByRole('heading', { name: 'Checking status…' })).toBeVisible();
 
@@ -105,7 +104,7 @@ test('a dropped request is sent again with the card typed anew', async ({
   api,
 }) => {
   await openCardForm(page, t, 10_000);
-  await page.route(`${API_URL}/charges`, route => route.abort(), { times: 1 });
+  await dropRequest(page, `${API_URL}/charges`);
   await submitCard(page, t, APPROVED_CARD_NUMBER);
 
   await page.getByRole('button', { name: 'Send again' }).click();
@@ -115,13 +114,22 @@ test('a dropped request is sent again with the card typed anew', async ({
   expect(await listSales(api)).toMatchObject([{ status: 'approved' }]);
 });
 
-test('the receipt is shared as an image', async ({ signedInPage: page, t }) => {
-  await openCardForm(page, t, 10_000);
-  await submitCard(page, t, APPROVED_CARD_NUMBER);
-  await page.getByRole('button', { name: 'Share receipt' }).click();
+test.describe('the receipt', () => {
+  test.beforeEach(async ({ signedInPage: page, t }) => {
+    await openCardForm(page, t, 10_000);
+    await submitCard(page, t, APPROVED_CARD_NUMBER);
+    await pressButton(page, 'Share receipt');
+  });
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'As an image' }).click();
+  test('is shared as an image', async ({ page }) => {
+    expect(await shareFile(page, 'As an image')).toMatchObject({ fileName: 'tilim-receipt.png' });
+  });
 
-  expect((await download).suggestedFilename()).toBe('tilim-receipt.png');
+  test('is shared as text, without the net', async ({ page, device }) => {
+    await pressButton(page, 'As text');
+
+    const [text] = await device.getSharedTexts();
+    expect(text).toContain('R$100.00');
+    expect(text).not.toContain('96.51');
+  });
 });

@@ -1,17 +1,9 @@
-import {
-  APPROVED_CARD_NUMBER,
-  createLink,
-  createSlip,
-  DECLINED_CARD_NUMBER,
-  submitCheckout,
-} from './flows/checkout';
+import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from './flows/charge';
+import { createLink, createSlip, submitCheckout } from './flows/checkout';
+import { listAccessibilityViolations } from './support/accessibility';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import {
-  listAccessibilityViolations,
-  openWithoutRefresh,
-  recordRequestOrigins,
-} from './support/webPages';
+import { openWithoutRefresh, recordRequestOrigins } from './support/webPages';
 
 test.describe('payment link', () => {
   test.beforeEach(async ({ page, api }) => {

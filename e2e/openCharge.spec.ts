@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { enterChargeAmount, getChargeButton, listSales } from './flows/charge';
+import { shareFile } from './flows/controls';
 import {
   createOpenCharge,
   getQrCode,
@@ -9,6 +9,7 @@ import {
 } from './flows/openCharge';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { dropResponses } from './support/network';
 
 test('acceptance check 6: payment link paid', async ({
   signedInPage: page,
@@ -26,8 +27,8 @@ test('acceptance check 6: payment link paid', async ({
 
   expect(await listSales(api)).toMatchObject([{ method: 'link', status: 'paid' }]);
   await expect
-    .poll(async () => JSON.stringify(await device.getNotifications()))
-    .toContain('R$289.90');
+    .poll(() => device.getNotifications())
+    .toMatchObject([{ title: 'Sale paid', body: 'R$289.90' }]);
   await expect(getSaleRow(page, t, 'paid')).toContainText('R$289.90');
 });
 
@@ -124,10 +125,9 @@ test('a slip is shared as a PDF', async ({ signedInPage: page, t }) => {
   await createOpenCharge(page, t, 'slip', 5_000);
   await page.getByRole('button', { name: 'Share bank slip' }).click();
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'As a PDF' }).click();
+  const { text } = await shareFile(page, 'As a PDF');
 
-  expect(await readFile(await (await download).path(), 'latin1')).toMatch(/^%PDF-/);
+  expect(text).toMatch(/^%PDF-/);
 });
 
 test('a dropped response ends in the QR code of one sale', async ({
@@ -135,10 +135,7 @@ test('a dropped response ends in the QR code of one sale', async ({
   t,
   api,
 }) => {
-  await page.route(`${API_URL}/charges`, async route => {
-    await route.fetch();
-    await route.abort();
-  });
+  await dropResponses(page, `${API_URL}/charges`);
 
   await createOpenCharge(page, t, 'pix', 5_000);
 

@@ -1,5 +1,6 @@
 import { openInstallmentSheet } from './flows/charge';
-import { openPaymentSettings, pressButton } from './flows/inPerson';
+import { pressButton } from './flows/controls';
+import { openPaymentSettings } from './flows/inPerson';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ signedInPage, t }) => openPaymentSettings(signedInPage, t));

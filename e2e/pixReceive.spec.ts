@@ -1,5 +1,8 @@
+import { pressButton } from './flows/controls';
+import { createPaidSale, openPaidSale } from './flows/openCharge';
 import { confirmPayment, getStatementRow, openStatement } from './flows/outgoing';
 import { deleteAllPixKeys, openPixAction } from './flows/pix';
+import { getSaleRows } from './flows/sales';
 import { expect, test } from './support/fixtures';
 
 const PAYER_NAME = 'Renata Lopes';
@@ -71,5 +74,27 @@ test('a received Pix is returned from its receipt', async ({
   await openStatement(page, t);
 
   await expect(getStatementRow(page, 'Pix return')).toContainText('R$60.00');
+  expect(await api.get('/account')).toMatchObject({ balanceCents: 0 });
+});
+
+test('a Pix sale is returned, and its detail leads to the return', async ({
+  page,
+  t,
+  api,
+  device,
+  merchant,
+  simulator,
+}) => {
+  await createPaidSale(api, simulator, 'pix');
+  await device.launchSignedIn(merchant);
+  await openPaidSale(page, t);
+
+  await pressButton(page, 'Return Pix');
+  await confirmPayment(page, t, merchant.pin);
+  await pressButton(page, 'Back to Home');
+  await getSaleRows(page).click();
+  await pressButton(page, t('refund.viewPixReturn'));
+
+  await expect(page.getByRole('heading', { name: 'Pix returned' })).toBeVisible();
   expect(await api.get('/account')).toMatchObject({ balanceCents: 0 });
 });

@@ -1,6 +1,8 @@
+import { postPix } from './flows/account';
+import { pressButton } from './flows/controls';
 import { confirmPayment, getStatementRow, openStatement, submitAmount } from './flows/outgoing';
 import { createExternalPixCode, openPixAction } from './flows/pix';
-import { listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
+import { listOutgoingMovements, submitPixKey } from './flows/pixSend';
 import { expect, test } from './support/fixtures';
 
 test.use({ merchantOptions: { balanceCents: 50_000 } });
@@ -54,15 +56,14 @@ test('a pasted code with an open amount asks for one', async ({
 });
 
 test('a recent recipient is paid without typing the key', async ({
-  signedInPage: page,
+  page,
   t,
   api,
-  keypad,
+  device,
   merchant,
 }) => {
-  await openPixPinSheet(page, t, 1_000);
-  await keypad.enterPin(merchant.pin);
-  await page.getByRole('button', { name: 'Back to Home' }).click();
+  await postPix(api, merchant, 1_000);
+  await device.launchSignedIn(merchant);
 
   await page.getByRole('button', { name: 'Pix', exact: true }).click();
   await page.getByRole('button', { name: 'Carla Tavares' }).click();
@@ -75,4 +76,23 @@ test('a recent recipient is paid without typing the key', async ({
       { amountCents: -2_000, counterpartyName: 'Carla Tavares' },
       { amountCents: -1_000 },
     ]);
+});
+
+test('eleven digits that are both a CPF and a phone pay the chosen owner', async ({
+  signedInPage: page,
+  t,
+  api,
+  merchant,
+}) => {
+  await pressButton(page, 'Pix');
+  await submitPixKey(page, t, '11987654374');
+  await expect(page.getByRole('button', { name: 'Helena Duarte' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Otávio Lins' }).click();
+  await submitAmount(page, t, 2_000);
+  await confirmPayment(page, t, merchant.pin);
+
+  await expect
+    .poll(() => listOutgoingMovements(api))
+    .toMatchObject([{ counterpartyName: 'Otávio Lins' }]);
 });

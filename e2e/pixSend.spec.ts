@@ -1,6 +1,7 @@
+import { enterPixAmount, listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { enterPixAmount, listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
+import { dropRequest, dropResponses, STATUS_LOOKUP_URL } from './support/network';
 
 const WRONG_PIN = '000000';
 
@@ -66,11 +67,8 @@ test('a dropped response and a restart end in one receipt and one movement', asy
   merchant,
 }) => {
   await openPixPinSheet(page, t, 1_000);
-  await page.route(`${API_URL}/pix`, async route => {
-    await route.fetch();
-    await route.abort();
-  });
-  await page.route(/idempotencyKey=/, route => route.abort());
+  await dropResponses(page, `${API_URL}/pix`);
+  await page.route(STATUS_LOOKUP_URL, route => route.abort());
   await keypad.enterPin(merchant.pin);
   await expect(page.getByText('Checking status…')).toBeVisible();
 
@@ -90,7 +88,7 @@ test('a delayed request cannot pay after the user canceled it', async ({
   merchant,
 }) => {
   await openPixPinSheet(page, t, 1_000);
-  await page.route(`${API_URL}/pix`, route => route.abort());
+  await dropRequest(page, `${API_URL}/pix`);
   const delayedRequest = page.waitForRequest(`${API_URL}/pix`);
   await keypad.enterPin(merchant.pin);
 
@@ -109,7 +107,7 @@ test('a resend and the delayed request make one movement', async ({
   merchant,
 }) => {
   await openPixPinSheet(page, t, 1_000);
-  await page.route(`${API_URL}/pix`, route => route.abort(), { times: 1 });
+  await dropRequest(page, `${API_URL}/pix`);
   const delayedRequest = page.waitForRequest(`${API_URL}/pix`);
   await keypad.enterPin(merchant.pin);
 

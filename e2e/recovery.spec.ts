@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { approveRecovery } from './flows/backOffice';
+import { fillFields, pressButton } from './flows/controls';
 import { openPixPinSheet } from './flows/pixSend';
-import { fillRecoveryForm, requestRecoveryFromAnotherPhone } from './flows/recovery';
-import { buildApplicant, fillFields, pressButton, takePhoto } from './flows/registration';
+import { createRecoveryRequest, fillRecoveryForm } from './flows/recovery';
+import { buildApplicant, takePhoto } from './flows/registration';
 import { expect, test } from './support/fixtures';
 import { Keypad } from './support/Keypad';
 
@@ -63,13 +64,13 @@ test('"Forgot PIN" replaces a locked PIN', async ({ signedInPage: page, t, merch
 
 test('a signed-in phone is alerted and cancels the request', async ({
   signedInPage: page,
-  request,
+
   merchant,
   api,
 }) => {
   await expect(page.getByText('R$100.00')).toBeVisible();
 
-  await requestRecoveryFromAnotherPhone(request, merchant);
+  await createRecoveryRequest(page, merchant);
   await pressButton(page, 'Review');
   await pressButton(page, "It wasn't me: cancel");
 

@@ -1,6 +1,7 @@
 import { listSales } from './flows/charge';
 import { createPaidSale, getSaleRow, openPaidSale, openRefundPinSheet } from './flows/openCharge';
 import { expect, test } from './support/fixtures';
+import { dropRequest, dropResponses } from './support/network';
 
 const REFUND_URL = /\/sales\/[^/]+\/refund$/;
 
@@ -9,35 +10,42 @@ test.beforeEach(async ({ api, simulator, device, merchant }) => {
   await device.launchSignedIn(merchant);
 });
 
-test('a sale is refunded from its detail with the PIN', async ({ page, t, keypad }) => {
+test('a sale is refunded from its detail with the PIN', async ({ page, t, keypad, merchant }) => {
   await openRefundPinSheet(page, t);
 
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByRole('heading', { name: 'Sale refunded' })).toBeVisible();
   await page.getByRole('button', { name: 'Back to Home' }).click();
   await expect(getSaleRow(page, t, 'refunded')).toBeVisible();
 });
 
-test('a refund whose response was dropped ends in its receipt', async ({ page, t, keypad }) => {
-  await page.route(REFUND_URL, async route => {
-    await route.fetch();
-    await route.abort();
-  });
+test('a refund whose response was dropped ends in its receipt', async ({
+  page,
+  t,
+  keypad,
+  merchant,
+}) => {
+  await dropResponses(page, REFUND_URL);
   await openRefundPinSheet(page, t);
 
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByRole('heading', { name: 'Sale refunded' })).toBeVisible();
 });
 
-test('a dropped refund request is sent again with the PIN', async ({ page, t, keypad }) => {
-  await page.route(REFUND_URL, route => route.abort(), { times: 1 });
+test('a dropped refund request is sent again with the PIN', async ({
+  page,
+  t,
+  keypad,
+  merchant,
+}) => {
+  await dropRequest(page, REFUND_URL);
   await openRefundPinSheet(page, t);
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await page.getByRole('button', { name: 'Send again' }).click();
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByRole('heading', { name: 'Sale refunded' })).toBeVisible();
 });
@@ -53,7 +61,7 @@ test('a refund that the processor refuses leaves the sale paid', async ({
   await simulator.queueFault(merchant.id, 'decline');
   await openRefundPinSheet(page, t);
 
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByRole('heading', { name: "The refund didn't go through" })).toBeVisible();
   expect(await listSales(api)).toMatchObject([{ status: 'paid' }]);
@@ -69,7 +77,7 @@ test('a sale that settles during the confirmation is refused', async ({
   await openRefundPinSheet(page, t);
   await simulator.settleSales(merchant.id);
 
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
 
   await expect(page.getByText('can no longer be refunded')).toBeVisible();
 });

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { approveApplication, blockMerchant, rejectApplication } from './flows/backOffice';
+import { fillFields, pressButton, waitForHeading } from './flows/controls';
 import {
   buildApplicant,
-  fillFields,
   fillIdentity,
   openCamera,
   openRegistration,
-  pressButton,
   submitDetails,
   takeDocumentPhotos,
 } from './flows/registration';
+import { createSale } from './flows/sales';
 import { submitSignIn } from './flows/signIn';
 import { ApiClient } from './support/ApiClient';
 import { API_URL } from './support/environment';
@@ -34,16 +34,8 @@ test('acceptance check 1: registration review', async ({ page, t, request }) => 
     amountCents: 100,
     lookupId: randomUUID(),
   };
-  const charge = {
-    idempotencyKey: randomUUID(),
-    method: 'pix',
-    grossCents: 100,
-    installments: 1,
-    feePassThrough: false,
-    expectedBuyerTotalCents: 100,
-  };
   await expect(api.post('/pix', transfer)).rejects.toThrow('merchant_not_active');
-  await expect(api.post('/charges', charge)).rejects.toThrow('merchant_not_active');
+  await expect(createSale(api, { grossCents: 1_000 })).rejects.toThrow('merchant_not_active');
 });
 
 test('acceptance check 2: invalid tax ID', async ({ page, t }) => {
@@ -153,6 +145,16 @@ test.describe('an application under review', () => {
       legalName: 'Marina Souza',
       taxId: merchant.taxId,
     });
+  });
+
+  test('gets its result as a notification', async ({ signedInPage: page, merchant, device }) => {
+    await waitForHeading(page, 'Under review');
+
+    await approveApplication(page, merchant.email);
+
+    await expect
+      .poll(() => device.getNotifications())
+      .toMatchObject([{ title: 'Account approved' }]);
   });
 
   test('leads to the PIN and Home after an approval', async ({

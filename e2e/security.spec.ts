@@ -23,9 +23,9 @@ test('a deleted account leaves nothing on the phone and cannot sign in', async (
   t,
   keypad,
   merchant,
+  device,
 }) => {
-  const getStoredText = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(getStoredText).toContain(merchant.accountId);
+  await expect.poll(() => device.getStoredText()).toContain(merchant.accountId);
 
   await openProfileItem(page, t, 'Delete account');
   await page.getByRole('button', { name: 'Delete my account' }).click();
@@ -37,8 +37,8 @@ test('a deleted account leaves nothing on the phone and cannot sign in', async (
   await page.getByRole('button', { name: t('welcome.signIn') }).click();
   await submitSignIn(page, t, merchant);
   await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
-  expect(await getStoredText()).not.toContain(merchant.accountId);
-  expect(await getStoredText()).not.toContain(merchant.token);
+  expect(await device.getStoredText()).not.toContain(merchant.accountId);
+  expect(await device.getStoredText()).not.toContain(merchant.token);
 });
 
 test('the PIN is changed after the current one is confirmed', async ({

@@ -50,9 +50,9 @@ test('sign out revokes the token and clears the cache', async ({
   t,
   api,
   merchant,
+  device,
 }) => {
-  const getStoredText = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(getStoredText).toContain(merchant.accountId);
+  await expect.poll(() => device.getStoredText()).toContain(merchant.accountId);
 
   await page.getByRole('button', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
@@ -60,8 +60,8 @@ test('sign out revokes the token and clears the cache', async ({
 
   await expect(page.getByRole('button', { name: t('welcome.signIn') })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
-  expect(await getStoredText()).not.toContain(merchant.accountId);
-  expect(await getStoredText()).not.toContain(merchant.token);
+  expect(await device.getStoredText()).not.toContain(merchant.accountId);
+  expect(await device.getStoredText()).not.toContain(merchant.token);
   await expect(() => expect(api.get('/me')).rejects.toThrow('unauthorized')).toPass();
 });
 

@@ -10,12 +10,6 @@ export async function openAccountTab(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('tabs.account') }).click();
 }
 
-export async function selectFilter(page: Page, chipLabel: string, option: string): Promise<void> {
-  await page.getByRole('button', { name: chipLabel, exact: true }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: option, exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 /** Waits until the phone's storage holds `text`, since the query cache is written with a delay. */
 export async function waitUntilCached(page: Page, text: string): Promise<void> {
   await expect

@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import testLogins from '../../dev/testLogins.json';
 import { en as texts } from '../../server/src/features/backOffice/texts/en';
@@ -65,16 +64,4 @@ export function approveRecovery(appPage: Page, email: string): Promise<void> {
 
 export function rejectRecovery(appPage: Page, email: string): Promise<void> {
   return submitDecision(appPage, email, 'recovery_rejected');
-}
-
-/** Adds a request to the queue of recoveries, through the API. */
-export async function createRecoveryRequest(
-  page: Page,
-  { email, taxId }: { email: string; taxId: string },
-): Promise<void> {
-  const file = createReadStream(require.resolve('../../server/dev/seed/photos/selfie_with_id.jpg'));
-  await page.request.post(`${API_URL}/recovery`, {
-    multipart: { email, taxId, deviceName: 'Galaxy A35', file },
-    failOnStatusCode: true,
-  });
 }

@@ -6,6 +6,7 @@ import { Keypad } from '../support/Keypad';
 
 export const APPROVED_CARD_NUMBER = '5555555555554444';
 export const DECLINED_CARD_NUMBER = '4000000000009995';
+export const CARD_EXPIRY = `12/${new Date().getFullYear() + 2}`;
 
 /** Goes from Home to the amount screen of `method`, and types `amountCents`. */
 export async function enterChargeAmount(
@@ -50,9 +51,8 @@ export async function openCardForm(page: Page, t: TFunction, amountCents: number
 }
 
 export async function fillCard(page: Page, t: TFunction, cardNumber: string): Promise<void> {
-  const expiry = `12/${new Date().getFullYear() + 2}`;
   await page.getByRole('textbox', { name: t('charge.card.number') }).fill(cardNumber);
-  await page.getByRole('textbox', { name: t('charge.card.expiry') }).fill(expiry);
+  await page.getByRole('textbox', { name: t('charge.card.expiry') }).fill(CARD_EXPIRY);
   await page.getByRole('textbox', { name: t('charge.card.cvv') }).fill('123');
   await page.getByRole('textbox', { name: t('charge.card.holderName') }).fill('ANA P SOUZA');
 }

@@ -5,14 +5,7 @@ import type { CardMachine } from '../../src/services/api/schema.generated';
 import type { ApiClient } from '../support/ApiClient';
 import type { SimulatorClient } from '../support/SimulatorClient';
 import { enterChargeAmount, getChargeButton, listSales } from './charge';
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export async function waitForHeading(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).waitFor();
-}
+import { pressButton, waitForHeading } from './controls';
 
 /** Returns a function that resolves to the number of taps since this call, digit keys aside. */
 export async function startTapCounter(page: Page): Promise<() => Promise<number>> {

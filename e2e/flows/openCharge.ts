@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { Sale, SaleStatus } from '../../src/services/api/schema.generated';
+import type { SaleStatus } from '../../src/services/api/schema.generated';
 import type { ApiClient } from '../support/ApiClient';
 import type { SimulatorClient } from '../support/SimulatorClient';
 import { enterChargeAmount, getChargeButton, listSales } from './charge';
-import { getSaleRows } from './sales';
+import { createSale, getSaleRows } from './sales';
 
 export function getQrCode(page: Page, t: TFunction): Locator {
   return page.getByRole('img', { name: t('pix.qrCode') });
@@ -47,15 +46,7 @@ export async function createPaidSale(
   simulator: SimulatorClient,
   method: 'link' | 'pix' = 'link',
 ): Promise<void> {
-  await api.post<Sale>('/charges', {
-    idempotencyKey: randomUUID(),
-    method,
-    grossCents: 28_990,
-    expectedBuyerTotalCents: 28_990,
-    installments: 1,
-    feePassThrough: false,
-    description: 'Vestido de linho',
-  });
+  await createSale(api, { method, grossCents: 28_990, description: 'Vestido de linho' });
   await payLatestCharge(api, simulator);
 }
 

@@ -1,9 +1,10 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import type { APIRequestContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { API_URL } from '../support/environment';
-import { fillFields, pressButton, type Applicant } from './registration';
+import { fillFields, pressButton } from './controls';
+import { type Applicant } from './registration';
 
 const SELFIE_PATH = path.resolve(__dirname, '../../server/dev/seed/photos/selfie_with_id.jpg');
 
@@ -22,11 +23,12 @@ export async function fillRecoveryForm(
   });
 }
 
-export async function requestRecoveryFromAnotherPhone(
-  request: APIRequestContext,
+/** Sends a request through the API, as another phone would. */
+export async function createRecoveryRequest(
+  page: Page,
   { email, taxId }: Applicant,
 ): Promise<void> {
-  await request.post(`${API_URL}/recovery`, {
+  await page.request.post(`${API_URL}/recovery`, {
     multipart: { email, taxId, deviceName: 'Galaxy A35', file: createReadStream(SELFIE_PATH) },
     failOnStatusCode: true,
   });

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { DOCUMENT_KINDS } from '../../domain/identity';
 import type { DocumentKind } from '../../src/services/api/schema.generated';
+import { fillFields, pressButton } from './controls';
 
 export interface Applicant {
   taxId: string;
@@ -17,16 +18,6 @@ export function buildApplicant(): Applicant {
     email: `marina.${randomUUID().slice(0, 8)}@example.com`,
     password: 'correct horse',
   };
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillFields(page: Page, textByLabel: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(textByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
 }
 
 export async function openRegistration(page: Page, t: TFunction): Promise<void> {

@@ -2,39 +2,34 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Sale } from '../../src/services/api/schema.generated';
-import type { ApiClient } from '../support/ApiClient';
-import { API_URL } from '../support/environment';
-import { APPROVED_CARD_NUMBER } from './charge';
+import { ApiClient } from '../support/ApiClient';
+import { APPROVED_CARD_NUMBER, CARD_EXPIRY } from './charge';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-interface SaleTerms {
+export interface SaleTerms {
   grossCents: number;
-  method?: 'typed' | 'link' | 'pix';
-  description?: string;
+  method?: 'typed' | 'link' | 'slip' | 'pix';
   cardNumber?: string;
+  /** Any other field of `POST /charges`. */
+  [field: string]: unknown;
 }
 
-function buildChargeRequest({
-  method = 'typed',
-  cardNumber = APPROVED_CARD_NUMBER,
-  ...terms
-}: SaleTerms): object {
-  const expiry = `12/${new Date().getFullYear() + 2}`;
-  const card = { number: cardNumber, expiry, cvv: '123', holderName: 'ANA P SOUZA' };
-  return {
-    ...terms,
+/** By default a typed card in one installment, without pass-through. */
+export function createSale(
+  api: ApiClient,
+  { method = 'typed', cardNumber = APPROVED_CARD_NUMBER, ...terms }: SaleTerms,
+): Promise<Sale> {
+  const card = { number: cardNumber, expiry: CARD_EXPIRY, cvv: '123', holderName: 'ANA P SOUZA' };
+  return api.post('/charges', {
+    idempotencyKey: randomUUID(),
     method,
     card: method === 'typed' ? card : undefined,
-    idempotencyKey: randomUUID(),
     installments: 1,
     feePassThrough: false,
     expectedBuyerTotalCents: terms.grossCents,
-  };
-}
-
-export function createSale(api: ApiClient, terms: SaleTerms): Promise<Sale> {
-  return api.post('/charges', buildChargeRequest(terms));
+    ...terms,
+  });
 }
 
 /** Creates a card sale with the server's clock set back by `daysAgo`. */
@@ -43,24 +38,8 @@ export async function createPastSale(
   { token }: { token: string },
   { daysAgo, grossCents }: { daysAgo: number; grossCents: number },
 ): Promise<void> {
-  await page.request.post(`${API_URL}/charges`, {
-    data: buildChargeRequest({ grossCents }),
-    headers: {
-      Authorization: `Bearer ${token}`,
-      'Clock-Offset-Ms': String(-daysAgo * MILLISECONDS_PER_DAY),
-    },
-    failOnStatusCode: true,
-  });
-}
-
-export async function selectFilter(
-  page: Page,
-  chipLabel: string,
-  optionLabel: string,
-): Promise<void> {
-  await page.getByRole('button', { name: chipLabel, exact: true }).click();
-  await page.getByRole('radio', { name: optionLabel, exact: true }).click();
-  await page.getByRole('radio', { name: optionLabel, exact: true }).waitFor({ state: 'hidden' });
+  const saleTime = new Date(Date.now() - daysAgo * MILLISECONDS_PER_DAY);
+  await createSale(new ApiClient(page.request, token).cloneWithTime(saleTime), { grossCents });
 }
 
 export async function searchSales(page: Page, t: TFunction, text: string): Promise<void> {

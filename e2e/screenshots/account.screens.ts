@@ -1,4 +1,5 @@
-import { openAccountTab, selectFilter } from '../flows/account';
+import { openAccountTab } from '../flows/account';
+import { selectFilter } from '../flows/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 

@@ -1,9 +1,5 @@
-import {
-  BACK_OFFICE_URL,
-  createRecoveryRequest,
-  openRow,
-  signInReviewer,
-} from '../flows/backOffice';
+import { BACK_OFFICE_URL, openRow, signInReviewer } from '../flows/backOffice';
+import { createRecoveryRequest } from '../flows/recovery';
 import { expect, test } from '../support/fixtures';
 
 const WEB_PAGE = { isWebPage: true };

@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  APPROVED_CARD_NUMBER,
-  createLink,
-  createSlip,
-  DECLINED_CARD_NUMBER,
-  fillCheckout,
-  submitCheckout,
-} from '../flows/checkout';
+import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../flows/charge';
+import { createLink, createSlip, fillCheckout, submitCheckout } from '../flows/checkout';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openWithoutRefresh } from '../support/webPages';

@@ -1,12 +1,11 @@
 import { enterChargeAmount, getChargeButton, selectInstallments } from '../flows/charge';
+import { pressButton, waitForHeading } from '../flows/controls';
 import {
   createPairingCode,
   openCardReader,
   openPaymentSettings,
   pairMachine,
   presentCard,
-  pressButton,
-  waitForHeading,
   waitForMachineSale,
 } from '../flows/inPerson';
 import { API_URL } from '../support/environment';

@@ -1,7 +1,8 @@
 import { approveRecovery } from '../flows/backOffice';
+import { fillFields, pressButton } from '../flows/controls';
 import { openPixPinSheet } from '../flows/pixSend';
-import { fillRecoveryForm, requestRecoveryFromAnotherPhone } from '../flows/recovery';
-import { fillFields, pressButton, takePhoto } from '../flows/registration';
+import { createRecoveryRequest, fillRecoveryForm } from '../flows/recovery';
+import { takePhoto } from '../flows/registration';
 import { test } from '../support/fixtures';
 
 const THREE_DAYS_MS = 3 * 24 * 60 * 60_000;
@@ -38,8 +39,8 @@ test('the phone that asks', async ({ page, t, merchant, device, captureScreen })
   await captureScreen('recovery-expired');
 });
 
-test('a signed-in phone', async ({ page, t, request, merchant, device, captureScreen }) => {
-  await requestRecoveryFromAnotherPhone(request, merchant);
+test('a signed-in phone', async ({ page, t, merchant, device, captureScreen }) => {
+  await createRecoveryRequest(page, merchant);
   await device.launchSignedIn(merchant);
   await page.getByText(t('recovery.alert.banner')).waitFor();
   await captureScreen('recovery-home');

@@ -1,4 +1,5 @@
 import { approveApplication, blockMerchant, rejectApplication } from '../flows/backOffice';
+import { pressButton } from '../flows/controls';
 import {
   buildApplicant,
   fillAddress,
@@ -6,7 +7,6 @@ import {
   fillIdentity,
   openCamera,
   openRegistration,
-  pressButton,
   takePhoto,
 } from '../flows/registration';
 import { API_URL } from '../support/environment';

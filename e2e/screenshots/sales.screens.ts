@@ -1,10 +1,10 @@
+import { selectFilter } from '../flows/controls';
 import {
   createPastSale,
   createSale,
   getSaleRows,
   openMonthlyReport,
   searchSales,
-  selectFilter,
 } from '../flows/sales';
 import { expect, test } from '../support/fixtures';
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { SampleMerchant } from '../../server/dev/seed/sampleMerchant';
+import { createLink } from '../flows/checkout';
 import { EXTERNAL_PIX_KEY } from '../flows/pixSend';
 import {
-  createLink,
-  launchUntilPolling,
   openProfileItem,
   receivePix,
   signInOtherDevice,
@@ -110,7 +109,7 @@ test('a full inbox and every deletion obstacle', async ({
 }) => {
   const payLink = async (grossCents: number, description?: string) =>
     simulator.runControl('/charges/pay', {
-      reference: (await createLink(api, grossCents, description)).id,
+      reference: (await createLink(api, { grossCents, description, installments: 1 })).id,
     });
   await payLink(152_000);
   await simulator.settleSales(merchant.id);
@@ -120,10 +119,10 @@ test('a full inbox and every deletion obstacle', async ({
   }
   await receivePix(simulator, merchant, 64_000);
   await payLink(28_990, 'Vestido de linho');
-  await createLink(api, 15_800);
+  await createLink(api, { grossCents: 15_800 });
   await api.post('/notifications/read', { firstSequenceNumber: 1, lastSequenceNumber: 3 });
 
-  await launchUntilPolling(page, merchant);
+  await device.launchUntilPolling(merchant);
   const bell = page.getByRole('button', { name: t('notifications.titleWithUnread', { count: 2 }) });
   await bell.waitFor();
   await captureScreen('inbox-bell');

@@ -6,7 +6,13 @@ export class ApiClient {
   constructor(
     private readonly request: APIRequestContext,
     private readonly token?: string,
+    private readonly clockOffsetMs = 0,
   ) {}
+
+  /** Returns a client whose requests the server handles as if it were `time`. */
+  cloneWithTime(time: Date): ApiClient {
+    return new ApiClient(this.request, this.token, time.getTime() - Date.now());
+  }
 
   get<Body>(path: string): Promise<Body> {
     return this.sendRequest('GET', path);
@@ -24,7 +30,10 @@ export class ApiClient {
     const response = await this.request.fetch(new URL(pathOrUrl, API_URL).href, {
       method,
       data,
-      headers: this.token ? { Authorization: `Bearer ${this.token}` } : {},
+      headers: {
+        'Clock-Offset-Ms': String(this.clockOffsetMs),
+        ...(this.token && { Authorization: `Bearer ${this.token}` }),
+      },
       failOnStatusCode: true,
     });
     return JSON.parse((await response.text()) || 'null');

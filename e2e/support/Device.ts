@@ -17,6 +17,14 @@ export class Device {
     await this.page.goto('/');
   }
 
+  /** Also waits until the app has a position, after which no notification counts as history. */
+  async launchUntilPolling(session: { token: string }): Promise<void> {
+    await Promise.all([
+      this.page.waitForRequest(/\/notifications\/updates\?after=/, { timeout: 60_000 }),
+      this.launchSignedIn(session),
+    ]);
+  }
+
   /** Keeps the keychain and the storage, as a phone does. */
   async restartApp(): Promise<void> {
     await this.page.reload();
@@ -47,6 +55,11 @@ export class Device {
 
   async setClipboardText(text: string): Promise<void> {
     await this.page.evaluate(value => window.fakeDevice.clipboard.setText(value), text);
+  }
+
+  /** Returns the whole keychain and storage. */
+  getStoredText(): Promise<string> {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
   }
 
   getSharedTexts(): Promise<string[]> {

@@ -60,7 +60,7 @@ export const test = baseTest.extend<Options & Fixtures>({
   },
 
   signedInPage: async ({ page, device, merchant }, provide) => {
-    await device.launchSignedIn(merchant);
+    await device.launchUntilPolling(merchant);
     await provide(page);
   },
 

@@ -1,21 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-
-/** Returns each element that violates an axe rule, in the light and the dark theme. */
-export async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const descriptions = [];
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    // The default mode opens a second tab to merge frames, and these pages have none.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    descriptions.push(
-      ...violations.flatMap(({ id, nodes }) =>
-        nodes.map(node => `${colorScheme} ${id}: ${node.html}`),
-      ),
-    );
-  }
-  return descriptions;
-}
 
 /** Returns a set that grows with the origin of each request. */
 export function recordRequestOrigins(page: Page): Set<string> {
