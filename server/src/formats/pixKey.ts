@@ -19,17 +19,30 @@ const CPF_GROUPING = /^(\d{3}\D\d{3}|\d{9})\D/;
 /** Matches `21 998765432` and `2199876-5432`. */
 const PHONE_GROUPING = /^\d{2}\D|\D\d{4}$/;
 const UUID_GROUPS = /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})$/;
+/** Matches `Chave Pix: ` and `CPF `, which a key copied from a message starts with. */
+const KEY_LABEL =
+  /^((chave|pix|cpf|cnpj|e-?mail|mailto|celular|telefone|tel|aleat[oó]ria)[\s:]+)+/i;
 
 /**
  * Returns every key that `text` can mean. Eleven bare digits can be both a CPF and a mobile number.
- * Grouped digits mean only one, so a mistyped CPF is never read as someone's phone.
+ * Grouped or labeled digits mean only one, so a mistyped CPF is never read as someone's phone.
  */
 export function parsePixKey(text: string): PixKeyResult {
   const normalizedText = normalizePastedText(text);
+  const label = KEY_LABEL.exec(normalizedText)?.[0] ?? '';
+  const keyText = normalizedText.slice(label.length).replace(/\.$/, '');
   const candidates = [parseTaxIdKey, parsePhoneKey, parseEmailKey, parseRandomKey]
-    .map(parseKey => parseKey(normalizedText))
-    .filter(key => key !== null);
+    .map(parseKey => parseKey(keyText))
+    .filter(key => key !== null)
+    .filter(key => matchesLabel(key, label));
   return candidates.length > 0 ? { valid: true, candidates } : { valid: false };
+}
+
+function matchesLabel({ type }: PixKey, label: string): boolean {
+  if (type === 'phone') {
+    return !/cpf|cnpj/i.test(label);
+  }
+  return type !== 'cpf' || !/celular|tel/i.test(label);
 }
 
 function parseTaxIdKey(text: string): PixKey | null {

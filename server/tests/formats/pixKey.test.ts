@@ -14,6 +14,10 @@ it.each([
   ['Caixa@Flores.Example\n', 'email', 'caixa@flores.example'],
   ['7C9E6679-7425-40DE-\n944B-E07FC1F90AE7', 'random', RANDOM_KEY],
   ['7c9e6679742540de944be07fc1f90ae7', 'random', RANDOM_KEY],
+  ['Chave Pix: caixa@flores.example.', 'email', 'caixa@flores.example'],
+  ['pix@flores.example', 'email', 'pix@flores.example'],
+  ['CPF 21998765431', 'cpf', '21998765431'],
+  ['Celular: 21998765431', 'phone', '+5521998765431'],
 ])('reads %j as one %s key', (text, type, value) => {
   expect(parsePixKey(text)).toEqual({ valid: true, candidates: [{ type, value }] });
 });
@@ -41,6 +45,7 @@ it.each([
 it.each([
   ['a mistyped CPF whose digits are a mobile number', '219.987.654-32'],
   ['a mistyped phone whose digits are a CPF', '31 81234-5674'],
+  ['a mistyped CPF with its label', 'CPF 21998765432'],
   ['an e-mail address over 77 characters', `${'c'.repeat(63)}@flores.example`],
   ['a random key with a non-hexadecimal character', RANDOM_KEY.replace('c', 'g')],
 ])('rejects %s', (_description, text) => {
