@@ -33,6 +33,9 @@ const dependencies: Dependencies = {
 };
 
 const app = createApp(dependencies).set('trust proxy', config.TRUSTED_PROXY_COUNT);
+// graphile-worker does not await the write that releases a job, so a database outage during a job
+// would end the process. The periodic jobs queue that work again.
+process.on('unhandledRejection', error => logger.error({ error }, 'unhandled rejection'));
 const worker = await startWorker(dependencies);
 const { server, url } = await bindServer(config.HOST, config.PORT, createAppServer(app));
 logger.info({ url }, 'server started');
