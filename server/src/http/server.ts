@@ -27,5 +27,9 @@ export async function bindServer(
 
 /** Stops accepting connections, and resolves when the requests in progress have finished. */
 export async function closeServer(server: Server): Promise<void> {
+  // `close` ends only idle connections, and a reverse proxy can keep the others busy indefinitely.
+  server.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
   await once(server.close(), 'close');
 }
