@@ -26,6 +26,15 @@ const QUERY_BY_INVARIANT = {
         sum(amount_cents) over (partition by account_id order by posted_at, id) as running_cents
       from ledger_entries where account_id is not null
     ) entries where balance_after_cents <> running_cents`,
+  'the sums of money in and out equal the entries': `
+    select from (
+      select money_in_after_cents, money_out_after_cents,
+        sum(greatest(amount_cents, 0)) over statement as in_cents,
+        -sum(least(amount_cents, 0)) over statement as out_cents
+      from ledger_entries where account_id is not null
+      window statement as (partition by account_id order by posted_at, id)
+    ) entries
+    where (money_in_after_cents, money_out_after_cents) is distinct from (in_cents, out_cents)`,
   'a blocked amount equals its pending movements': `
     select from accounts where blocked_cents <> (
       select coalesce(-sum(amount_cents), 0) from movements
