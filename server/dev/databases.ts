@@ -15,7 +15,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -39,8 +39,7 @@ async function queryMaintenanceDatabase(
   return client.query(text).finally(() => client.end());
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+async function createMissingDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryMaintenanceDatabase(
     databaseUrl,
@@ -52,16 +51,28 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
     );
   }
+}
+
+/** Creates the database if it is missing, and migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await createMissingDatabase(databaseUrl);
   const { pool, database } = connectDatabase(databaseUrl, createLogger('error'));
   await migrateDatabase(pool, database).finally(() => pool.end());
 }
 
-/** Creates a migrated database with a random name on the server of `DATABASE_URL`. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database with a random name on the server of `DATABASE_URL`. */
+export async function createEmptyDatabase(): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     DATABASE_URL,
     `tilim_tmp_${randomBytes(6).toString('hex')}`,
   );
+  await createMissingDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+/** Creates a migrated database with a random name. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = await createEmptyDatabase();
   await prepareDatabase(databaseUrl);
   return databaseUrl;
 }

@@ -16,6 +16,7 @@ import {
   postWebhook,
   SIMULATOR_CREDENTIALS,
   type Simulator,
+  type SimulatorOptions,
 } from './processor-simulator/Simulator';
 
 interface DevServerOptions {
@@ -24,6 +25,8 @@ interface DevServerOptions {
   processorPort: number;
   clock: Clock;
   logger: Logger;
+  /** By default the simulator has only queued faults, and sends each webhook to this server. */
+  simulatorOptions?: SimulatorOptions;
   /** Runs before the first request is served. */
   seedData?(dependencies: Dependencies): Promise<void>;
 }
@@ -73,6 +76,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   const { simulator, processorRecords } = createSimulator(dependencies, {
     deliverWebhook: event => postWebhook(api.url, event),
+    ...options.simulatorOptions,
   });
 
   const seeding = options.seedData?.(dependencies) ?? Promise.resolve();

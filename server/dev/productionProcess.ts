@@ -45,7 +45,7 @@ export async function createProductionEnvironment(
   };
 }
 
-function isHealthy(url: string): Promise<boolean> {
+export function isHealthy(url: string): Promise<boolean> {
   return fetch(`${url}/health`).then(
     response => response.ok,
     () => false,

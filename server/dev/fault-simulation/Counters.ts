@@ -1,0 +1,14 @@
+export class Counters {
+  private readonly countByName = new Map<string, number>();
+
+  incrementCount(name: string): void {
+    this.countByName.set(name, (this.countByName.get(name) ?? 0) + 1);
+  }
+
+  formatCounts(): string {
+    return [...this.countByName]
+      .sort(([first], [second]) => first.localeCompare(second))
+      .map(([name, count]) => `${String(count).padStart(7)}  ${name}`)
+      .join('\n');
+  }
+}
