@@ -3,7 +3,7 @@ import { postWebhook } from '../../dev/processor-simulator/Simulator';
 import { createCharge, getResource } from './requests';
 import { database, processorRecords, requestAs, runControl, server } from './server';
 
-const SLIP_TERMS = {
+export const SLIP_TERMS = {
   payerName: 'Carla Tavares',
   payerTaxId: '111.777.888-61',
   dueDate: '2027-01-15',

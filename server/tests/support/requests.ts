@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
 import { requestAs } from './server';
 
 export const APPROVED_CARD = {
@@ -63,4 +64,10 @@ export async function listMovements(merchant, query = {}) {
 
 export async function listSales(merchant, query = {}) {
   return (await getResource(merchant, '/sales', query)).items;
+}
+
+export async function postResource(merchant, path, body) {
+  const response = await requestAs(merchant).post(path).send(body);
+  expect(response.ok, `POST ${path}: ${response.text}`).toBe(true);
+  return response.body;
 }

@@ -5,6 +5,15 @@ import { database, requestAs, runControl } from './server';
 export const SATURDAY = '2027-01-09T10:00:00-03:00';
 export const MONDAY_OPENING = '2027-01-11T06:30:00-03:00';
 
+export const TED_RECIPIENT = {
+  bankCode: '001',
+  branch: '3174',
+  accountNumber: '20815-X',
+  accountType: 'checking',
+  holderName: 'Carla Tavares',
+  holderTaxId: '111.777.888-61',
+};
+
 /** Posts `body` with the merchant's PIN and a new idempotency key. */
 export function postPayment(merchant, path, body) {
   return requestAs(merchant)
@@ -16,12 +25,7 @@ export function postPayment(merchant, path, body) {
 export function sendTed(merchant, overrides = {}) {
   return postPayment(merchant, '/ted', {
     amountCents: 8_000,
-    bankCode: '001',
-    branch: '3174',
-    accountNumber: '20815-X',
-    accountType: 'checking',
-    holderName: 'Carla Tavares',
-    holderTaxId: '111.777.888-61',
+    ...TED_RECIPIENT,
     ...overrides,
   });
 }
