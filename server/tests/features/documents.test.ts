@@ -1,7 +1,9 @@
 import sharp from 'sharp';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { readSamplePhoto } from '../../dev/seed/sampleDocuments';
+import { storePhoto } from '../../src/features/documents/photo';
 import { listDocuments } from '../../src/features/documents/queries';
+import { ApiError } from '../../src/http/ApiError';
 import { createMerchant, database, dependencies, requestAs } from '../support/server';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
@@ -26,6 +28,12 @@ function uploadSelfie(file, session = merchant) {
 async function readStoredMetadata() {
   const [document] = await listDocuments(database, merchant.id);
   return sharp(await dependencies.documentStore.readFile(document.storagePath)).metadata();
+}
+
+async function readPhotoAfterSaveError(error) {
+  const saveRecord = vi.fn().mockRejectedValue(error);
+  await expect(storePhoto(dependencies.documentStore, jpeg, saveRecord)).rejects.toBe(error);
+  return dependencies.documentStore.readFile(saveRecord.mock.lastCall[0]);
 }
 
 it.each(['jpeg', 'png', 'webp'] as const)('stores a %s as a JPEG', async format => {
@@ -103,4 +111,16 @@ it.each(['pending_review', 'active'])('keeps the photos of a %s merchant', async
   const response = await uploadSelfie(jpeg, await createMerchant({ status }));
 
   expect(response.body.code).toBe('application_not_editable');
+});
+
+it('deletes the file of a refused photo', async () => {
+  const refusal = new ApiError('application_not_editable', 'merchant status is active');
+
+  await expect(readPhotoAfterSaveError(refusal)).rejects.toThrow('ENOENT');
+});
+
+it('keeps the file when the outcome of the commit is unknown', async () => {
+  const photo = await readPhotoAfterSaveError(new Error('Connection terminated unexpectedly'));
+
+  expect((await sharp(photo).metadata()).format).toBe('jpeg');
 });

@@ -65,7 +65,7 @@ async function reencodePhoto(file: Buffer): Promise<Buffer> {
     .catch(rejectUndecodableFile);
 }
 
-/** Stores a re-encoded `file`, and deletes it again if `saveRecord` fails. */
+/** Stores a re-encoded `file`, and deletes it again if `saveRecord` refuses it. */
 export async function storePhoto<Result>(
   documentStore: DocumentStore,
   file: Buffer,
@@ -76,7 +76,10 @@ export async function storePhoto<Result>(
   try {
     return await saveRecord(storagePath);
   } catch (error) {
-    await documentStore.deleteFile(storagePath);
+    // After any other error, such as a lost connection, the record may have been committed.
+    if (error instanceof ApiError) {
+      await documentStore.deleteFile(storagePath);
+    }
     throw error;
   }
 }
