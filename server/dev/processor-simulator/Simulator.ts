@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import express, { type Express } from 'express';
+import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import { Webhook } from 'standardwebhooks';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { renderControlPage, type ControlSection } from './controlPage';
 import { takeQueuedFault, type Fault, type FaultTarget, type QueuedFault } from './faults';
 
@@ -47,6 +47,16 @@ export async function postWebhook(
   return response.status;
 }
 
+const reportInvalidInput: ErrorRequestHandler = (error: unknown, _request, response, next) => {
+  if (error instanceof z.ZodError) {
+    response.status(400).type('text').send(z.prettifyError(error));
+  } else if (error instanceof RangeError) {
+    response.status(400).type('text').send(error.message);
+  } else {
+    next(error);
+  }
+};
+
 /** The HTTP side of the simulator. Each module of this directory adds its calls and controls. */
 export class Simulator {
   readonly app: Express = express().use(express.json(), express.urlencoded());
@@ -88,14 +98,15 @@ export class Simulator {
     bodySchema: Schema,
     runControl: (body: z.output<Schema>) => unknown,
   ): void {
-    this.app.post(`/control${path}`, async (request, response) => {
+    const serveControl: RequestHandler = async (request, response) => {
       const result = await runControl(bodySchema.parse(request.body ?? {}));
       if (request.is('urlencoded')) {
         response.redirect(303, '/');
       } else {
         response.json(result ?? {});
       }
-    });
+    };
+    this.app.post(`/control${path}`, serveControl, reportInvalidInput);
   }
 
   addSection(buildSection: () => ControlSection | Promise<ControlSection>): void {
