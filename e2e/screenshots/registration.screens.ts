@@ -4,6 +4,7 @@ import {
   buildApplicant,
   fillAddress,
   fillContact,
+  fillFields,
   fillIdentity,
   openCamera,
   openRegistration,
@@ -112,4 +113,20 @@ test('the review', async ({ page, t, device, simulator, captureScreen }) => {
   await blockMerchant(page, merchant.email);
   await page.getByText(t('status.blocked.message')).waitFor();
   await captureScreen('status-blocked');
+});
+
+test('the deletion of an application', async ({ page, t, device, simulator, captureScreen }) => {
+  const applicant = await simulator.createMerchant({ status: 'pending_review', pin: null });
+  await device.launchSignedIn(applicant);
+  await pressButton(page, t('deletion.title'));
+  await captureScreen('deletion-application');
+  await fillFields(page, { [t('deletion.password')]: 'wrong password' });
+  await pressButton(page, t('deletion.submit'));
+  await page.getByText(t('errors.wrong_password')).scrollIntoViewIfNeeded();
+  await captureScreen('deletion-application-refused');
+
+  await fillFields(page, { [t('deletion.password')]: applicant.password });
+  await pressButton(page, t('deletion.submit'));
+  await page.getByText(t('deletion.done.title')).waitFor();
+  await captureScreen('deletion-application-done');
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createSampleRecovery } from '../../dev/seed/sampleDocuments';
 import { createOpenCharge, postOpenCharge } from '../support/charges';
 import {
   createCharge,
@@ -11,6 +12,7 @@ import {
 import {
   createMerchant,
   database,
+  dependencies,
   queueFault,
   requestAs,
   runControl,
@@ -164,5 +166,81 @@ describe('a deletion in parallel', () => {
     });
 
     expect(new Set(successCounts)).toEqual(new Set([1]));
+  });
+});
+
+describe('the deletion of an application', () => {
+  function deleteApplication(merchant, password = merchant.password) {
+    return requestAs(merchant).delete('/application').send({ password });
+  }
+
+  it.each(['draft', 'pending_review', 'rejected'])('signs out a %s applicant', async status => {
+    const applicant = await createMerchant({ status, pin: null });
+
+    await deleteApplication(applicant).expect(204);
+
+    expect(await isSignedIn(applicant)).toBe(false);
+  });
+
+  it.each([
+    ['a wrong password', 'pending_review', 'wrong password', 'wrong_password'],
+    ['an approval', 'active', undefined, 'deletion_refused'],
+    ['a block', 'blocked', undefined, 'deletion_refused'],
+  ])('is refused after %s', async (_cause, status, password, expectedCode) => {
+    const merchant = await createMerchant({ status });
+
+    const response = await deleteApplication(merchant, password);
+
+    expect(response.body.code).toBe(expectedCode);
+    expect(await isSignedIn(merchant)).toBe(true);
+  });
+
+  it('is refused after five wrong passwords', async () => {
+    const applicant = await createMerchant({ status: 'draft' });
+    await runInParallel(5, () => deleteApplication(applicant, 'wrong password'));
+
+    expect((await deleteApplication(applicant)).body.code).toBe('rate_limited');
+  });
+
+  it.each([
+    ['ID photos', 'documents', ['ENOENT', 'ENOENT', 'ENOENT']],
+    ['recovery selfie', 'recoveryRequests', ['ENOENT']],
+  ] as const)('deletes the files of the %s', async (_photos, table, expectedCodes) => {
+    const applicant = await createMerchant({ status: 'rejected' });
+    await createSampleRecovery(dependencies, applicant);
+    const photos = await database
+      .selectFrom(table)
+      .select('storagePath')
+      .where('merchantId', '=', applicant.id)
+      .execute();
+
+    await deleteApplication(applicant);
+
+    const reads = photos.map(({ storagePath }) =>
+      dependencies.documentStore.readFile(storagePath).catch(error => error.code),
+    );
+    expect(await Promise.all(reads)).toEqual(expectedCodes);
+  });
+
+  it('erases the contact details', async () => {
+    const applicant = await createMerchant({ status: 'pending_review' });
+
+    await deleteApplication(applicant);
+
+    const merchants = database.selectFrom('merchants').where('id', '=', applicant.id);
+    expect(await merchants.selectAll().executeTakeFirst()).toMatchObject({
+      phone: '',
+      email: '',
+    });
+  });
+
+  it('is not revealed to the sender of a recovery request', async () => {
+    const applicant = await createMerchant({ status: 'pending_review' });
+    const { secret } = await createSampleRecovery(dependencies, applicant);
+
+    await deleteApplication(applicant);
+
+    const response = await requestAs().post('/recovery/status').send({ secret });
+    expect(response.body.status).toBe('pending');
   });
 });

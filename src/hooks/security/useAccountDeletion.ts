@@ -1,9 +1,14 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { DeletionObstacleList } from '../../services/api/schema.generated';
-import { deleteAccount, listDeletionObstacles } from '../../services/api/security';
+import {
+  deleteAccount,
+  deleteApplication,
+  listDeletionObstacles,
+} from '../../services/api/security';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { endSession } from '../../shared/redux/sessionThunks';
 import { usePaymentAttemptStore } from '../payments/usePaymentAttemptStore';
+import { useMerchantQuery } from '../session/useMerchant';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 
 const OBSTACLES_QUERY_KEY = ['deletionObstacles'];
@@ -31,5 +36,19 @@ export function useDeleteAccount(): AsyncAction<[pin: string]> {
     for (const { attempt } of await attemptStore.listAttempts()) {
       await attemptStore.removeAttempt(attempt.idempotencyKey);
     }
+  });
+}
+
+export function useIsApplicationDeletable(): boolean {
+  const status = useMerchantQuery().data?.status;
+  return status === 'draft' || status === 'pending_review' || status === 'rejected';
+}
+
+export function useDeleteApplication(): AsyncAction<[password: string]> {
+  const dispatch = useAppDispatch();
+
+  return useAsyncAction(async password => {
+    await deleteApplication({ password });
+    await dispatch(endSession('deleted'));
   });
 }

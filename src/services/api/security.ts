@@ -1,5 +1,6 @@
 import { apiClient } from './client';
 import type {
+  ApplicationDeletionRequest,
   DeletionObstacleList,
   PasswordChangeRequest,
   PinChangeRequest,
@@ -36,4 +37,8 @@ export async function listDeletionObstacles(): Promise<DeletionObstacleList> {
 
 export async function deleteAccount(request: PinRequest): Promise<void> {
   await apiClient.delete('/me', { data: request });
+}
+
+export async function deleteApplication(request: ApplicationDeletionRequest): Promise<void> {
+  await apiClient.delete('/application', { data: request });
 }

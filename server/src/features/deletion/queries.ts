@@ -53,3 +53,35 @@ export async function closeMerchant(
     .execute();
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
 }
+
+/** Keeps the identity and the address, which the audit log's decisions refer to. */
+export async function eraseContactDetails(
+  transaction: DatabaseTransaction,
+  merchantId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('merchants')
+    .set({ tradeName: null, phone: '', email: '' })
+    .where('id', '=', merchantId)
+    .execute();
+}
+
+/** Returns the storage paths of the merchant's ID photos and recovery selfies. */
+export async function removePhotoRecords(
+  transaction: DatabaseTransaction,
+  merchantId: string,
+): Promise<string[]> {
+  const documents = await transaction
+    .deleteFrom('documents')
+    .where('merchantId', '=', merchantId)
+    .returning('storagePath')
+    .execute();
+  // The rows stay as unmatched requests: an early `expired` would show that the account existed.
+  const recoveries = await transaction
+    .updateTable('recoveryRequests')
+    .set({ merchantId: null, status: 'canceled' })
+    .where('merchantId', '=', merchantId)
+    .returning('storagePath')
+    .execute();
+  return [...documents, ...recoveries].map(({ storagePath }) => storagePath);
+}

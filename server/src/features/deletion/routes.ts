@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { defineMerchantRoute } from '../auth/merchantRoute';
 import { PIN_ERROR_CODES, pinRequestSchema } from '../pin/schemas';
 import { listDeletionObstacles } from './queries';
-import { deletionObstacleListSchema } from './schemas';
-import { deleteAccount } from './service';
+import { applicationDeletionRequestSchema, deletionObstacleListSchema } from './schemas';
+import { deleteAccount, deleteApplication } from './service';
 
 export const deletionRoutes = [
   defineMerchantRoute({
@@ -27,5 +27,17 @@ export const deletionRoutes = [
     errorCodes: [...PIN_ERROR_CODES, 'merchant_not_active', 'deletion_refused'],
     handleRequest: ({ dependencies, merchant, body }) =>
       deleteAccount(dependencies, merchant, body.pin),
+  }),
+  defineMerchantRoute({
+    operationId: 'deleteApplication',
+    summary: 'Delete an account that was never approved, with its photos and contact details',
+    method: 'delete',
+    path: '/application',
+    body: applicationDeletionRequestSchema,
+    successStatus: 204,
+    response: z.void(),
+    errorCodes: ['wrong_password', 'rate_limited', 'deletion_refused'],
+    handleRequest: ({ dependencies, merchant, body }) =>
+      deleteApplication(dependencies, merchant, body.password),
   }),
 ];

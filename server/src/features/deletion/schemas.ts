@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { signInRequestSchema } from '../auth/schemas';
 
 const deletionObstacleSchema = z
   .object({
@@ -14,3 +15,7 @@ export type DeletionObstacle = z.infer<typeof deletionObstacleSchema>;
 export const deletionObstacleListSchema = z
   .object({ items: z.array(deletionObstacleSchema) })
   .meta({ id: 'DeletionObstacleList' });
+
+export const applicationDeletionRequestSchema = z
+  .object({ password: signInRequestSchema.shape.password })
+  .meta({ id: 'ApplicationDeletionRequest' });

@@ -1,17 +1,24 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, PageTitle } from '../../../design-system';
 
-const CONSEQUENCES = [
-  { name: 'access', icon: LogOut, tone: 'error' },
-  { name: 'payments', icon: KeyRound, tone: 'error' },
-  { name: 'records', icon: Archive, tone: 'neutral' },
-] as const;
+const CONSEQUENCES = {
+  account: [
+    { name: 'access', icon: LogOut, tone: 'error' },
+    { name: 'payments', icon: KeyRound, tone: 'error' },
+    { name: 'records', icon: Archive, tone: 'neutral' },
+  ],
+  application: [
+    { name: 'photos', icon: ImageOff, tone: 'error' },
+    { name: 'identity', icon: Archive, tone: 'neutral' },
+  ],
+} as const;
 
-export function ConsequenceList(): ReactElement {
+export function ConsequenceList({ subject }: { subject: keyof typeof CONSEQUENCES }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -20,7 +27,7 @@ export function ConsequenceList(): ReactElement {
         description={t('deletion.allowed.description')}
       />
       <ListCard>
-        {CONSEQUENCES.map(({ name, icon, tone }) => (
+        {CONSEQUENCES[subject].map(({ name, icon, tone }) => (
           <ListRow
             key={name}
             icon={icon}

@@ -44,7 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
       {query.isPending && <ListSkeleton label={t('common.loading')} rowCount={3} />}
       {query.isLoadingError && <QueryError error={query.error} onRetry={refresh.refetchQueries} />}
       {hasObstacles && <ObstacleList obstacles={obstacles} />}
-      {obstacles?.length === 0 && <ConsequenceList />}
+      {obstacles?.length === 0 && <ConsequenceList subject="account" />}
       <PinSheet prompt={prompt} subtitle={t('deletion.pinPurpose')} onSubmit={deleteAccount.run} />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,15 +7,16 @@ import { Banner, Button, Card, CoinMark, PageTitle, Screen } from '../../../desi
 import { useSignIn } from '../../../hooks/session/useSignIn';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ErrorBanner } from '../../elements/ErrorBanner';
+import { ForgotPasswordButton } from '../../elements/ForgotPasswordButton';
 import { EmailField } from '../../elements/form/EmailField';
 import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { PasswordField } from '../../elements/form/PasswordField';
+import { OfflineBanner } from '../../elements/OfflineBanner';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { createSignInSchema } from './signInSchema';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const signIn = useSignIn();
   const hasSessionExpired = useAppSelector(state => state.session.status === 'expired');
   const { control, handleSubmit, setFocus } = useForm({
@@ -28,6 +28,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       width="form"
+      banner={<OfflineBanner />}
       header={<ScreenHeader title={t('signIn.title')} trailing={<CoinMark size={36} />} />}
       footer={
         <Button label={t('signIn.submit')} isLoading={signIn.isPending} onPress={submitForm} />
@@ -55,11 +56,7 @@ export function SignInScreen(): ReactElement {
           onSubmitEditing={() => submitForm()}
         />
       </Card>
-      <Button
-        label={t('signIn.forgotPassword')}
-        variant="text"
-        onPress={() => navigation.navigate('ForgotCredentials')}
-      />
+      <ForgotPasswordButton />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {
   Screen,
   useAnnouncement,
 } from '../../../design-system';
+import { useIsApplicationDeletable } from '../../../hooks/security/useAccountDeletion';
 import { useMerchant, useMerchantQuery } from '../../../hooks/session/useMerchant';
 import { OfflineBanner } from '../../elements/OfflineBanner';
 import { RecoveryAlertBanner } from '../../elements/RecoveryAlertBanner';
@@ -31,6 +32,7 @@ export function StatusScreen(): ReactElement {
   const navigation = useNavigation();
   const { status } = useMerchant();
   const { refetch } = useMerchantQuery();
+  const isDeletable = useIsApplicationDeletable();
   const view = VIEW_BY_STATUS[status];
   const title = t(`status.${view.name}.title`);
   const message = t(`status.${view.name}.message`);
@@ -49,12 +51,21 @@ export function StatusScreen(): ReactElement {
       banner={<OfflineBanner />}
       header={<SignOutHeader title={t('status.title')} />}
       footer={
-        view.nextRoute && (
-          <Button
-            label={t(`status.${view.name}.action`)}
-            onPress={() => navigation.navigate(view.nextRoute)}
-          />
-        )
+        <>
+          {view.nextRoute && (
+            <Button
+              label={t(`status.${view.name}.action`)}
+              onPress={() => navigation.navigate(view.nextRoute)}
+            />
+          )}
+          {isDeletable && (
+            <Button
+              label={t('deletion.title')}
+              variant="text"
+              onPress={() => navigation.navigate('DeleteApplication')}
+            />
+          )}
+        </>
       }
       onRefresh={refetch}
     >

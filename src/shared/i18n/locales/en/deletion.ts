@@ -2,6 +2,7 @@ export const deletion = {
   title: 'Delete account',
   submit: 'Delete my account',
   pinPurpose: 'To delete your account for good',
+  password: 'Your password, to confirm',
   refused: {
     title: "You can't delete it yet",
     description: 'So that no money is left behind, settle these first.',
@@ -42,10 +43,12 @@ export const deletion = {
       title: 'Records are kept',
       message: 'We keep your registration and transactions, as the law requires.',
     },
+    photos: { title: 'Your photos are erased', message: 'So are your phone and e-mail.' },
+    identity: { title: 'A record is kept', message: 'Your identity, address and any review.' },
   },
   done: {
     title: 'Account deleted',
-    description: 'Thank you for selling with Tilim. You can open a new account whenever you like.',
+    description: 'Thank you for choosing Tilim. You can open a new account whenever you like.',
     dismiss: 'Done',
   },
 } as const;

@@ -5,6 +5,7 @@ export const deletion: Translation<typeof en.deletion> = {
   title: 'Excluir conta',
   submit: 'Excluir minha conta',
   pinPurpose: 'Para excluir sua conta de vez',
+  password: 'Sua senha, para confirmar',
   refused: {
     title: 'Ainda não dá para excluir',
     description: 'Resolva antes estas pendências, para nenhum dinheiro ficar para trás.',
@@ -45,10 +46,13 @@ export const deletion: Translation<typeof en.deletion> = {
       title: 'Os registros ficam guardados',
       message: 'Guardamos seu cadastro e suas transações, como a lei exige.',
     },
+    photos: { title: 'Suas fotos são apagadas', message: 'Seu celular e seu e-mail também.' },
+    identity: { title: 'Fica só um registro', message: 'Identificação, endereço e análises.' },
   },
   done: {
     title: 'Conta excluída',
-    description: 'Obrigado por vender com o Tilim. Você pode abrir uma nova conta quando quiser.',
+    description:
+      'Obrigado por ter escolhido o Tilim. Você pode abrir uma nova conta quando quiser.',
     dismiss: 'Concluir',
   },
 };

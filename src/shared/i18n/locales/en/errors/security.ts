@@ -5,5 +5,5 @@ export const securityErrors = {
   wrong_pin: 'Wrong PIN.',
   pin_locked: 'Three wrong PINs. Outgoing money is locked for 30 minutes.',
   wrong_password: 'Wrong password.',
-  deletion_refused: 'The account was not deleted: it still has money to settle.',
+  deletion_refused: 'The account has just changed, so it was not deleted.',
 } as const;

@@ -3,7 +3,8 @@ export const securityErrors = {
   pin_not_set: 'Crie sua senha de 6 dígitos primeiro.',
   pin_already_set: 'Esta conta já tem uma senha de 6 dígitos.',
   wrong_pin: 'Senha incorreta.',
-  pin_locked: 'Três senhas incorretas. As saídas ficam bloqueadas por 30 minutos.',
+  pin_locked:
+    'Três senhas incorretas. Pagamentos e transferências ficam bloqueados por 30 minutos.',
   wrong_password: 'Senha incorreta.',
-  deletion_refused: 'A conta não foi excluída: ainda há valores pendentes.',
+  deletion_refused: 'A situação da conta mudou, e ela não foi excluída.',
 };
