@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../design-system';
+import { getNumberPadButtonLabel } from './form/getNumberPadButtonLabel';
 
 export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
@@ -20,11 +22,13 @@ export function FormField<Values extends FieldValues, Output>({
   onBlur,
   ...textFieldProps
 }: FormFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
       {...textFieldProps}
       ref={field.ref}
+      inputAccessoryViewButtonLabel={getNumberPadButtonLabel(textFieldProps, t)}
       value={field.value}
       onChangeText={text => field.onChange(formatText(text))}
       onBlur={event => {

@@ -10,8 +10,8 @@ import type { Photo } from '../../../services/device/types';
 import { ErrorBanner } from '../ErrorBanner';
 import { ScreenHeader } from '../ScreenHeader';
 import { CameraPermissionGate } from './CameraPermissionGate';
-import type { PhotoSubject } from './FramingGuide';
-import { PhotoFrame, Viewfinder } from './Viewfinder';
+import type { PhotoSubject } from './PhotoGuide';
+import { PhotoFrame, PhotoViewfinder } from './PhotoViewfinder';
 
 interface PhotoCaptureProps {
   subject: PhotoSubject;
@@ -55,7 +55,7 @@ export function PhotoCapture({
       >
         <ErrorBanner error={pickPhoto.error} />
         <CameraPermissionGate deniedMessage={t('camera.deniedMessage')}>
-          <Viewfinder subject={subject} capture={capture} />
+          <PhotoViewfinder subject={subject} capture={capture} />
         </CameraPermissionGate>
       </Screen>
     );

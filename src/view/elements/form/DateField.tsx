@@ -11,6 +11,7 @@ import { getLanguageOfLocale, LOCALE_BY_LANGUAGE } from '../../../shared/i18n/la
 import type { FormFieldProps } from '../FormField';
 import { formatDateInput, parseDateInput } from './fieldInput';
 import { createDateRule } from './fieldRules';
+import { getNumberPadButtonLabel } from './getNumberPadButtonLabel';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends Omit<
   FormFieldProps<Values, Output>,
@@ -57,6 +58,7 @@ export function DateField<Values extends FieldValues, Output>({
       <TextField
         {...textFieldProps}
         ref={field.ref}
+        inputAccessoryViewButtonLabel={getNumberPadButtonLabel(textFieldProps, t)}
         icon={Calendar}
         inputMode="numeric"
         placeholder={t('register.date.placeholder')}

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { MIN_PASSWORD_LENGTH } from '../../../../domain/password';
 import { FormField, type FormFieldProps } from '../FormField';
 
 export function PasswordField<Values extends FieldValues, Output>(
@@ -10,9 +11,13 @@ export function PasswordField<Values extends FieldValues, Output>(
   },
 ): ReactElement {
   const { t } = useTranslation();
+  const isNewPassword = fieldProps.autoComplete === 'new-password';
   return (
     <FormField
       icon={Lock}
+      hint={
+        isNewPassword ? t('security.password.hint', { minLength: MIN_PASSWORD_LENGTH }) : undefined
+      }
       secureToggle={{ showLabel: t('signIn.showPassword'), hideLabel: t('signIn.hidePassword') }}
       autoCapitalize="none"
       autoCorrect={false}

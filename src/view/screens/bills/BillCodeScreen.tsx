@@ -50,6 +50,7 @@ export function BillCodeScreen(): ReactElement {
           hint={progress.digitCount > 0 ? t('bills.lineProgress', progress) : t('bills.lineHint')}
           trailing={<PasteButton onPaste={text => submitText(formatBillLine(text))} />}
           inputMode="numeric"
+          inputAccessoryViewButtonLabel={t('common.continue')}
           multiline
           numberOfLines={4}
           textAlignVertical="top"

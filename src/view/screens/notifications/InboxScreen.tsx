@@ -75,7 +75,6 @@ export function InboxScreen(): ReactElement {
       renderItem={item => (
         <NotificationRow notification={item} onPress={() => openNotification(item)} />
       )}
-      getDayCaption={() => undefined}
     />
   );
 }

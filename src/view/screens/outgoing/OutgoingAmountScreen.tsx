@@ -2,21 +2,17 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { Column, ListCard, Note, Screen } from '../../../design-system';
+import { ListCard, Note, Screen } from '../../../design-system';
 import type { OutgoingDraft } from '../../../hooks/outgoing/outgoingPayment';
 import { useBalanceCheck } from '../../../hooks/outgoing/useBalanceCheck';
 import { useOutgoingDetails } from '../../../hooks/outgoing/useOutgoingDetails';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { AmountArea } from '../../elements/AmountArea';
 import { AmountDisplay } from '../../elements/AmountDisplay';
 import { AmountKeypad } from '../../elements/AmountKeypad';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { RecipientRow } from '../../elements/RecipientRow';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-
-const AmountArea = styled(Column)`
-  flex-grow: 1;
-`;
 
 export function OutgoingAmountScreen({
   route,

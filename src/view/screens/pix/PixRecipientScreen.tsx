@@ -65,7 +65,6 @@ export function PixRecipientScreen(): ReactElement {
           placeholder={t('pix.keyPlaceholder')}
           hint={t('pix.keyHint')}
           trailing={<PasteButton onPaste={field.submitText} />}
-          autoFocus
           inputMode="email"
           autoCapitalize="none"
         />

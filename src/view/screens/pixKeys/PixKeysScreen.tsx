@@ -10,25 +10,22 @@ import {
 } from '../../../design-system';
 import { usePixKeys } from '../../../hooks/pix/usePixKeys';
 import { OfflineBanner } from '../../elements/OfflineBanner';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { NewPixKeyOptions } from './NewPixKeyOptions';
 import { PixKeyRow } from './PixKeyRow';
 
 export function PixKeysScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: keyList, dataUpdatedAt, error, refetch } = usePixKeys();
+  const query = usePixKeys();
+  const keyList = query.data;
   const header = <ScreenHeader title={t('pixKeys.title')} />;
 
   if (!keyList) {
     return (
-      <Screen width="form" header={header} isCentered={error !== null}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <ListSkeleton label={t('common.loading')} rowCount={4} />
-        )}
-      </Screen>
+      <PlaceholderScreen header={header} query={query}>
+        <ListSkeleton label={t('common.loading')} rowCount={4} />
+      </PlaceholderScreen>
     );
   }
 
@@ -36,9 +33,9 @@ export function PixKeysScreen(): ReactElement {
   return (
     <Screen
       width="form"
-      banner={<OfflineBanner updatedAt={dataUpdatedAt} />}
+      banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
       header={header}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
       {pixKeys.length === 0 ? (
         <PageTitle title={t('pixKeys.emptyTitle')} description={t('pixKeys.emptyMessage')} />

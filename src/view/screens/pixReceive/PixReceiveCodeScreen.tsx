@@ -11,6 +11,7 @@ import {
   CopyField,
   Row,
   Screen,
+  showToast,
   Text,
 } from '../../../design-system';
 import { useAwaitPixPayment } from '../../../hooks/pix/useAwaitPixPayment';
@@ -46,7 +47,9 @@ export function PixReceiveCodeScreen({
             label={t('pixReceive.share')}
             icon={Share2}
             // The payer pastes the whole message into a bank app, so it holds only the code.
-            onPress={() => sharing.shareText(pixCode)}
+            onPress={() =>
+              sharing.shareText(pixCode).catch(() => showToast(t('pixReceive.shareFailed')))
+            }
           />
           <BackToHomeButton />
         </>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSkeleton, ListSkeleton, Screen } from '../../../design-system';
+import { CardSkeleton, ListSkeleton } from '../../../design-system';
 import { usePixKeys } from '../../../hooks/pix/usePixKeys';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { MissingKeyView } from './MissingKeyView';
 import { ReceiveAmountView } from './ReceiveAmountView';
@@ -11,21 +11,16 @@ const KEYPAD_SKELETON_HEIGHT = 360;
 
 export function PixReceiveScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: keyList, error, refetch } = usePixKeys();
+  const query = usePixKeys();
+  const keyList = query.data;
   const header = <ScreenHeader title={t('pixReceive.title')} />;
 
   if (!keyList) {
     return (
-      <Screen width="form" header={header} isCentered={error !== null}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <>
-            <ListSkeleton label={t('common.loading')} rowCount={1} />
-            <CardSkeleton label={t('common.loading')} height={KEYPAD_SKELETON_HEIGHT} />
-          </>
-        )}
-      </Screen>
+      <PlaceholderScreen header={header} query={query}>
+        <ListSkeleton label={t('common.loading')} rowCount={1} />
+        <CardSkeleton label={t('common.loading')} height={KEYPAD_SKELETON_HEIGHT} />
+      </PlaceholderScreen>
     );
   }
 

@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { Column, ListCard, ListRow, OptionSheet, Screen } from '../../../design-system';
+import { ListCard, ListRow, OptionSheet, Screen } from '../../../design-system';
 import { useCreatePixCode } from '../../../hooks/pix/useCreatePixCode';
 import type { AccountPixKey } from '../../../services/api/schema.generated';
 import { formatPixKey } from '../../../shared/formatting/identifiers';
 import { getErrorMessage } from '../../../shared/i18n/getErrorMessage';
+import { AmountArea } from '../../elements/AmountArea';
 import { AmountDisplay } from '../../elements/AmountDisplay';
 import { AmountKeypad } from '../../elements/AmountKeypad';
 import { OnlineButton } from '../../elements/OnlineButton';
-
-const AmountArea = styled(Column)`
-  flex-grow: 1;
-`;
 
 interface KeySelectorProps {
   pixKeys: AccountPixKey[];

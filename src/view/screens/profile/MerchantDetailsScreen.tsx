@@ -5,6 +5,7 @@ import { Card, DetailRow, Note, Screen, SectionLabel } from '../../../design-sys
 import { useMerchant } from '../../../hooks/session/useMerchant';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Address } from '../../../services/api/schema.generated';
+import { formatPostalCodeInput } from '../../elements/form/fieldInput';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 
 function AddressCard({ address }: { address: Address }): ReactElement {
@@ -20,7 +21,7 @@ function AddressCard({ address }: { address: Address }): ReactElement {
       <DetailRow label={t('profile.details.city')} value={`${city}, ${state}`} />
       <DetailRow
         label={t('profile.details.postalCode')}
-        value={postalCode.replace(/^\d{5}/, '$&-')}
+        value={formatPostalCodeInput(postalCode)}
       />
     </Card>
   );

@@ -11,7 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useResultVibration } from '../../../hooks/useResultVibration';
 import { BackToHomeButton } from '../../elements/BackToHomeButton';
 import { OfflineBanner } from '../../elements/OfflineBanner';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ReceiptCard } from '../../elements/ReceiptCard';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { ShareReceiptButton } from '../../elements/ShareReceiptButton';
@@ -31,7 +31,8 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
   const { t } = useTranslation();
   const formatters = useFormatters();
   const merchant = useMerchant();
-  const { data: movement, dataUpdatedAt, error, refetch } = useMovement(movementId);
+  const query = useMovement(movementId);
+  const movement = query.data;
   const cardRef = useRef<View>(null);
   const receipt = movement && buildMovementReceipt(movement, merchant, t, formatters);
   const header = <ScreenHeader title={t('receipt.title')} />;
@@ -39,13 +40,9 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
 
   if (!movement || !receipt) {
     return (
-      <Screen width="form" header={header} isCentered={error !== null}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
-        )}
-      </Screen>
+      <PlaceholderScreen header={header} query={query}>
+        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+      </PlaceholderScreen>
     );
   }
 
@@ -53,7 +50,7 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
   return (
     <Screen
       width="form"
-      banner={<OfflineBanner updatedAt={dataUpdatedAt} />}
+      banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
       header={isNewPayment ? undefined : header}
       footer={
         <>

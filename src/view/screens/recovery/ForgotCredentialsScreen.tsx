@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Spinner } from '../../../design-system';
+import { ListSkeleton } from '../../../design-system';
 import { useOwnRecovery } from '../../../hooks/recovery/useOwnRecovery';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { NewCredentialsView } from './NewCredentialsView';
 import { RecoveryProgressView } from './RecoveryProgressView';
@@ -11,17 +11,14 @@ import { RecoveryRequestView } from './RecoveryRequestView';
 /** "Forgot password" and "Forgot PIN". The status of this phone's request selects the view. */
 export function ForgotCredentialsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: recovery, error, refetch } = useOwnRecovery();
+  const query = useOwnRecovery();
+  const recovery = query.data;
 
   if (recovery === undefined) {
     return (
-      <Screen isCentered width="form" header={<ScreenHeader title={t('recovery.title')} />}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <Spinner label={t('common.loading')} />
-        )}
-      </Screen>
+      <PlaceholderScreen header={<ScreenHeader title={t('recovery.title')} />} query={query}>
+        <ListSkeleton label={t('common.loading')} rowCount={3} />
+      </PlaceholderScreen>
     );
   }
   if (recovery === null) {

@@ -52,7 +52,6 @@ export function NewCredentialsView(): ReactElement {
           control={control}
           name="password"
           label={t('recovery.approved.password')}
-          hint={t('register.contact.passwordHint')}
           autoComplete="new-password"
           returnKeyType="done"
           onSubmitEditing={() => submitPassword()}

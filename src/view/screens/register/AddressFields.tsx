@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { normalizeStateCode } from '../../../../domain/address';
 import { Card, Column, Row } from '../../../design-system';
@@ -33,7 +34,9 @@ export function AddressFields({ form, onSubmit }: SectionFieldsProps): ReactElem
         control={control}
         name="address.street"
         label={t('register.address.street')}
-        autoComplete="address-line1"
+        // On Android, React Native maps `address-line1` to the state and `address-line2` to the city.
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
         autoCapitalize="words"
         {...getNextFieldProps(() => setFocus('address.number'))}
       />
@@ -53,7 +56,7 @@ export function AddressFields({ form, onSubmit }: SectionFieldsProps): ReactElem
             name="address.complement"
             label={t('register.address.complement')}
             placeholder={t('register.address.optional')}
-            autoComplete="address-line2"
+            textContentType="streetAddressLine2"
             {...getNextFieldProps(() => setFocus('address.district'))}
           />
         </Column>
@@ -72,6 +75,7 @@ export function AddressFields({ form, onSubmit }: SectionFieldsProps): ReactElem
             control={control}
             name="address.city"
             label={t('register.address.city')}
+            autoComplete={Platform.select({ android: 'postal-address-locality' })}
             textContentType="addressCity"
             autoCapitalize="words"
             {...getNextFieldProps(() => setFocus('address.state'))}

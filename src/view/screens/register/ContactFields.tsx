@@ -33,7 +33,6 @@ export function ContactFields({ form, onSubmit }: SectionFieldsProps): ReactElem
           control={control}
           name="password"
           label={t('signIn.password')}
-          hint={t('register.contact.passwordHint')}
           autoComplete="new-password"
           {...lastFieldProps}
         />

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MIN_PASSWORD_LENGTH } from '../../../../domain/password';
-import { Button, Card, Note, Screen, showToast } from '../../../design-system';
+import { Card, Note, Screen, showToast } from '../../../design-system';
 import { useChangePassword } from '../../../hooks/security/useChangePassword';
-import { hasErrorCode } from '../../../services/api/ApiError';
 import { ErrorBanner } from '../../elements/ErrorBanner';
+import { ForgotPasswordButton } from '../../elements/ForgotPasswordButton';
 import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { PasswordField } from '../../elements/form/PasswordField';
+import { useWrongPasswordError } from '../../elements/form/useWrongPasswordError';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { createPasswordChangeSchema } from './passwordChangeSchema';
@@ -27,14 +27,7 @@ export function ChangePasswordScreen(): ReactElement {
     navigation.navigate('Profile', undefined, { pop: true });
   });
   const submitForm = handleSubmit(request => changePassword.run(request));
-  const { error, isPending } = changePassword;
-  const isPasswordWrong = hasErrorCode(error, 'wrong_password');
-
-  useEffect(() => {
-    if (hasErrorCode(error, 'wrong_password')) {
-      setError('currentPassword', { message: t('errors.wrong_password') }, { shouldFocus: true });
-    }
-  }, [error, setError, t]);
+  const otherError = useWrongPasswordError(changePassword.error, setError, 'currentPassword');
 
   return (
     <Screen
@@ -43,12 +36,12 @@ export function ChangePasswordScreen(): ReactElement {
       footer={
         <OnlineButton
           label={t('security.password.submit')}
-          isLoading={isPending}
+          isLoading={changePassword.isPending}
           onPress={submitForm}
         />
       }
     >
-      {!isPasswordWrong && <ErrorBanner error={error} />}
+      <ErrorBanner error={otherError} />
       <Card gap="lg">
         <PasswordField
           control={control}
@@ -61,18 +54,13 @@ export function ChangePasswordScreen(): ReactElement {
           control={control}
           name="newPassword"
           label={t('security.password.new')}
-          hint={t('security.password.hint', { minLength: MIN_PASSWORD_LENGTH })}
           autoComplete="new-password"
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
       </Card>
       <Note icon={Smartphone}>{t('security.password.signOutNote')}</Note>
-      <Button
-        label={t('signIn.forgotPassword')}
-        variant="text"
-        onPress={() => navigation.navigate('ForgotCredentials')}
-      />
+      <ForgotPasswordButton />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { toTedDraft } from '../../../hooks/ted/toTedDraft';
 import { useBanks } from '../../../hooks/ted/useBanks';
 import { DiscardPrompt } from '../../elements/DiscardPrompt';
 import { OnlineButton } from '../../elements/OnlineButton';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { AccountFields, HolderFields } from './TedFields';
 import { createTedSchema } from './tedSchema';
@@ -27,7 +27,8 @@ const EMPTY_BANK_ACCOUNT: BankAccount = {
 
 export function TedRecipientScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: banks, error, refetch } = useBanks();
+  const query = useBanks();
+  const banks = query.data;
   const startOutgoingFlow = useStartOutgoingFlow();
   const form = useForm({
     mode: 'onTouched',
@@ -39,13 +40,9 @@ export function TedRecipientScreen(): ReactElement {
 
   if (!banks) {
     return (
-      <Screen width="form" header={header} isCentered={error !== null}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
-        )}
-      </Screen>
+      <PlaceholderScreen header={header} query={query}>
+        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+      </PlaceholderScreen>
     );
   }
 

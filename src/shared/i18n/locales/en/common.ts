@@ -8,6 +8,7 @@ export const common = {
   deleteDigit: 'Delete',
   loadFailed: "We couldn't load this",
   loading: 'Loading',
+  nextField: 'Next',
   offline: 'Offline',
   offlineReason: 'Connect to the internet to continue.',
   paste: 'Paste',

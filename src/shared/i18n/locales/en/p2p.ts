@@ -1,6 +1,6 @@
 export const p2p = {
   title: 'Tilim account',
-  subtitle: 'Arrives at once, any day',
+  subtitle: 'Arrives instantly, any day',
   heading: 'Who are you paying?',
   phoneOrTaxId: 'Phone, CPF or CNPJ',
   searchHint: 'The whole number, with the area code for a phone',

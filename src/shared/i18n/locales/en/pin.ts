@@ -6,14 +6,14 @@ export const pin = {
   wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
   forgot: 'Forgot PIN',
   mismatch: "The PINs don't match. Start again.",
-  privacyNote: 'Tilim never asks for it by phone or message.',
+  privacyNote: 'Tilim never asks for your PIN by message.',
   create: {
     title: 'Create your PIN',
     description: 'Choose 6 digits. They approve every payment that leaves your account.',
   },
   confirm: {
     title: 'Confirm your PIN',
-    description: 'Enter the same 6 digits once more, to be sure that they are right.',
+    description: 'Enter the same 6 digits again, so we know you typed them correctly.',
   },
   locked: {
     title: 'PIN locked',

@@ -13,7 +13,7 @@ export const pixKeys = {
   descriptions: {
     phone: 'Confirmed by text message',
     email: 'Confirmed with a code',
-    random: 'Keeps your contacts private',
+    random: 'Hides your phone and e-mail',
   },
   createTitles: {
     taxId: 'Use your {{taxType}} as a key?',

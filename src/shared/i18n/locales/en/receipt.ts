@@ -21,7 +21,7 @@ export const receipt = {
   returnedToPayer: 'Returned to the payer',
   returnReceived: 'Pix returned to you',
   returnPix: 'Return Pix',
-  viewReturn: 'See the return',
+  viewReturn: 'View return',
   cancelTed: {
     action: 'Cancel TED',
     title: 'Cancel this TED?',

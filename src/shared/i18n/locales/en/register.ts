@@ -14,7 +14,7 @@ export const register = {
     title: 'Leave without saving?',
     message: 'What you typed will be lost.',
     confirm: 'Leave',
-    cancel: 'Keep filling in',
+    cancel: 'Keep editing',
   },
   identity: {
     edit: 'Edit identification',
@@ -40,7 +40,6 @@ export const register = {
     heading: 'How do we reach you?',
     description: "You'll sign in with this e-mail.",
     phone: 'Mobile number',
-    passwordHint: 'At least 8 characters.',
   },
   address: {
     edit: 'Edit address',

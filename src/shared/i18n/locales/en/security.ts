@@ -2,9 +2,9 @@ export const security = {
   title: 'Security',
   pin: {
     title: 'Change PIN',
-    heading: "First, confirm that it's you",
+    heading: "First, confirm it's you",
     description: 'Enter your current PIN, then choose the 6 new digits.',
-    currentPin: 'The one that you use today',
+    currentPin: 'The one you use now',
     changed: 'PIN changed',
   },
   password: {

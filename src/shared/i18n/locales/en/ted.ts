@@ -31,7 +31,7 @@ export const ted = {
     'Banks are closed now. The amount stays reserved, and you can cancel until then.',
   discard: {
     title: 'Discard this TED?',
-    message: 'You would have to type the account details again.',
+    message: "You'll have to type the account details again.",
     confirm: 'Discard',
     cancel: 'Keep typing',
   },

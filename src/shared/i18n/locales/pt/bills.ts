@@ -13,7 +13,7 @@ export const bills: Translation<typeof en.bills> = {
   scan: {
     title: 'Ler código de barras',
     description: 'Com a câmera do celular',
-    hint: 'Deite o celular e encaixe todo o código de barras na moldura.',
+    hint: 'Vire o celular de lado e encaixe o código de barras inteiro na moldura.',
     permissionMessage:
       'O Tilim usa a câmera para ler o código de barras. Você também pode digitar os números da conta.',
     manualEntry: 'Digitar o código',

@@ -6,7 +6,7 @@ export const camera: Translation<typeof en.camera> = {
   deniedMessage: 'Permita o uso da câmera ou escolha uma foto da galeria.',
   allow: 'Permitir câmera',
   openSettings: 'Abrir ajustes',
-  failedTitle: 'A câmera não funcionou',
+  failedTitle: 'Não foi possível usar a câmera',
   failedMessage: 'Tente de novo ou escolha uma foto da galeria.',
   takePhoto: 'Tirar foto',
   pickPhoto: 'Escolher da galeria',
@@ -17,7 +17,7 @@ export const camera: Translation<typeof en.camera> = {
   subjects: {
     id_front: {
       title: 'Frente do documento',
-      hint: 'Encaixe o lado da sua foto na moldura.',
+      hint: 'Encaixe na moldura o lado com a foto.',
     },
     id_back: {
       title: 'Verso do documento',
@@ -29,7 +29,7 @@ export const camera: Translation<typeof en.camera> = {
     },
     selfie_with_id: {
       title: 'Selfie com documento',
-      hint: 'Mostre a foto do documento sob o queixo.',
+      hint: 'Segure o documento abaixo do rosto, com a foto à mostra.',
     },
   },
 };

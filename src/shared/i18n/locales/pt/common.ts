@@ -11,6 +11,7 @@ export const common: Translation<typeof en.common> = {
   deleteDigit: 'Apagar',
   loadFailed: 'Não foi possível carregar',
   loading: 'Carregando',
+  nextField: 'Próximo',
   offline: 'Sem conexão',
   offlineReason: 'Conecte-se à internet para continuar.',
   paste: 'Colar',

@@ -17,7 +17,7 @@ export const notifications: Translation<typeof en.notifications> = {
   },
   empty: {
     title: 'Nenhuma notificação ainda',
-    message: 'Quando uma venda for paga ou um dinheiro chegar, você vê aqui.',
+    message: 'Avisamos aqui quando uma venda for paga ou cair dinheiro na conta.',
   },
   denied: {
     title: 'Avisos desativados',

@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const outgoing: Translation<typeof en.outgoing> = {
   amount: 'Valor a enviar',
   enterAmount: 'Digite um valor',
-  available: '{{amount}} disponível',
+  available: 'Disponível: {{amount}}',
   reviewSubtitle: 'Confira antes de enviar',
   reviewAmount: 'Você vai enviar',
   when: 'Quando',

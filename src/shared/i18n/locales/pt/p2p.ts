@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const p2p: Translation<typeof en.p2p> = {
   title: 'Conta Tilim',
-  subtitle: 'Cai na hora, todo dia',
+  subtitle: 'Cai na hora, todos os dias',
   heading: 'Para quem você vai transferir?',
   phoneOrTaxId: 'Celular, CPF ou CNPJ',
   searchHint: 'O número completo, com DDD se for celular',

@@ -14,6 +14,6 @@ export const paymentStatus: Translation<typeof en.paymentStatus> = {
       'Ainda não conseguimos confirmar este pagamento. Não faça outro: vamos verificar quando a conexão voltar.',
     notFound:
       'Este pagamento ainda não chegou até nós. Você pode enviar de novo, sem risco de duplicar, ou cancelar.',
-    canceled: 'Nenhum valor foi movimentado, e este pagamento não pode mais acontecer.',
+    canceled: 'Este pagamento não será processado. Nenhum valor foi movimentado.',
   },
 };

@@ -21,7 +21,7 @@ export const pin: Translation<typeof en.pin> = {
   locked: {
     title: 'Senha bloqueada',
     message:
-      'Após três senhas incorretas, as saídas ficam bloqueadas por 30 minutos. Você ainda pode vender.',
+      'Após três erros, pagamentos e transferências ficam bloqueados por 30 minutos. Você ainda pode vender.',
     retryIn: 'Tente de novo em',
     dismiss: 'Entendi',
   },

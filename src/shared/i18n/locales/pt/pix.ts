@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const pix: Translation<typeof en.pix> = {
   title: 'Pix',
   sendTitle: 'Enviar Pix',
-  subtitle: 'Chega em segundos, todo dia',
+  subtitle: 'Cai na hora, todos os dias',
   key: 'Chave Pix',
   keyOrCode: 'Chave Pix ou Pix Copia e Cola',
   keyPlaceholder: 'Para quem é o Pix?',
@@ -13,10 +13,10 @@ export const pix: Translation<typeof en.pix> = {
   qrCode: 'QR Code',
   receive: 'Receber',
   recents: 'Recentes',
-  recentsFailed: 'Os recentes não carregaram',
+  recentsFailed: 'Não foi possível carregar os recentes',
   confirmationNote: 'Você confere quem recebe antes de enviar.',
   chooseTitle: 'Escolha quem vai receber',
-  chooseMessage: 'Estes números são uma chave de CPF e também de celular.',
+  chooseMessage: 'Esse número está cadastrado como CPF e como celular.',
   keyTypes: {
     cpf: 'CPF',
     cnpj: 'CNPJ',

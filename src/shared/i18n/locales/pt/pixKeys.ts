@@ -16,7 +16,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   descriptions: {
     phone: 'Confirmado por SMS',
     email: 'Confirmado com um código',
-    random: 'Não revela seus contatos',
+    random: 'Sem expor celular ou e-mail',
   },
   createTitles: {
     taxId: 'Usar seu {{taxType}} como chave?',
@@ -41,7 +41,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   delete: {
     label: 'Excluir {{value}}',
     title: 'Excluir esta chave?',
-    message: 'Ninguém mais poderá pagar você com {{value}} nem com os QR Codes dessa chave.',
+    message: 'Você deixa de receber pela chave {{value}} e pelos QR Codes dela.',
     confirm: 'Excluir chave',
   },
 };

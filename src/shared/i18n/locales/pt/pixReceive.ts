@@ -14,6 +14,7 @@ export const pixReceive: Translation<typeof en.pixReceive> = {
   copy: 'Copiar código Pix',
   copied: 'Código Pix copiado',
   share: 'Enviar código',
+  shareFailed: 'Não foi possível enviar. Copie o código.',
   missingKey: {
     title: 'Crie uma chave para receber',
     message: 'A chave aleatória fica pronta na hora e não revela seu celular nem seu e-mail.',

@@ -36,7 +36,7 @@ export const recovery: Translation<typeof en.recovery> = {
   approved: {
     title: 'Recuperação aprovada',
     heading: 'Crie a senha de acesso',
-    description: 'Em seguida vem a de 6 dígitos. Os outros aparelhos serão desconectados.',
+    description: 'Depois, você cria a de 6 dígitos. Os outros aparelhos serão desconectados.',
     password: 'Nova senha de acesso',
   },
   alert: {
@@ -47,7 +47,7 @@ export const recovery: Translation<typeof en.recovery> = {
     description:
       'Se o pedido for aprovado, o outro aparelho cria novas senhas e este é desconectado.',
     unknownDevice: 'Aparelho desconhecido',
-    cancel: 'Não fui eu: cancelar',
+    cancel: 'Não fui eu, cancelar',
     note: 'Se foi você, não precisa fazer nada aqui.',
     canceled: 'Pedido cancelado',
     emptyTitle: 'Nenhum pedido em aberto',

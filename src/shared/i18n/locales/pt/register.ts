@@ -43,7 +43,6 @@ export const register: Translation<typeof en.register> = {
     heading: 'Qual é o seu contato?',
     description: 'Você vai entrar no app com este e-mail.',
     phone: 'Celular',
-    passwordHint: 'Pelo menos 8 caracteres.',
   },
   address: {
     edit: 'Editar endereço',

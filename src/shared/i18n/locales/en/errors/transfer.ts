@@ -35,7 +35,7 @@ export const transferErrors = {
   bill_wrong_block_4_check_digit:
     "The check digit of the fourth block doesn't match. Check that block.",
   bill_wrong_general_check_digit:
-    "The general check digit doesn't match. Check the whole code, above all its end.",
+    "The general check digit doesn't match. Check the code, especially the end.",
   bill_not_found: "This bill isn't registered. Check with whoever issued it.",
   bill_expired: 'This bill can no longer be paid. Ask for a new one.',
 } as const;

@@ -17,7 +17,7 @@ const OUTLINES: Record<PhotoSubject, string> = {
 // Extends past the view box, so that it covers a viewfinder of any aspect ratio.
 const SCRIM = 'M-500-500h1100v1100h-1100z';
 
-export function FramingGuide({ subject }: { subject: PhotoSubject }): ReactElement {
+export function PhotoGuide({ subject }: { subject: PhotoSubject }): ReactElement {
   const outline = OUTLINES[subject];
   return (
     <BackgroundLayer>

@@ -41,7 +41,7 @@ const Corner = styled.View`
   border-top-left-radius: ${RADIUS.card}px;
 `;
 
-export function FramingGuide({ format }: Pick<ScannerViewProps, 'format'>): ReactElement {
+export function ScannerGuide({ format }: Pick<ScannerViewProps, 'format'>): ReactElement {
   return (
     <Frame style={FRAME_SIZES[format]}>
       {format === 'itf' && <AlignmentLine />}

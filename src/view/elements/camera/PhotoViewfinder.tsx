@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 import { BRAND_COLORS, Button, Column, ErrorState, RADIUS, Text } from '../../../design-system';
 import type { PhotoCaptureState } from '../../../hooks/camera/usePhotoCapture';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
-import { FramingGuide, type PhotoSubject } from './FramingGuide';
+import { PhotoGuide, type PhotoSubject } from './PhotoGuide';
 
 export const PhotoFrame = styled.View`
   flex: 1;
@@ -17,15 +17,15 @@ export const PhotoFrame = styled.View`
   background-color: ${BRAND_COLORS.ink};
 `;
 
-interface ViewfinderProps {
+interface PhotoViewfinderProps {
   subject: PhotoSubject;
   capture: PhotoCaptureState;
 }
 
-export function Viewfinder({
+export function PhotoViewfinder({
   subject,
   capture: { cameraRef, takePhoto },
-}: ViewfinderProps): ReactElement {
+}: PhotoViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const { camera } = useDeviceServices();
   const isFocused = useIsFocused();
@@ -58,7 +58,7 @@ export function Viewfinder({
           onError={setCameraError}
           style={StyleSheet.absoluteFill}
         />
-        <FramingGuide subject={subject} />
+        <PhotoGuide subject={subject} />
       </PhotoFrame>
       <Text variant="bodyLarge" align="center">
         {t(`camera.subjects.${subject}.hint`)}
