@@ -4,7 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { Banner, BRAND_COLORS, ErrorState, RADIUS, SPACING, Text } from '../../../design-system';
+import {
+  Banner,
+  BRAND_COLORS,
+  ErrorState,
+  getColor,
+  RADIUS,
+  SPACING,
+  Text,
+} from '../../../design-system';
 import type { Lookup } from '../../../hooks/outgoing/useLookup';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -22,11 +30,14 @@ const Viewport = styled.View`
   overflow: hidden;
 `;
 
+// A banner's fill is translucent, and would be unreadable over the camera image.
 const StatusSlot = styled.View`
   position: absolute;
   right: ${SPACING.md}px;
   bottom: ${SPACING.md}px;
   left: ${SPACING.md}px;
+  border-radius: ${RADIUS.tile}px;
+  background-color: ${getColor('card')};
 `;
 
 export interface ScannerViewfinderProps {

@@ -31,7 +31,8 @@ export function AccountScreen(): ReactElement {
   const pages = statementQuery.data?.pages;
   const isEmpty = pages?.[0]?.items.length === 0;
   const isStatement = filter.view === 'statement';
-  const isAccountUnused = isEmpty && isStatement && !isFilterActive(filter);
+  const hasNothingToFilter =
+    (isEmpty || statementQuery.isLoadingError) && isStatement && !isFilterActive(filter);
   const ItemRow = isStatement ? MovementRow : TransferRow;
 
   function formatClosingBalance(date: IsoDate): string | undefined {
@@ -58,7 +59,7 @@ export function AccountScreen(): ReactElement {
       summary={
         <>
           <AccountSummary query={accountQuery} />
-          {!isAccountUnused && <StatementControls filter={filter} onChange={setFilter} />}
+          {!hasNothingToFilter && <StatementControls filter={filter} onChange={setFilter} />}
         </>
       }
       emptyState={<EmptyStatement filter={filter} onChange={setFilter} />}

@@ -36,7 +36,7 @@ function InstantKeySheet({ type, onClose }: InstantKeySheetProps): ReactElement 
       isOpen
       onClose={onClose}
       title={t(`pixKeys.createTitles.${type}`, { taxType })}
-      message={t('pixKeys.visibilityNote')}
+      message={t(`pixKeys.visibilityNote.${taxType}`)}
       confirmLabel={t('pixKeys.create')}
       cancelLabel={t('common.cancel')}
       isLoading={keyCreation.isPending}

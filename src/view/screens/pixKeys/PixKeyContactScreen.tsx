@@ -62,7 +62,7 @@ export function PixKeyContactScreen({
           control={control}
           name="value"
           label={t(`pix.keyTypes.${type}`)}
-          hint={t('pixKeys.visibilityNote')}
+          hint={t(`pixKeys.visibilityNote.${merchant.taxType}`)}
           returnKeyType="send"
           onSubmitEditing={() => submitForm()}
         />

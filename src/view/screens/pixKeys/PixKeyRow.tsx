@@ -4,7 +4,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Banner, ConfirmSheet, IconButton, ListRow, Row, SPACING } from '../../../design-system';
+import {
+  Banner,
+  ConfirmSheet,
+  DetailRow,
+  IconButton,
+  ListRow,
+  Row,
+  SPACING,
+} from '../../../design-system';
 import { useDeletePixKey } from '../../../hooks/pix/usePixKeys';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -45,13 +53,14 @@ function DeleteKeyButton({ pixKey }: PixKeyProps): ReactElement {
         isOpen={isConfirming}
         onClose={closeSheet}
         title={t('pixKeys.delete.title')}
-        message={t('pixKeys.delete.message', { value })}
+        message={t('pixKeys.delete.message')}
         confirmLabel={t('pixKeys.delete.confirm')}
         cancelLabel={t('common.cancel')}
         isDestructive
         isLoading={keyDeletion.isPending}
         onConfirm={() => keyDeletion.mutate(pixKey.id)}
       >
+        <DetailRow label={t(`pix.keyTypes.${pixKey.type}`)} value={value} />
         <ErrorBanner error={keyDeletion.error} />
       </ConfirmSheet>
     </>

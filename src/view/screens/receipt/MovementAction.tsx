@@ -10,16 +10,8 @@ import type { Movement } from '../../../services/api/schema.generated';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { CancelTedButton } from './CancelTedButton';
 
-interface MovementActionProps {
-  movement: Movement;
-  isNewPayment: boolean;
-}
-
 /** What can be done with a movement besides sharing it. There is at most one such action. */
-export function MovementAction({
-  movement,
-  isNewPayment,
-}: MovementActionProps): ReactElement | null {
+export function MovementAction({ movement }: { movement: Movement }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sendAgain = useSendAgain();
@@ -27,9 +19,6 @@ export function MovementAction({
 
   if (getMovementState(movement) === 'scheduled') {
     return <CancelTedButton movement={movement} />;
-  }
-  if (isNewPayment) {
-    return null;
   }
   if (movement.returnMovementId) {
     const pushReceipt = StackActions.push('MovementReceipt', {

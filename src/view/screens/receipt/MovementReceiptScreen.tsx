@@ -16,6 +16,7 @@ import { ReceiptCard } from '../../elements/ReceiptCard';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { ShareReceiptButton } from '../../elements/ShareReceiptButton';
 import { buildMovementReceipt } from './buildMovementReceipt';
+import { CancelTedButton } from './CancelTedButton';
 import { MovementAction } from './MovementAction';
 
 const SKELETON_HEIGHT = 440;
@@ -59,8 +60,7 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
             cardRef={cardRef}
             variant={state === 'completed' ? 'primary' : 'outline'}
           />
-          <MovementAction movement={movement} isNewPayment={isNewPayment} />
-          {isNewPayment && <BackToHomeButton />}
+          {isNewPayment ? <BackToHomeButton /> : <MovementAction movement={movement} />}
         </>
       }
     >
@@ -68,6 +68,7 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
         <Banner tone="accent" icon={Wallet} title={t(`receipt.notes.${state}`)} />
       )}
       <ReceiptCard ref={cardRef} receipt={receipt} />
+      {isNewPayment && state === 'scheduled' && <CancelTedButton movement={movement} />}
     </Screen>
   );
 }

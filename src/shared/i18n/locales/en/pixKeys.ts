@@ -11,15 +11,18 @@ export const pixKeys = {
   add: 'Add a key',
   newKey: 'New Pix key',
   descriptions: {
-    phone: 'Confirmed by text message',
-    email: 'Confirmed with a code',
-    random: 'Hides your phone and e-mail',
+    phone: "We'll text you a code",
+    email: "We'll send you a code",
+    random: 'Hides your contact details',
   },
   createTitles: {
     taxId: 'Use your {{taxType}} as a key?',
     random: 'Create a random key?',
   },
-  visibilityNote: 'Anyone who has the key sees your name, and your CNPJ or part of your CPF.',
+  visibilityNote: {
+    CPF: 'Anyone who has the key sees your name and part of your CPF.',
+    CNPJ: 'Anyone who has the key sees your legal name and CNPJ.',
+  },
   create: 'Create key',
   created: 'Key created',
   contactHeadings: {
@@ -38,7 +41,7 @@ export const pixKeys = {
   delete: {
     label: 'Delete {{value}}',
     title: 'Delete this key?',
-    message: 'Nobody will be able to pay you with {{value}} or with its QR codes.',
+    message: 'Nobody will be able to pay you with this key or its QR codes.',
     confirm: 'Delete key',
   },
 } as const;

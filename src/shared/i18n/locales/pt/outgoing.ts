@@ -10,7 +10,7 @@ export const outgoing: Translation<typeof en.outgoing> = {
   when: 'Quando',
   now: 'Agora',
   description: 'Mensagem (opcional)',
-  descriptionPlaceholder: 'Referente a quê?',
+  descriptionPlaceholder: 'Ex.: aluguel',
   confirm: 'Confirmar',
   summary: '{{amount}} para {{name}}',
   scanner: {

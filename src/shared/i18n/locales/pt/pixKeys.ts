@@ -2,7 +2,7 @@ import type { Translation } from '../../Translation';
 import type * as en from '../en';
 
 export const pixKeys: Translation<typeof en.pixKeys> = {
-  title: 'Minhas chaves',
+  title: 'Chaves Pix',
   emptyTitle: 'Crie sua primeira chave',
   emptyMessage: 'Com uma chave Pix, você recebe de qualquer banco.',
   registered: 'Suas chaves',
@@ -14,15 +14,18 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   add: 'Cadastrar chave',
   newKey: 'Nova chave Pix',
   descriptions: {
-    phone: 'Confirmado por SMS',
-    email: 'Confirmado com um código',
-    random: 'Sem expor celular ou e-mail',
+    phone: 'Você recebe um código por SMS',
+    email: 'Você recebe um código por e-mail',
+    random: 'Não mostra dados de contato',
   },
   createTitles: {
     taxId: 'Usar seu {{taxType}} como chave?',
     random: 'Criar uma chave aleatória?',
   },
-  visibilityNote: 'Quem tiver a chave vê seu nome e seu CNPJ ou parte do seu CPF.',
+  visibilityNote: {
+    CPF: 'Quem tiver a chave vê seu nome e parte do CPF.',
+    CNPJ: 'Quem tiver a chave vê sua razão social e seu CNPJ.',
+  },
   create: 'Criar chave',
   created: 'Chave criada',
   contactHeadings: {
@@ -41,7 +44,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   delete: {
     label: 'Excluir {{value}}',
     title: 'Excluir esta chave?',
-    message: 'Você deixa de receber pela chave {{value}} e pelos QR Codes dela.',
+    message: 'Você deixa de receber por esta chave e pelos QR Codes dela.',
     confirm: 'Excluir chave',
   },
 };
