@@ -1,6 +1,6 @@
+import { pressButton } from '../flows/controls';
 import { confirmPayment } from '../flows/outgoing';
 import { openPixAction } from '../flows/pix';
-import { pressButton } from '../flows/registration';
 import { openTransfer, searchP2pRecipient } from '../flows/transfers';
 import { test } from '../support/fixtures';
 

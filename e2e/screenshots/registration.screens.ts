@@ -1,10 +1,9 @@
 import { approveApplication, blockMerchant, rejectApplication } from '../flows/backOffice';
-import { pressButton } from '../flows/controls';
+import { fillFields, pressButton } from '../flows/controls';
 import {
   buildApplicant,
   fillAddress,
   fillContact,
-  fillFields,
   fillIdentity,
   openCamera,
   openRegistration,
