@@ -25,6 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen
       width="form"
+      isCentered={query.isLoadingError}
       header={<ScreenHeader title={t('deletion.title')} />}
       banner={<StaleDataBanner refresh={refresh} />}
       onRefresh={refresh.refetchQueries}

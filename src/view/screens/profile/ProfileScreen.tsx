@@ -30,7 +30,9 @@ function MerchantCard(): ReactElement {
       <Row gap="lg">
         <Avatar name={displayName} isLarge />
         <Column flex gap="xxs">
-          <Text variant="heading">{displayName}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {displayName}
+          </Text>
           <Text color="textSecondary" numberOfLines={1}>
             {email}
           </Text>
@@ -68,11 +70,11 @@ function SignOutButton(): ReactElement {
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
+    <Column paddingY="sm">
       <Button
         label={t('profile.signOut')}
         icon={LogOut}
-        variant="danger"
+        variant="outline"
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
@@ -85,7 +87,7 @@ function SignOutButton(): ReactElement {
         onConfirm={signOut}
         isDestructive
       />
-    </>
+    </Column>
   );
 }
 
@@ -101,7 +103,7 @@ export function ProfileScreen(): ReactElement {
       <SignOutButton />
       <Button
         label={t('deletion.title')}
-        variant="text"
+        variant="danger"
         onPress={() => navigation.navigate('DeleteAccount')}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useMerchant } from '../../../hooks/session/useMerchant';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getApplicationValues, SECTIONS } from './applicationSchema';
 
-const SECTION_ICONS = { identity: User, contact: Mail, address: MapPin };
+const SECTION_ICONS = { identity: User, contact: Smartphone, address: MapPin };
 
 /** One row for each section of the application. A row opens its section for editing. */
 export function ApplicationSummary(): ReactElement {

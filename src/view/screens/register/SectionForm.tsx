@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Note } from '../../../design-system';
 import { DiscardPrompt } from '../../elements/DiscardPrompt';
 import { ErrorBanner } from '../../elements/ErrorBanner';
@@ -27,7 +26,6 @@ interface SectionFormProps {
 export function SectionForm({ form, mode, request, onSubmit }: SectionFormProps): ReactElement {
   const { t } = useTranslation();
   const formState = useFormState({ control: form.control });
-  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { section } = form;
   const fields = FIELDS_BY_SECTION[section];
   const FieldGroup = FIELD_GROUPS[section];
@@ -43,11 +41,6 @@ export function SectionForm({ form, mode, request, onSubmit }: SectionFormProps)
   const footer = (
     <>
       <ErrorBanner error={findFieldRefusal(request.error) ? null : request.error} />
-      {!isKeyboardVisible && (
-        <Note icon={Lock} align="center">
-          {t('register.privacyNote')}
-        </Note>
-      )}
       <Button
         label={mode === 'edit' ? t('register.save') : t('common.continue')}
         isDisabled={fields.some(field => form.getFieldState(field, formState).invalid)}
@@ -60,6 +53,9 @@ export function SectionForm({ form, mode, request, onSubmit }: SectionFormProps)
   return (
     <StepScreen step={section} hasProgress={mode === 'register'} footer={footer}>
       <FieldGroup form={form} onSubmit={submitSection} />
+      <Note icon={Lock} align="center">
+        {t('register.privacyNote')}
+      </Note>
       <DiscardPrompt
         isEnabled={formState.isDirty && isFirstStep && !request.isPending}
         title={t('register.discard.title')}

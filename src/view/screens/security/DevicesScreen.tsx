@@ -85,6 +85,7 @@ export function DevicesScreen(): ReactElement {
   const refresh = useScreenRefresh([query]);
   return (
     <Screen
+      isCentered={query.isLoadingError}
       header={<ScreenHeader title={t('security.devices.title')} />}
       banner={<StaleDataBanner refresh={refresh} />}
       onRefresh={refresh.refetchQueries}

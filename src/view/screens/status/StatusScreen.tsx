@@ -61,7 +61,7 @@ export function StatusScreen(): ReactElement {
           {isDeletable && (
             <Button
               label={t('deletion.title')}
-              variant="text"
+              variant="danger"
               onPress={() => navigation.navigate('DeleteApplication')}
             />
           )}

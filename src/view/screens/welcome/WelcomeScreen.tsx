@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <WelcomeArtwork />
-      <Column gap="sm" paddingY="lg">
+      <Column gap="sm" paddingY="sm">
         <Column accessible role="heading">
           <Text variant={headlineVariant} align="center">
             {t('welcome.headline')}
@@ -36,7 +36,7 @@ export function WelcomeScreen(): ReactElement {
             {t('welcome.headlineAccent')}
           </Text>
         </Column>
-        <Column paddingX="xl">
+        <Column paddingX="lg">
           <Text variant="bodyLarge" color="textSecondary" align="center">
             {t('welcome.description')}
           </Text>

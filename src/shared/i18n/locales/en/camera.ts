@@ -10,7 +10,7 @@ export const camera = {
   usePhoto: 'Use this photo',
   retake: 'Take another',
   preview: 'Your photo',
-  reviewHint: 'Is it sharp, well lit and with nothing cut off?',
+  reviewHint: 'Is it sharp, well lit and fully in view?',
   subjects: {
     id_front: {
       title: 'Front of your ID',

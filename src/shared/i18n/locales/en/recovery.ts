@@ -4,10 +4,10 @@ export const recovery = {
   request: {
     heading: "Let's confirm it's you",
     description:
-      'Send a selfie holding your ID. Once our team approves it, you create a new password and PIN.',
+      'Send a selfie holding your ID. Once we approve it, you set a new password and PIN.',
     email: 'Account e-mail',
     taxId: 'Account CPF or CNPJ',
-    note: 'Use a phone that stays with you: only this one will be able to finish the recovery.',
+    note: 'Use a phone you can keep with you: only this one can finish the recovery.',
     submit: 'Take the selfie',
   },
   pending: {

@@ -48,7 +48,7 @@ export const register = {
     postalCode: 'Postal code (CEP)',
     street: 'Street',
     number: 'Number',
-    missingNumber: 'Enter it, or S/N.',
+    missingNumber: 'Type S/N if there is none.',
     complement: 'Unit',
     optional: 'Optional',
     district: 'District',

@@ -22,7 +22,7 @@ export const status = {
   },
   blocked: {
     title: 'Account blocked',
-    message: "You can't sell or move money while the account is blocked. Your balance stays in it.",
+    message: "You can't sell or move money for now. Your balance stays in your account.",
   },
   timeline: {
     sent: 'Application sent',

@@ -4,11 +4,11 @@ import type * as en from '../en';
 export const deletion: Translation<typeof en.deletion> = {
   title: 'Excluir conta',
   submit: 'Excluir minha conta',
-  pinPurpose: 'Para excluir sua conta de vez',
+  pinPurpose: 'Para excluir sua conta definitivamente',
   password: 'Sua senha, para confirmar',
   refused: {
     title: 'Ainda não dá para excluir',
-    description: 'Resolva antes estas pendências, para nenhum dinheiro ficar para trás.',
+    description: 'Resolva estas pendências para não deixar dinheiro para trás.',
     reason: 'Resolva antes as pendências acima.',
   },
   obstacles: {
@@ -32,7 +32,7 @@ export const deletion: Translation<typeof en.deletion> = {
       nextStep: 'Clientes ainda podem pagar {{amount}}. Cancele em Vendas ou aguarde.',
     },
   },
-  allowed: { title: 'Antes de ir', description: 'A exclusão da conta não pode ser desfeita.' },
+  allowed: { title: 'Antes de excluir', description: 'A exclusão da conta não pode ser desfeita.' },
   consequences: {
     access: {
       title: 'Você perde o acesso',
