@@ -5,7 +5,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
   Button,
   Column,
   ConfirmSheet,
@@ -18,6 +17,7 @@ import {
 } from '../../../design-system';
 import { useMerchant } from '../../../hooks/session/useMerchant';
 import { useSignOut } from '../../../hooks/session/useSignOut';
+import { MerchantAvatar } from '../../elements/MerchantAvatar';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { PreferenceControls } from './PreferenceControls';
 import { SecuritySection } from './SecuritySection';
@@ -28,7 +28,7 @@ function MerchantCard(): ReactElement {
   return (
     <HeroCard>
       <Row gap="lg">
-        <Avatar name={displayName} isLarge />
+        <MerchantAvatar isLarge />
         <Column flex gap="xxs">
           <Text variant="heading" numberOfLines={2}>
             {displayName}
