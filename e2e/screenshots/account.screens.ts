@@ -15,7 +15,7 @@ test('Account with history', async ({ page, t, device, seededMerchant, captureSc
 
   await page.getByRole('button', { name: t('account.category'), exact: true }).click();
   await captureScreen('account-type-filter');
-  await page.getByRole('radio', { name: t('account.categories.bill') }).click();
+  await page.getByRole('radio', { name: t('account.categories.bill'), exact: true }).click();
   await captureScreen('account-filtered');
   await selectFilter(page, t('account.direction'), t('account.directions.in'));
   const clearButton = page.getByRole('button', { name: t('account.noMatch.action') });

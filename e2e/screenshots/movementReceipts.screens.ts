@@ -1,8 +1,6 @@
-import { request } from '@playwright/test';
 import { openAccountTab, postPayment, postPix } from '../flows/account';
 import { getStatementRow } from '../flows/outgoing';
 import { getFutureBusinessMonday } from '../flows/transfers';
-import { ApiClient } from '../support/ApiClient';
 import { test } from '../support/fixtures';
 
 const LONG_NAME = 'Maria Aparecida de Albuquerque Cavalcanti Figueiredo Moreira';
@@ -20,10 +18,8 @@ const RENT = {
 test.use({ merchantOptions: { balanceCents: 1_248_035 } });
 
 /** Returns a client whose requests reach the server at `localTime` on a future business day. */
-async function createClientAt(localTime, { token }) {
-  const time = new Date(`${getFutureBusinessMonday()}T${localTime}:00-03:00`);
-  const extraHTTPHeaders = { 'Clock-Offset-Ms': String(time.getTime() - Date.now()) };
-  return new ApiClient(await request.newContext({ extraHTTPHeaders }), token);
+function createClientAt(localTime, api) {
+  return api.cloneWithTime(new Date(`${getFutureBusinessMonday()}T${localTime}:00-03:00`));
 }
 
 async function captureReceipt({ page, t, captureScreen }, rowText, name) {
@@ -33,14 +29,14 @@ async function captureReceipt({ page, t, captureScreen }, rowText, name) {
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 }
 
-test('TED receipts', async ({ page, t, device, merchant, simulator, captureScreen }) => {
+test('TED receipts', async ({ page, t, api, device, merchant, simulator, captureScreen }) => {
   const screen = { page, t, captureScreen };
-  const morningApi = await createClientAt('10:00', merchant);
+  const morningApi = createClientAt('10:00', api);
   const returnedTed = await postPayment(morningApi, merchant, '/ted', RENT);
   await simulator.runControl('/payouts', { reference: returnedTed.id, status: 'reversed' });
   await postPayment(morningApi, merchant, '/ted', { ...RENT, accountNumber: '99999-9' });
   await postPayment(morningApi, merchant, '/ted', { ...RENT, holderName: 'Condomínio Lagoa' });
-  await postPayment(await createClientAt('18:00', merchant), merchant, '/ted', RENT);
+  await postPayment(createClientAt('18:00', api), merchant, '/ted', RENT);
   await device.launchSignedIn(merchant);
   await openAccountTab(page, t);
   await captureScreen('account-statuses');

@@ -1,13 +1,6 @@
 import { Fragment, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import {
-  Column,
-  DetailRow,
-  Divider,
-  ResultCard,
-  Text,
-  type ResultStatus,
-} from '../../design-system';
+import { DetailRow, Divider, ResultCard, Text, type ResultStatus } from '../../design-system';
 
 export interface ReceiptRow {
   label: string;
@@ -61,11 +54,12 @@ export function ReceiptCard({ receipt, ref }: ReceiptCardProps): ReactElement {
           </Fragment>
         ))}
         {footnote ? (
-          <Column paddingY="xs">
+          <>
+            <Divider isDashed />
             <Text variant="secondary" color="textSecondary" align="center" selectable>
               {footnote}
             </Text>
-          </Column>
+          </>
         ) : null}
       </ResultCard>
     </View>

@@ -7,16 +7,23 @@ import { formatTaxId } from '../../shared/formatting/identifiers';
 interface RecipientRowProps {
   recipient: Recipient;
   icon?: IconComponent;
+  numberOfLines?: number;
   onPress?: () => void;
 }
 
-export function RecipientRow({ recipient, icon = User, onPress }: RecipientRowProps): ReactElement {
+export function RecipientRow({
+  recipient,
+  icon = User,
+  numberOfLines,
+  onPress,
+}: RecipientRowProps): ReactElement {
   const { name, taxId, bankName } = recipient;
   return (
     <ListRow
       icon={icon}
       title={name}
       subtitle={[taxId && formatTaxId(taxId), bankName].filter(Boolean).join(' · ')}
+      numberOfLines={numberOfLines}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     />

@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  PageTitle,
-  ResultMark,
-  Screen,
-  useAnnouncement,
-} from '../../../design-system';
+import { Button, PageTitle, ResultMark, Screen, useAnnouncement } from '../../../design-system';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { sessionEnded } from '../../../shared/redux/sessionSlice';
 
@@ -26,9 +19,7 @@ export function AccountDeletedScreen(): ReactElement {
         />
       }
     >
-      <Column align="center">
-        <ResultMark status="success" />
-      </Column>
+      <ResultMark status="success" />
       <PageTitle
         title={t('deletion.done.title')}
         description={t('deletion.done.description')}

@@ -40,7 +40,7 @@ export function OutgoingAmountScreen({
       }
     >
       <ListCard>
-        <RecipientRow recipient={draft.recipient} icon={recipientIcon} />
+        <RecipientRow recipient={draft.recipient} icon={recipientIcon} numberOfLines={1} />
       </ListCard>
       <AmountArea justify="center" gap="xs">
         <AmountDisplay

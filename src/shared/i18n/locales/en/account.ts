@@ -25,7 +25,7 @@ export const account = {
   empty: {
     statement: {
       title: 'Your statement is empty',
-      message: 'Make a sale or receive a Pix, and it appears here.',
+      message: 'Make a sale or receive a Pix, and the money will show up here.',
     },
     transfers: {
       title: 'No transfers yet',

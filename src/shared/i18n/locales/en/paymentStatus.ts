@@ -10,7 +10,7 @@ export const paymentStatus = {
     unreachable:
       "We can't confirm this payment yet. Don't repeat it: we'll check again when the connection is back.",
     notFound:
-      "This payment hasn't reached us yet. You can send it again, with no risk of it counting twice, or cancel it.",
+      "This payment hasn't reached us yet. You can cancel it or send it again: it won't count twice.",
     canceled: 'No money was moved, and this payment can no longer go through.',
   },
 } as const;

@@ -32,7 +32,7 @@ export const pixKeys = {
   sendCode: 'Send code',
   confirmation: {
     heading: 'Enter the code',
-    message: 'We sent 6 digits to {{value}}.',
+    message: 'We sent 6 digits to\n{{value}}.',
     code: 'Confirmation code',
     submit: 'Confirm key',
     resend: 'Send a new code',
@@ -41,7 +41,7 @@ export const pixKeys = {
   delete: {
     label: 'Delete {{value}}',
     title: 'Delete this key?',
-    message: 'Nobody will be able to pay you with this key or its QR codes.',
+    message: 'You will no longer receive money through this key or its QR codes.',
     confirm: 'Delete key',
   },
 } as const;

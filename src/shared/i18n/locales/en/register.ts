@@ -48,7 +48,7 @@ export const register = {
     postalCode: 'Postal code (CEP)',
     street: 'Street',
     number: 'Number',
-    missingNumber: 'Type S/N if there is none.',
+    missingNumber: 'Number or S/N.',
     complement: 'Unit',
     optional: 'Optional',
     district: 'District',

@@ -38,7 +38,7 @@ export const security = {
   },
   biometricLock: {
     title: 'Biometric lock',
-    description: 'Fingerprint or face to open the app',
+    description: 'Asks for your fingerprint or face to open the app',
     unavailable: "Add a fingerprint or face in the phone's settings first",
     prompt: "Confirm that it's you",
   },

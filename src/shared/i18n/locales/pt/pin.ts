@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const pin: Translation<typeof en.pin> = {
   title: 'Senha de 6 dígitos',
-  enterTitle: 'Digite sua senha de 6 dígitos',
+  enterTitle: 'Digite sua senha de 6\u00a0dígitos',
   progress: '{{filledCount}} de {{length}} dígitos preenchidos',
   wrongPin_one: 'Senha incorreta. Resta {{count}} tentativa.',
   wrongPin_other: 'Senha incorreta. Restam {{count}} tentativas.',

@@ -28,7 +28,7 @@ export const pix: Translation<typeof en.pix> = {
   codeDescription: 'Descrição',
   scan: {
     title: 'Ler QR Code',
-    hint: 'Aponte a câmera para o QR Code do Pix.',
+    hint: 'Aponte a câmera para o QR Code.',
     permissionMessage:
       'O Tilim usa a câmera para ler o QR Code. Você também pode digitar a chave ou colar o código.',
     manualEntry: 'Digitar ou colar',

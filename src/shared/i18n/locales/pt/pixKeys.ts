@@ -35,7 +35,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   sendCode: 'Enviar código',
   confirmation: {
     heading: 'Digite o código',
-    message: 'Enviamos 6 dígitos para {{value}}.',
+    message: 'Enviamos 6 dígitos para\n{{value}}.',
     code: 'Código de confirmação',
     submit: 'Confirmar chave',
     resend: 'Enviar novo código',

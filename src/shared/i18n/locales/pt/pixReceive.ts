@@ -10,7 +10,7 @@ export const pixReceive: Translation<typeof en.pixReceive> = {
   waiting: 'Aguardando pagamento',
   openAmount: 'Valor livre',
   openAmountHint: 'Quem paga digita o valor.',
-  fixedAmountHint: 'É só ler com o app de qualquer banco.',
+  fixedAmountHint: 'É só ler com o app do banco.',
   copy: 'Copiar código Pix',
   copied: 'Código Pix copiado',
   share: 'Enviar código',

@@ -69,7 +69,7 @@ export const receipt: Translation<typeof en.receipt> = {
   },
   failureReasons: {
     account_not_found: 'Conta não encontrada',
-    account_closed: 'A conta foi encerrada',
+    account_closed: 'Conta de destino encerrada',
     holder_mismatch: 'A conta é de outra pessoa',
     rejected_by_bank: 'O outro banco recusou',
     already_paid: 'Já estava pago',

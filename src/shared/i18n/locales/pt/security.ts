@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const security: Translation<typeof en.security> = {
   title: 'Segurança',
   pin: {
-    title: 'Alterar senha de 6 dígitos',
+    title: 'Alterar senha de 6\u00a0dígitos',
     heading: 'Primeiro, confirme que é você',
     description: 'Digite sua senha atual e depois escolha os 6 novos dígitos.',
     currentPin: 'A que você usa hoje',

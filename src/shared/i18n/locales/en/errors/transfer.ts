@@ -27,13 +27,13 @@ export const transferErrors = {
   bill_wrong_length: 'The code has 47 digits, or 48 if it starts with 8.',
   bill_unknown_value_identifier: 'The third digit is wrong. Check the start of the code.',
   bill_wrong_block_1_check_digit:
-    "The check digit of the first block doesn't match. Check that block.",
+    "The check digit of the first block doesn't match. Review that block.",
   bill_wrong_block_2_check_digit:
-    "The check digit of the second block doesn't match. Check that block.",
+    "The check digit of the second block doesn't match. Review that block.",
   bill_wrong_block_3_check_digit:
-    "The check digit of the third block doesn't match. Check that block.",
+    "The check digit of the third block doesn't match. Review that block.",
   bill_wrong_block_4_check_digit:
-    "The check digit of the fourth block doesn't match. Check that block.",
+    "The check digit of the fourth block doesn't match. Review that block.",
   bill_wrong_general_check_digit:
     "The general check digit doesn't match. Check the code, especially the end.",
   bill_not_found: "This bill isn't registered. Check with whoever issued it.",
