@@ -29,7 +29,8 @@ export function ApplicationSummary(): ReactElement {
     address: [
       [address.street, address.number, address.complement].filter(Boolean).join(', '),
       address.district,
-      `${address.city}, ${address.state} · ${address.postalCode}`,
+      `${address.city}, ${address.state}`,
+      address.postalCode,
     ],
   };
 

@@ -5,6 +5,9 @@ import { Button, Column, Screen, Text, useIsCompactHeight } from '../../../desig
 import { OwnRecoveryBanner } from '../../elements/OwnRecoveryBanner';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
+// Keeps each sentence of the headline on one line at 360 points.
+const MAX_HEADLINE_SCALE = 1.15;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,10 +32,15 @@ export function WelcomeScreen(): ReactElement {
       <WelcomeArtwork />
       <Column gap="sm" paddingY="sm">
         <Column accessible role="heading">
-          <Text variant={headlineVariant} align="center">
+          <Text variant={headlineVariant} maxFontSizeMultiplier={MAX_HEADLINE_SCALE} align="center">
             {t('welcome.headline')}
           </Text>
-          <Text variant={headlineVariant} color="accentBright" align="center">
+          <Text
+            variant={headlineVariant}
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+            color="accentBright"
+            align="center"
+          >
             {t('welcome.headlineAccent')}
           </Text>
         </Column>

@@ -15,12 +15,12 @@ export const status: Translation<typeof en.status> = {
   },
   rejected: {
     title: 'Cadastro não aprovado',
-    message: 'Seus dados estão salvos. Faça a correção e envie o cadastro de novo.',
+    message: 'Seus dados estão salvos. É só corrigir e enviar de novo.',
     action: 'Corrigir e reenviar',
   },
   approved: {
     title: 'Conta aprovada!',
-    message: 'Só falta criar sua senha de 6 dígitos.',
+    message: 'Só falta criar sua senha de 6\u00a0dígitos.',
     action: 'Criar minha senha',
   },
   blocked: {
