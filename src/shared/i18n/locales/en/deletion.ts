@@ -5,7 +5,7 @@ export const deletion = {
   password: 'Your password, to confirm',
   refused: {
     title: "You can't delete it yet",
-    description: 'So that no money is left behind, settle these first.',
+    description: 'Settle these first, so no money is left behind.',
     reason: 'Settle the items above first.',
   },
   obstacles: {
@@ -36,7 +36,7 @@ export const deletion = {
       message: 'Every device is signed out. Export your statement and sales first.',
     },
     payments: {
-      title: 'You stop receiving',
+      title: 'You stop getting paid',
       message: 'Your Pix keys and card machines stop working.',
     },
     records: {

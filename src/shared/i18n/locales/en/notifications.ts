@@ -18,7 +18,7 @@ export const notifications = {
   },
   denied: {
     title: 'Alerts are off',
-    message: 'Turn them on to know as soon as a sale is paid.',
+    message: 'Know as soon as a sale is paid.',
     action: 'Turn on',
   },
   types: {

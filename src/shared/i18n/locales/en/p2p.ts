@@ -3,7 +3,7 @@ export const p2p = {
   subtitle: 'Arrives instantly, any day',
   heading: 'Who are you paying?',
   phoneOrTaxId: 'Phone, CPF or CNPJ',
-  searchHint: 'The whole number, with the area code for a phone',
+  searchHint: 'For a phone, include the area code',
   missingSearchText: "Enter the recipient's phone, CPF or CNPJ.",
   search: 'Find account',
   chooseAccount: 'Choose the account',

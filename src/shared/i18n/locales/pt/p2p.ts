@@ -6,7 +6,7 @@ export const p2p: Translation<typeof en.p2p> = {
   subtitle: 'Cai na hora, todos os dias',
   heading: 'Para quem você vai transferir?',
   phoneOrTaxId: 'Celular, CPF ou CNPJ',
-  searchHint: 'O número completo, com DDD se for celular',
+  searchHint: 'Se for celular, inclua o DDD',
   missingSearchText: 'Digite o celular, CPF ou CNPJ de quem vai receber.',
   search: 'Buscar conta',
   chooseAccount: 'Escolha a conta',
