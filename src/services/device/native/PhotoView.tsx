@@ -20,6 +20,17 @@ export function PhotoView({ facing, ref, ...cameraProps }: PhotoViewProps): Reac
     [photoOutput],
   );
 
-  // A reviewer reads the ID held in a selfie, and the default mode would mirror its text.
-  return <Camera {...cameraProps} device={facing} mirrorMode="off" outputs={[photoOutput]} />;
+  return (
+    <Camera
+      {...cameraProps}
+      device={facing}
+      // Android's default, a SurfaceView, ignores rounded corners and the screen's fade.
+      implementationMode="compatible"
+      // A reviewer reads the ID held in a selfie, and the default mode would mirror its text.
+      mirrorMode="off"
+      // The default source is the accelerometer, which is ambiguous over an ID lying on a table.
+      orientationSource="interface"
+      outputs={[photoOutput]}
+    />
+  );
 }

@@ -26,5 +26,13 @@ export function ScannerView({ format, onScan, ...cameraProps }: ScannerViewProps
     onError: cameraProps.onError,
   });
 
-  return <Camera {...cameraProps} device="back" outputs={[scannerOutput]} />;
+  return (
+    <Camera
+      {...cameraProps}
+      device="back"
+      // Android's default, a SurfaceView, ignores rounded corners and the screen's fade.
+      implementationMode="compatible"
+      outputs={[scannerOutput]}
+    />
+  );
 }

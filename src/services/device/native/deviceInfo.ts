@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
+import { capitalizeText } from '../../../shared/formatting/capitalizeText';
 import type { DeviceInfo } from '../types';
 
 function formatAndroidName(manufacturer: string, model: string): string {
   const name = model.toLowerCase().startsWith(manufacturer.toLowerCase())
     ? model
     : `${manufacturer} ${model}`;
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
 }
 
 export function getDeviceInfo(): DeviceInfo {
