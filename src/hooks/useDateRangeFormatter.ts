@@ -14,12 +14,17 @@ export function useDateRangeFormatter(): (range: DateRange) => string {
     if (startDate === endDate) {
       return formatDate(startDate, isCurrentYear ? 'dayMonth' : 'long');
     }
-    const style = isCurrentYear ? 'dayMonth' : 'numeric';
-    const dates = { start: formatDate(startDate, style), end: formatDate(endDate, style) };
-    if (!isCurrentYear || getStartOfMonth(startDate) !== getStartOfMonth(endDate)) {
-      return t('period.range', dates);
+    if (isCurrentYear && getStartOfMonth(startDate) === getStartOfMonth(endDate)) {
+      return t('period.rangeInMonth', {
+        month: formatDate(startDate, 'month'),
+        startDay: Number(startDate.slice(8)),
+        endDay: Number(endDate.slice(8)),
+      });
     }
-    const days = { startDay: Number(startDate.slice(8)), endDay: Number(endDate.slice(8)) };
-    return t('period.rangeInMonth', { ...dates, ...days });
+    const style = isCurrentYear ? 'dayMonth' : 'numeric';
+    return t('period.range', {
+      start: formatDate(startDate, style),
+      end: formatDate(endDate, style),
+    });
   };
 }

@@ -8,6 +8,7 @@ const FORMAT_OPTIONS = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   weekdayShort: { weekday: 'short' },
+  month: { month: 'long' },
   monthShort: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   time12Hour: { hour: 'numeric', minute: '2-digit' },

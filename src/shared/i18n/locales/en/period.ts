@@ -16,5 +16,5 @@ export const period = {
   next: 'Next period',
   unbounded: 'Since the beginning',
   range: '{{start}} to {{end}}',
-  rangeInMonth: '{{start}} to {{endDay}}',
+  rangeInMonth: '{{month}} {{startDay}} to {{endDay}}',
 } as const;

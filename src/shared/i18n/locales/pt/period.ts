@@ -19,5 +19,5 @@ export const period: Translation<typeof en.period> = {
   next: 'Próximo período',
   unbounded: 'Desde o início',
   range: '{{start}} a {{end}}',
-  rangeInMonth: '{{startDay}} a {{end}}',
+  rangeInMonth: '{{startDay}} a {{endDay}} de {{month}}',
 };
