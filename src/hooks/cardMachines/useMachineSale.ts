@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { STATUS_POLL_INTERVAL_MS } from '../../config/timing';
-import { cancelCharge } from '../../services/api/charges';
 import { getSale } from '../../services/api/sales';
 import type { Sale, SaleStatus } from '../../services/api/schema.generated';
+import { useCancelCharge } from '../charge/useCancelCharge';
 import { getSaleQueryKey } from '../sales/useSale';
 import { useReplaceFlow } from '../useReplaceFlow';
 
@@ -26,19 +26,12 @@ export function useMachineSale(saleId: string): MachineSale {
   const queryClient = useQueryClient();
   const replaceFlow = useReplaceFlow();
   const isFocused = useIsFocused();
-  const queryKey = getSaleQueryKey(saleId);
   const saleQuery = useQuery({
-    queryKey,
+    queryKey: getSaleQueryKey(saleId),
     queryFn: () => getSale(saleId),
     refetchInterval: STATUS_POLL_INTERVAL_MS,
   });
-  const cancellation = useMutation({
-    mutationFn: () => cancelCharge(saleId),
-    async onSuccess(sale) {
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, sale);
-    },
-  });
+  const cancellation = useCancelCharge(saleId);
   const status = saleQuery.data?.status ?? 'pending';
 
   useEffect(() => {

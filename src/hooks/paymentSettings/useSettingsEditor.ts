@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../design-system';
 import type { PaymentSettings } from '../../services/api/schema.generated';
 import { getSettings, updateSettings } from '../../services/api/settings';
-
-const SETTINGS_KEY = ['settings'];
+import { SETTINGS_QUERY_KEY } from '../charge/usePaymentSettings';
 
 export type SettingsChange = Partial<PaymentSettings>;
 
@@ -30,13 +29,13 @@ export function useSettingsEditor(): SettingsEditor {
   const [saveError, setSaveError] = useState<Error | null>(null);
 
   const { mutate } = useMutation({
-    mutationKey: SETTINGS_KEY,
+    mutationKey: SETTINGS_QUERY_KEY,
     scope: { id: 'settings' },
     mutationFn: applyChange,
     onMutate: () => setSaveError(null),
     async onSuccess(settings) {
-      await queryClient.cancelQueries({ queryKey: SETTINGS_KEY });
-      queryClient.setQueryData(SETTINGS_KEY, settings);
+      await queryClient.cancelQueries({ queryKey: SETTINGS_QUERY_KEY });
+      queryClient.setQueryData(SETTINGS_QUERY_KEY, settings);
     },
     onError(error) {
       setSaveError(error);
@@ -46,7 +45,7 @@ export function useSettingsEditor(): SettingsEditor {
     },
   });
   const changes = useMutationState({
-    filters: { mutationKey: SETTINGS_KEY, status: 'pending' },
+    filters: { mutationKey: SETTINGS_QUERY_KEY, status: 'pending' },
     select: mutation => mutation.state.variables,
   });
 

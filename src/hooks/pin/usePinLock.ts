@@ -11,7 +11,7 @@ interface PinLock {
 /** Renders its component every second while the PIN is locked. */
 export function usePinLock(): PinLock {
   const lockedUntil = useAppSelector(state => state.pinLock.lockedUntil);
-  const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const remainingMs = lockedUntil ? Math.max(0, Date.parse(lockedUntil) - Date.now()) : 0;
   const isLocked = remainingMs > 0;
 
@@ -19,7 +19,7 @@ export function usePinLock(): PinLock {
     if (!isLocked) {
       return undefined;
     }
-    const timer = setInterval(countTick, MILLISECONDS_PER_SECOND);
+    const timer = setInterval(forceRender, MILLISECONDS_PER_SECOND);
     return () => clearInterval(timer);
   }, [isLocked]);
 
