@@ -19,5 +19,13 @@ module.exports = api => {
       // This plugin must be last.
       'react-native-worklets/plugin',
     ],
+    env: {
+      // Loads a module on first use, as Metro's inline requires do on the phone. A test file then
+      // transforms and evaluates only the screens and library modules that it reaches.
+      test: {
+        exclude: './__tests__',
+        presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }]],
+      },
+    },
   };
 };

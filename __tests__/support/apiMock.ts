@@ -1,8 +1,7 @@
 import AxiosMockAdapter from 'axios-mock-adapter';
 import { apiClient } from '../../src/services/api/client';
 import type { ErrorCode, Problem } from '../../src/services/api/schema.generated';
-import { buildSalesSummary } from './buildSalesSummary';
-import { buildAccount, buildMerchant } from './fixtures';
+import { buildAccount, buildMerchant, buildSalesSummary } from './fixtures';
 
 /** Answers the app's requests. A later handler for a URL replaces an earlier one; others get 404. */
 export const apiMock = new AxiosMockAdapter(apiClient);

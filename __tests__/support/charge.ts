@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Pricing } from '../../src/hooks/charge/chargeQuote';
 import type { FeeRate, PaymentSettings } from '../../src/services/api/schema.generated';
 import type { ChargeDraft } from '../../src/shared/redux/chargeDraftSlice';
@@ -57,11 +56,4 @@ export function buildDraft(overrides: Partial<ChargeDraft> = {}): ChargeDraft {
     description: '',
     ...overrides,
   };
-}
-
-export async function fillFields(textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, text));
-  }
 }

@@ -1,4 +1,10 @@
-import type { Account, Merchant, Movement, Sale } from '../../src/services/api/schema.generated';
+import type {
+  Account,
+  Merchant,
+  Movement,
+  Sale,
+  SalesSummary,
+} from '../../src/services/api/schema.generated';
 
 export function buildMerchant(overrides: Partial<Merchant> = {}): Merchant {
   return {
@@ -96,6 +102,27 @@ export function buildSale(overrides: Partial<Sale> = {}): Sale {
     createdAt: '2027-01-08T17:28:00.000Z',
     occurredAt: '2027-01-08T17:28:00.000Z',
     charge: null,
+    ...overrides,
+  };
+}
+
+export function buildSalesSummary(overrides: Partial<SalesSummary> = {}): SalesSummary {
+  const totals = { saleCount: 0, grossCents: 0, netCents: 0 };
+  return {
+    ...totals,
+    startDate: '2027-01-02',
+    endDate: '2027-01-08',
+    interval: 'day',
+    firstSaleDate: null,
+    buyerTotalCents: 0,
+    averageTicketCents: 0,
+    feeCents: 0,
+    merchantFeeCents: 0,
+    passedOnFeeCents: 0,
+    series: [],
+    byMethod: [],
+    previous: { ...totals, startDate: '2026-12-26', endDate: '2027-01-01' },
+    grossChangePercent: null,
     ...overrides,
   };
 }

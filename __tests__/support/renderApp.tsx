@@ -30,6 +30,10 @@ export async function renderScreen(name, params = undefined, device = createFake
   return app;
 }
 
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => {
@@ -44,10 +48,16 @@ export async function pressDigits(digits: string) {
   }
 }
 
+export async function fillFields(textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, text));
+  }
+}
+
 export async function submitSignIn() {
   apiMock.onPost('/auth/login').reply(200, { token: 'new-session-token' });
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'marina@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await fillFields({ 'E-mail': 'marina@example.com', Password: 'correct horse' });
   await pressButton('Sign in');
 }
 

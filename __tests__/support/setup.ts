@@ -1,5 +1,6 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -10,16 +11,27 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
+// The preset reports version 1000, and libraries choose their code path by version.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
 // Longer than the polling intervals that tests wait for.
 configure({ asyncUtilTimeout: 15_000 });
 
 // The default scheduler is a timer, whose renders would fall outside `act`.
 notifyManager.setScheduler(queueMicrotask);
 
-// The query cache's garbage collection timers would keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: timer => clearInterval(timer),
+// Drops the previous test's timers and resets the clock to the time in jest.config.js.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+let consoleSpies;
+
+beforeEach(() => {
+  consoleSpies = ['error', 'warn'].map(method => jest.spyOn(console, method).mockClear());
+});
+
+afterEach(() => {
+  expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });

@@ -38,8 +38,6 @@ describe('numbers', () => {
 });
 
 describe('dates', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('shows an instant in São Paulo time', () => {
     expect(pt.formatDateTime('2027-02-01T00:30:00Z')).toBe('31 de janeiro de 2027, 21:30');
   });
@@ -54,7 +52,7 @@ describe('dates', () => {
     ['2027-01-06', 'January 6'],
     ['2026-12-30', 'December 30, 2026'],
   ])('names %s as %s late on 8 January in São Paulo', (date, expected) => {
-    jest.useFakeTimers({ now: new Date('2027-01-09T01:00:00Z') });
+    jest.setSystemTime(new Date('2027-01-09T01:00:00Z'));
 
     expect(en.formatRelativeDate(date)).toBe(expected);
   });

@@ -1,8 +1,7 @@
 import { pollNotifications } from '../../../src/shared/notifications/pollNotifications';
 import { apiMock } from '../../support/apiMock';
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(0));
 
 /** Returns the list of request times in seconds. Only the request at `successIndex` succeeds. */
 function recordFailingPolls(successIndex = -1) {

@@ -9,7 +9,6 @@ let isOnline;
 let stopMonitoring;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   focusManager.setFocused(true);
   network = createFakeDeviceServices().network;
   stopMonitoring = monitorConnectivity(network, value => (isOnline = value));
@@ -17,7 +16,6 @@ beforeEach(() => {
 
 afterEach(() => {
   stopMonitoring();
-  jest.useRealTimers();
 });
 
 async function failRequest() {

@@ -4,9 +4,6 @@ import { createQueryPersister, persistQueries } from '../../../src/shared/query/
 
 const meta = { isPersisted: true };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function launchQueryClient(storage) {
   const queryClient = createQueryClient();
   await persistQueries(queryClient, createQueryPersister(storage))[1];

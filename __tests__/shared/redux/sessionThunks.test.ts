@@ -19,7 +19,6 @@ async function receiveUnauthorized() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   runtime = createAppRuntime(createFakeDeviceServices({ notificationPermission: 'granted' }));
   await runtime.deviceServices.keychain.setToken('session-token');
   stopRuntime = startAppRuntime(runtime, 'https://api.tilim.test');
@@ -31,7 +30,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   stopRuntime();
-  jest.useRealTimers();
 });
 
 describe.each([

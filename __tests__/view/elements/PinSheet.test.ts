@@ -4,7 +4,7 @@ import { buildMerchant } from '../../support/fixtures';
 import { confirmPayment, PIX_PAYMENT, renderPixReview } from '../../support/outgoingPayment';
 import { pressButton, renderScreen } from '../../support/renderApp';
 
-const LOCKED_UNTIL = '2100-01-01T00:00:00.000Z';
+const LOCKED_UNTIL = '2027-01-08T18:00:00.000Z';
 
 it('shows the remaining attempts after a wrong PIN', async () => {
   apiMock.onPost('/pix').reply(...buildProblem(403, 'wrong_pin', { remainingAttempts: 1 }));
@@ -44,9 +44,8 @@ it('returns to the keypad, without an error, when the lock ends', async () => {
   await confirmPayment();
   await screen.findByRole('heading', { name: 'PIN locked' });
 
-  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(LOCKED_UNTIL));
+  jest.setSystemTime(Date.parse(LOCKED_UNTIL));
 
   expect(await screen.findByRole('heading', { name: 'Enter your 6-digit PIN' })).toBeOnTheScreen();
   expect(screen.queryByText(/locked/)).toBeNull();
-  dateNow.mockRestore();
 });

@@ -54,7 +54,6 @@ async function connectCard(respond) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'android');
   readerOptions = null;
   pendingRequest = null;

@@ -3,10 +3,9 @@ import { apiMock, buildProblem } from '../../../support/apiMock';
 import { mockPricing } from '../../../support/charge';
 import { buildSale } from '../../../support/fixtures';
 import { mockCardMachines } from '../../../support/inPerson';
-import { pressButton, renderScreen } from '../../../support/renderApp';
+import { findHeading, pressButton, renderScreen } from '../../../support/renderApp';
 
 const buildMachineSale = status => buildSale({ id: 'sale-1', method: 'machine', status });
-const findHeading = name => screen.findByRole('heading', { name });
 
 function mockSaleStatus(status) {
   apiMock.onGet('/sales/sale-1').reply(200, buildMachineSale(status));

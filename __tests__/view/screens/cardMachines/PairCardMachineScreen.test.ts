@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock, buildProblem, getPostedBodies } from '../../../support/apiMock';
-import { fillFields } from '../../../support/charge';
 import { mockCardMachines } from '../../../support/inPerson';
-import { pressButton, renderScreen } from '../../../support/renderApp';
+import { fillFields, pressButton, renderScreen } from '../../../support/renderApp';
 
 const UNKNOWN_CODE_MESSAGE = 'No card machine is showing this code. Check its screen.';
 

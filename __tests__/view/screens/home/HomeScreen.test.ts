@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, getBusinessDate } from '../../../../domain/isoDate';
 import { apiMock, buildProblem } from '../../../support/apiMock';
-import { buildSalesSummary } from '../../../support/buildSalesSummary';
-import { buildAccount } from '../../../support/fixtures';
+import { buildAccount, buildSalesSummary } from '../../../support/fixtures';
 import { pressButton, pressTab, renderApp } from '../../../support/renderApp';
 
 it("shows today's gross and net, not the week's", async () => {
-  const today = getBusinessDate(new Date());
   const series = [
-    { startDate: addDays(today, -1), saleCount: 1, grossCents: 5_000, netCents: 4_900 },
-    { startDate: today, saleCount: 2, grossCents: 184_640, netCents: 181_562 },
+    { startDate: '2027-01-07', saleCount: 1, grossCents: 5_000, netCents: 4_900 },
+    { startDate: '2027-01-08', saleCount: 2, grossCents: 184_640, netCents: 181_562 },
   ].map(day => ({ ...day, endDate: day.startDate }));
   apiMock.onGet('/sales/summary').reply(200, buildSalesSummary({ series }));
 

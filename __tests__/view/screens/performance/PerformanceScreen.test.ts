@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock } from '../../../support/apiMock';
-import { buildSalesSummary } from '../../../support/buildSalesSummary';
+import { buildSalesSummary } from '../../../support/fixtures';
 import { pressButton, pressTab, renderApp } from '../../../support/renderApp';
 
 it("lists the chart's days as text, also one without sales", async () => {

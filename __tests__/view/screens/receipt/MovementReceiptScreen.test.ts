@@ -88,8 +88,7 @@ it.each([
   [{ returnMovementId: 'movement-2' }, 0],
   [{ type: 'refund' }, 0],
 ])('gives a received Pix with %j %i "Return Pix" buttons', async (overrides, expectedCount) => {
-  const occurredAt = new Date().toISOString();
-  await renderReceipt({ type: 'pix_in', amountCents: 8_000, occurredAt, ...overrides });
+  await renderReceipt({ type: 'pix_in', amountCents: 8_000, ...overrides });
   await screen.findByText('Share receipt');
 
   expect(screen.queryAllByRole('button', { name: 'Return Pix' })).toHaveLength(expectedCount);

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { apiMock, buildProblem, getPostedBodies } from '../../../support/apiMock';
-import { fillFields } from '../../../support/charge';
-import { pressButton, renderApp } from '../../../support/renderApp';
+import { fillFields, pressButton, renderApp } from '../../../support/renderApp';
 
 const IDENTITY = { 'Full name': 'Marina Souza', CPF: '52998224725', 'Date of birth': '03141991' };
 const CONTACT = {

@@ -6,14 +6,12 @@ import { quoteCharge } from '../../../../src/hooks/charge/chargeQuote';
 import { apiMock, buildProblem, getPostedBodies } from '../../../support/apiMock';
 import { buildDraft, mockPricing } from '../../../support/charge';
 import { buildInPersonPricing } from '../../../support/inPerson';
-import { pressButton, renderScreen } from '../../../support/renderApp';
+import { findHeading, pressButton, renderScreen } from '../../../support/renderApp';
 
 const QUOTE = quoteCharge(
   buildDraft({ method: 'tap', feePassThrough: true }),
   buildInPersonPricing(),
 );
-
-const findHeading = name => screen.findByRole('heading', { name });
 
 async function renderReader() {
   const app = await renderScreen('Tap', { quote: QUOTE });
@@ -32,7 +30,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   act(() => focusManager.setFocused(undefined));
 });
 
@@ -117,7 +114,6 @@ it.each([
 it('stops waiting after 60 seconds', async () => {
   const { device } = await renderReader();
   await presentCard(device, FAKE_CARDS['Transit pass']());
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   await pressButton('Try again');
 
   await act(async () => jest.advanceTimersByTime(60_000));

@@ -1,17 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { quoteCharge } from '../../../../../src/hooks/charge/chargeQuote';
 import { apiMock, buildProblem, getPostedBodies } from '../../../../support/apiMock';
-import {
-  buildDraft,
-  buildFeeRate,
-  buildPricing,
-  fillFields,
-  mockPricing,
-} from '../../../../support/charge';
+import { buildDraft, buildFeeRate, buildPricing, mockPricing } from '../../../../support/charge';
 import { buildSale } from '../../../../support/fixtures';
-import { pressButton, renderScreen } from '../../../../support/renderApp';
+import { fillFields, pressButton, renderScreen } from '../../../../support/renderApp';
 
-const EXPIRY = `12/${new Date().getFullYear() + 2}`;
+const EXPIRY = '12/2029';
 const CARD_FIELDS = {
   'Card number': '5555-5555-5555-4444',
   Expiry: EXPIRY,
