@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../dev/fakes/createFakeDeviceServices';
 import { apiMock, buildProblem } from './support/apiMock';
-import { buildAccount, buildMerchant } from './support/fixtures';
-import { confirmPayment, renderPixReview } from './support/outgoingPayment';
-import { renderApp, restartApp } from './support/renderApp';
+import { buildMerchant } from './support/fixtures';
+import { confirmPayment, PIX_PAYMENT, renderPixReview } from './support/outgoingPayment';
+import { renderApp, renderScreen, restartApp } from './support/renderApp';
 
 async function renderAppUntilCached() {
   const { device } = await renderApp();
@@ -62,9 +62,8 @@ it('uses Portuguese on a Portuguese phone', async () => {
 
 it('shows the crash screen when a screen throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  apiMock.onGet('/account').reply(200, buildAccount({ availableCents: 0.5 }));
 
-  await renderApp();
+  await renderScreen('OutgoingReview', { payment: { ...PIX_PAYMENT, amountCents: 0.5 } });
 
   expect(await screen.findByText(/Your money is safe/)).toBeOnTheScreen();
   consoleError.mockRestore();

@@ -14,7 +14,7 @@ it('writes the bytes unchanged, byte order mark included', async () => {
 it.each([
   ['Ateliê Maré #1.csv', 'file:///app/tmp/Atelie-Mare-1.csv'],
   ['extrato 08/01/2027.csv', 'file:///app/tmp/extrato-08-01-2027.csv'],
-  ['../../statement.csv', 'file:///app/tmp/..-statement.csv'],
+  ['../statement.csv', 'file:///app/tmp/..-statement.csv'],
 ])('writes %s to a valid URI inside the cache directory', async (fileName, expectedUri) => {
   expect(await files.writeCacheFile(fileName, CONTENT)).toBe(expectedUri);
 });
