@@ -1,7 +1,7 @@
 import type { IsoDate } from './isoDate';
 import { normalizePastedText } from './pastedText';
 
-export const CARD_BRANDS = [
+const CARD_BRANDS = [
   'visa',
   'mastercard',
   'elo',

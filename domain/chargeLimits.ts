@@ -2,7 +2,7 @@ import { getNextBusinessDay, isBusinessDay } from './businessDays';
 import { getDaysBetween, type IsoDate } from './isoDate';
 
 export const MIN_CHARGE_CENTS = 100;
-export const MAX_CHARGE_CENTS = 5_000_000;
+const MAX_CHARGE_CENTS = 5_000_000;
 export const MAX_INSTALLMENTS = 24;
 export const MIN_INSTALLMENT_CENTS = 500;
 export const MAX_DESCRIPTION_LENGTH = 140;
