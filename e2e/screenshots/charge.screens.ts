@@ -121,3 +121,19 @@ test('no charge method is on', async ({ signedInPage: page, t, api, captureScree
   await page.getByText(t('charge.method.emptyTitle')).waitFor();
   await captureScreen('charge-method-empty');
 });
+
+test('fees that load slowly, then fail', async ({ page, device, merchant, t, captureScreen }) => {
+  await page.route(`${API_URL}/fees`, () => undefined);
+  await device.launchSignedIn(merchant);
+  const chargeAction = page.getByRole('button', { name: t('home.actions.charge'), exact: true });
+  await chargeAction.click();
+  await captureScreen('charge-method-loading', { isLoading: true });
+
+  await page.route(`${API_URL}/fees`, route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await device.restartApp();
+  await chargeAction.click();
+  await page.getByRole('heading', { name: t('common.loadFailed') }).waitFor();
+  await captureScreen('charge-method-error');
+});

@@ -10,6 +10,7 @@ import {
 } from '../flows/inPerson';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { overrideSale } from './overrideSale';
 
 const CARD_FAILURES = [
   ['Transit pass', 'unsupportedCard', 'tap-unsupported-card'],
@@ -75,6 +76,27 @@ test('Tap On Phone results', async ({ page, t, api, device, merchant, captureScr
   await page.clock.fastForward(60_000);
   await waitForHeading(page, t('tap.notices.timeout.title'));
   await captureScreen('tap-timeout');
+});
+
+test('a credit card in a debit sale', async ({ signedInPage: page, t, captureScreen }) => {
+  await enterChargeAmount(page, t, 'tap', 4_500);
+  await captureScreen('tap-amount');
+  await page.getByRole('radio', { name: t('charge.amount.fundings.debit') }).click();
+  await captureScreen('tap-amount-debit');
+  await getChargeButton(page, t).click();
+  await pressButton(page, t('tap.allowNfc'));
+  await presentCard(page, 'Visa credit');
+  await waitForHeading(page, t('tap.notices.debitUnavailable.title'));
+  await captureScreen('tap-wrong-funding');
+});
+
+test('expired machine charge', async ({ signedInPage: page, t, api, simulator, captureScreen }) => {
+  await pairMachine(api, simulator, 'Balcão');
+  await overrideSale(page, () => ({ status: 'expired' }));
+  await enterChargeAmount(page, t, 'machine', 500);
+  await getChargeButton(page, t).click();
+  await waitForHeading(page, t('sales.detail.event.expired'));
+  await captureScreen('machine-expired');
 });
 
 test('card machine charge', async ({
@@ -143,7 +165,7 @@ test('payment settings', async ({
   await page.getByRole('button', { name: t('paymentSettings.maxInstallments') }).click();
   await page.getByRole('dialog').waitFor();
   await captureScreen('settings-installments');
-  await pressButton(page, '3x');
+  await page.getByRole('radio', { name: '3x', exact: true }).click();
   await page.getByRole('button', { name: t('paymentSettings.fees.title') }).click();
   await captureScreen('settings-fees');
   await pressButton(page, t('common.back'));

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-import type { Sale } from '../../src/services/api/schema.generated';
 import { enterChargeAmount, getChargeButton, selectInstallments } from '../flows/charge';
 import {
   createOpenCharge,
@@ -11,15 +9,7 @@ import {
   payLatestCharge,
 } from '../flows/openCharge';
 import { test } from '../support/fixtures';
-
-/** Changes what the app reads of a sale, for a state that would take minutes to reach. */
-async function overrideSale(page: Page, getChanges: (sale: Sale) => object): Promise<void> {
-  await page.route(/\/sales\/[0-9a-f-]{36}$/, async route => {
-    const response = await route.fetch();
-    const sale = await response.json();
-    await route.fulfill({ response, json: { ...sale, ...getChanges(sale) } });
-  });
-}
+import { overrideSale } from './overrideSale';
 
 test('Pix sale', async ({
   signedInPage: page,
@@ -92,7 +82,7 @@ test('bank slip', async ({ signedInPage: page, t, captureScreen }) => {
   await submitButton.click();
   await captureScreen('slip-payer-invalid');
   await fillSlipPayer(page, t, 'Maria Aparecida de Albuquerque Cavalcanti Figueiredo Moreira');
-  await page.getByRole('button', { name: t('charge.dayCount', { count: 15 }) }).click();
+  await page.getByRole('radio', { name: t('charge.dayCount', { count: 15 }) }).click();
   await captureScreen('slip-payer');
   await submitButton.click();
   await getQrCode(page, t).waitFor();

@@ -1,5 +1,7 @@
+export * from './behavior/useAndroidBackButton';
 export * from './behavior/useAnnouncement';
 export * from './behavior/useIsCompactHeight';
+export * from './behavior/useIsLargeText';
 export * from './components/ActionTile';
 export * from './components/Amount';
 export * from './components/Avatar';

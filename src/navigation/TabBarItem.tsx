@@ -23,6 +23,10 @@ const Container = styled(Touchable)`
   gap: ${SPACING.xxs}px;
 `;
 
+const Label = styled(Text)`
+  letter-spacing: -0.3px;
+`;
+
 interface TabBarItemProps {
   name: TabName;
   isSelected: boolean;
@@ -46,9 +50,9 @@ export function TabBarItem({ name, isSelected, onPress }: TabBarItemProps): Reac
       onPress={onPress}
     >
       <Icon icon={icon} size={21} color={color} />
-      <Text variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
+      <Label variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
-      </Text>
+      </Label>
     </Container>
   );
 }

@@ -52,7 +52,7 @@ export function ActionTile({
       ) : (
         <IconTile icon={icon} size={44} isFilled={isPrimary} />
       )}
-      <WrappingText variant="label" align="center">
+      <WrappingText variant={isInline ? 'label' : 'tile'} align="center">
         {label}
       </WrappingText>
     </Container>

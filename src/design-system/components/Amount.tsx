@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '../tokens';
+import { getMaxFontScale, TYPOGRAPHY } from '../tokens';
 import { Text, type TextProps } from './Text';
 
 // Upper bounds of the advance widths in DM Sans Bold.
@@ -47,7 +47,10 @@ export function Amount({
   const { fontScale } = useWindowDimensions();
   const [maxWidth, setMaxWidth] = useState(Infinity);
   const { fontSize } = TYPOGRAPHY[variant];
-  const fullWidth = estimateWidth(children, fontSize * Math.min(fontScale, MAX_FONT_SCALE));
+  const fullWidth = estimateWidth(
+    children,
+    fontSize * Math.min(fontScale, getMaxFontScale(variant)),
+  );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const isConstrained = layout.width > 0 && layout.width < fullWidth - 1;

@@ -35,15 +35,17 @@ export function Chip({
   onPress,
   icon,
   isDisabled,
-  isSelected = false,
+  isSelected,
   isDropdown = false,
 }: ChipProps): ReactElement {
+  const isOption = isSelected !== undefined && !isDropdown;
   const color = isSelected ? 'onAccent' : 'text';
 
   return (
     <Container
-      $isSelected={isSelected}
-      aria-selected={isSelected}
+      $isSelected={isSelected === true}
+      role={isOption ? 'radio' : 'button'}
+      aria-checked={isOption ? isSelected : undefined}
       hitSlop={(SIZES.touchTarget - CHIP_HEIGHT) / 2}
       isDisabled={isDisabled}
       onPress={() => onPress()}

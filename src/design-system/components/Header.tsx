@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import styled from 'styled-components/native';
 import type { IconComponent } from '../icons/Icon';
 import { cardSurface } from '../surfaces/Card';
-import { ELEVATION, RADIUS, SIZES } from '../tokens';
+import { ELEVATION, MAX_REGULAR_FONT_SCALE, RADIUS, SIZES } from '../tokens';
 import type { Action } from './Button';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -14,6 +14,11 @@ const Bar = styled(Row)`
   min-height: ${SIZES.header}px;
   border-radius: ${RADIUS.header}px;
 `;
+
+const BarText = styled(Text).attrs({
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_REGULAR_FONT_SCALE,
+})``;
 
 export interface HeaderProps {
   title: string;
@@ -29,13 +34,13 @@ export function Header({ title, subtitle, back, leading, trailing }: HeaderProps
       {back && <IconButton {...back} icon={back.icon ?? ChevronLeft} />}
       {leading}
       <Column flex paddingX="sm">
-        <Text role="heading" variant="header" numberOfLines={1}>
+        <BarText role="heading" variant="header">
           {title}
-        </Text>
+        </BarText>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <BarText variant="secondary" color="textSecondary">
             {subtitle}
-          </Text>
+          </BarText>
         ) : null}
       </Column>
       {trailing}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
+import { useIsLargeText } from '../behavior/useIsLargeText';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { SIZES, type TextVariant, type Tone } from '../tokens';
 import { Column, Row } from './Flex';
@@ -20,7 +21,7 @@ export interface ListRowProps extends Pick<
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
-  /** Truncates the title and the subtitle, which otherwise wrap. */
+  /** Truncates the title. With large text, such a row gives the icon's width to the title. */
   numberOfLines?: number;
   icon?: IconComponent;
   tone?: Tone;
@@ -44,17 +45,19 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const titleColor = touchableProps.isDisabled ? 'placeholder' : 'text';
+  const isIconHidden = useIsLargeText() && numberOfLines !== undefined;
+  const titleColor =
+    touchableProps.isDisabled && touchableProps.isDimmed === false ? 'placeholder' : 'text';
   const content = (
     <Content gap="md">
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isIconHidden && <IconTile icon={icon} tone={tone} />}
       {leading}
       <Column flex gap="xxs">
         <Text variant={titleVariant} color={titleColor} numberOfLines={numberOfLines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={numberOfLines}>
+          <Text variant="secondary" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import styled from 'styled-components/native';
 import { Icon } from '../icons/Icon';
+import { SelectedOptionContext } from '../surfaces/SelectedOptionContext';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const INDICATOR_SIZE = 22;
@@ -24,6 +26,7 @@ interface RadioRowProps extends Pick<
 
 /** A disabled row is not dimmed, because its subtitle gives the reason and must stay legible. */
 export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
+  const selectedOptionRef = useContext(SelectedOptionContext);
   const indicator = rowProps.isDisabled ? (
     <Icon icon={Ban} size={INDICATOR_SIZE} color="controlBorder" />
   ) : (
@@ -31,12 +34,14 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactEleme
   );
 
   return (
-    <ListRow
-      {...rowProps}
-      role="radio"
-      aria-checked={isSelected}
-      isDimmed={false}
-      leading={indicator}
-    />
+    <View ref={isSelected ? selectedOptionRef : null}>
+      <ListRow
+        {...rowProps}
+        role="radio"
+        aria-checked={isSelected}
+        isDimmed={false}
+        leading={indicator}
+      />
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorRole, type TextVariant } from '../tokens';
+import { getMaxFontScale, TYPOGRAPHY, type ColorRole, type TextVariant } from '../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,7 +20,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -3,19 +3,18 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useRefreshControl, type RefreshHandler } from '../behavior/useRefreshControl';
 import { HEADER_OVERLAP, ScreenFrame, useBodyPadding, type ScreenSlots } from './ScreenFrame';
 
-export type ListScreenProps<Item> = ScreenSlots &
+export type ListScreenProps<Item> = Omit<ScreenSlots, 'footer'> &
   Omit<FlashListProps<Item>, 'onRefresh'> & { onRefresh?: RefreshHandler };
 
 /** A `Screen` whose body is a virtualized list. */
 export function ListScreen<Item>({
   header,
   banner,
-  footer,
   width,
   onRefresh,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
-  const slots = { header, banner, footer, width };
+  const slots = { header, banner, width };
   const bodyPadding = useBodyPadding(slots);
   const refreshControl = useRefreshControl(onRefresh, HEADER_OVERLAP);
 

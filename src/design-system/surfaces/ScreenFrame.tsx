@@ -1,11 +1,12 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import type { ViewProps, ViewStyle } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { getColor } from '../theme/themes';
-import { SIZES, SPACING } from '../tokens';
+import { ELEVATION, SIZES, SPACING } from '../tokens';
+import { BackgroundLayer } from './BackgroundLayer';
 import { GlowBackground } from './GlowBackground';
 
 // The body extends halfway behind each floating bar, so content scrolls out of sight under it.
@@ -28,10 +29,15 @@ const Body = styled.View<{ $hasHeader: boolean }>`
   margin-top: ${({ $hasHeader }) => ($hasHeader ? -HEADER_OVERLAP : 0)}px;
 `;
 
-const FooterSlot = styled.View<{ $isOpaque: boolean }>`
+const FooterSlot = styled.View`
   gap: ${SPACING.sm}px;
-  padding-top: ${SPACING.sm}px;
-  background-color: ${({ $isOpaque, theme }) => ($isOpaque ? theme.colors.background : 'transparent')};
+  padding-top: ${SPACING.md}px;
+`;
+
+const FooterSurface = styled(BackgroundLayer)`
+  border-top-width: 1px;
+  border-top-color: ${getColor('divider')};
+  background-color: ${getColor('card')};
 `;
 
 export interface ScreenSlots {
@@ -52,8 +58,10 @@ function useHorizontalPadding(width: ScreenSlots['width']): number {
   return Math.max(minPadding, (frame.width - maxWidth) / 2);
 }
 
+type BodyPadding = Record<'paddingHorizontal' | 'paddingTop' | 'paddingBottom', number>;
+
 /** Returns the padding that keeps a screen's body clear of the header, tab bar and home bar. */
-export function useBodyPadding({ header, footer, width }: ScreenSlots): ViewStyle {
+export function useBodyPadding({ header, footer, width }: ScreenSlots): BodyPadding {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? TAB_BAR_OVERLAP : insets.bottom;
@@ -61,11 +69,13 @@ export function useBodyPadding({ header, footer, width }: ScreenSlots): ViewStyl
   return {
     paddingHorizontal: useHorizontalPadding(width),
     paddingTop: SPACING.md + (header ? HEADER_OVERLAP : 0),
-    paddingBottom: footer ? SPACING.xs : bottomInset + SPACING.lg,
+    paddingBottom: footer ? 0 : bottomInset + SPACING.lg,
   };
 }
 
 interface ScreenFrameProps extends ScreenSlots {
+  /** Gives the footer a surface, under which the body scrolls out of sight. */
+  isBodyOverflowing?: boolean;
   onFooterLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
@@ -75,6 +85,7 @@ export function ScreenFrame({
   banner,
   footer,
   width,
+  isBodyOverflowing = false,
   onFooterLayout,
   children,
 }: ScreenFrameProps): ReactElement {
@@ -97,10 +108,10 @@ export function ScreenFrame({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <FooterSlot
-            $isOpaque={isKeyboardVisible}
             style={{ paddingHorizontal, paddingBottom: insets.bottom + SPACING.md }}
             onLayout={onFooterLayout}
           >
+            {(isBodyOverflowing || isKeyboardVisible) && <FooterSurface style={ELEVATION.footer} />}
             {footer}
           </FooterSlot>
         </KeyboardStickyView>

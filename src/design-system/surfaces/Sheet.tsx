@@ -1,17 +1,28 @@
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, type View } from 'react-native';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useAndroidBackButton } from '../behavior/useAndroidBackButton';
 import { Column } from '../components/Flex';
 import { Text } from '../components/Text';
 import { useAnnouncement } from '../behavior/useAnnouncement';
 import { getColor } from '../theme/themes';
 import { RADIUS, SIZES, SPACING } from '../tokens';
 import { BackgroundLayer } from './BackgroundLayer';
+import { SelectedOptionContext } from './SelectedOptionContext';
 import { SheetBackdrop } from './SheetBackdrop';
+import { useHideScreensBehindSheet } from './SheetProvider';
 
 const LIMITED_HEIGHT_RATIO = 0.7;
+const HANDLE_BAR_HEIGHT = 4;
+const HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * SPACING.md;
+const TITLE_INDICES = [0];
 
 const Surface = styled(BackgroundLayer)`
   background-color: ${getColor('card')};
@@ -22,7 +33,7 @@ const Surface = styled(BackgroundLayer)`
 const HandleBar = styled.View`
   align-self: center;
   width: 44px;
-  height: 4px;
+  height: ${HANDLE_BAR_HEIGHT}px;
   border-radius: 2px;
   background-color: ${getColor('controlBorder')};
   opacity: 0.5;
@@ -34,6 +45,12 @@ const Content = styled.View`
   max-width: ${SIZES.formWidth}px;
   gap: ${SPACING.md}px;
   padding: 0 20px ${SPACING.lg}px;
+`;
+
+const TitleBlock = styled(Content)`
+  gap: ${SPACING.xs}px;
+  padding-bottom: ${SPACING.md}px;
+  background-color: ${getColor('card')};
 `;
 
 // These replace the library's defaults, whose accessibility labels are in English only.
@@ -49,19 +66,6 @@ function SheetHandle(): ReactElement {
   );
 }
 
-function useAndroidBackButton(onPress: (() => void) | undefined): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
-}
-
 export interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet, not when `isOpen` turns false. */
@@ -73,7 +77,7 @@ export interface SheetProps {
   isCentered?: boolean;
   /** Keeps the user from dismissing the sheet, as during a request. */
   isLocked?: boolean;
-  /** For a long list: the sheet scrolls and leaves the top of the screen in view. */
+  /** For a long list: it scrolls under the title, and the top of the screen stays in view. */
   isHeightLimited?: boolean;
   children?: ReactNode;
 }
@@ -90,11 +94,25 @@ function OpenSheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const selectedOptionRef = useRef<View>(null);
+  const [titleHeight, setTitleHeight] = useState(0);
+  const topInset = insets.top + SPACING.xl;
+  const maxHeight = isHeightLimited ? windowHeight * LIMITED_HEIGHT_RATIO : windowHeight - topInset;
   const align = isCentered ? 'center' : 'left';
 
+  function requestClose(): void {
+    if (!isLocked) {
+      onClose();
+    }
+  }
+
   useAnnouncement(title);
-  useAndroidBackButton(isLocked ? undefined : onClose);
+  useHideScreensBehindSheet();
+  useAndroidBackButton(requestClose);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -112,6 +130,21 @@ function OpenSheet({
     }
   }
 
+  function revealSelectedOption(): void {
+    if (!contentRef.current) {
+      return;
+    }
+    const visibleHeight = maxHeight - HANDLE_HEIGHT - titleHeight - insets.bottom;
+    selectedOptionRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      if (top + height > visibleHeight) {
+        scrollViewRef.current?.scrollTo({
+          y: top - (visibleHeight - height) / 2,
+          animated: !isMotionReduced,
+        });
+      }
+    });
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -122,29 +155,33 @@ function OpenSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enablePanDownToClose={!isLocked}
-      maxDynamicContentSize={isHeightLimited ? windowHeight * LIMITED_HEIGHT_RATIO : undefined}
+      maxDynamicContentSize={isHeightLimited ? maxHeight : undefined}
       stackBehavior="push"
-      topInset={insets.top + SPACING.xl}
+      topInset={topInset}
+      // The library locks the scroll position until the sheet has opened.
+      onChange={revealSelectedOption}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <Content
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={isLocked ? undefined : onClose}
-        >
-          <Column gap="xs">
-            <Text role="heading" variant="heading" align={align}>
-              {title}
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        role="dialog"
+        aria-label={title}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        stickyHeaderIndices={isHeightLimited ? TITLE_INDICES : undefined}
+        onAccessibilityEscape={requestClose}
+      >
+        <TitleBlock onLayout={event => setTitleHeight(event.nativeEvent.layout.height)}>
+          <Text role="heading" variant="heading" align={align}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text color="textSecondary" align={align}>
+              {subtitle}
             </Text>
-            {subtitle ? (
-              <Text color="textSecondary" align={align}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </Column>
-          {children}
+          ) : null}
+        </TitleBlock>
+        <Content ref={contentRef}>
+          <SelectedOptionContext value={selectedOptionRef}>{children}</SelectedOptionContext>
         </Content>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { SheetProvider } from '../surfaces/SheetProvider';
 import { THEMES, type ColorScheme } from './themes';
 
 interface DesignSystemProviderProps {
@@ -27,7 +27,7 @@ export function DesignSystemProvider({
           <ThemeProvider theme={theme}>
             <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
             <RootSiblingParent>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
             </RootSiblingParent>
           </ThemeProvider>
         </KeyboardProvider>

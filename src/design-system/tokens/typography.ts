@@ -21,6 +21,7 @@ export const TYPOGRAPHY = {
   bodyStrong: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
+  tile: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: -0.2 },
   section: {
     fontFamily: FONTS.bold,
     fontSize: 12,
@@ -36,3 +37,12 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The largest system text scale that layouts follow: the 200% of WCAG 1.4.4. */
 export const MAX_FONT_SCALE = 2;
+
+/** The largest system text scale that fits the regular layouts and the header bar. */
+export const MAX_REGULAR_FONT_SCALE = 1.1;
+
+/** Text grows up to the size of an amount, so small text grows most, as in the system's own apps. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scaleToAmountSize = TYPOGRAPHY.amount.fontSize / TYPOGRAPHY[variant].fontSize;
+  return Math.min(Math.max(1, scaleToAmountSize), MAX_FONT_SCALE);
+}

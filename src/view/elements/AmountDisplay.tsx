@@ -12,16 +12,11 @@ interface AmountDisplayProps {
 export function AmountDisplay({ label, amountCents, error }: AmountDisplayProps): ReactElement {
   const { formatMoney } = useFormatters();
   return (
-    <Column>
+    <Column aria-live="polite">
       <Text color="textSecondary" align="center">
         {label}
       </Text>
-      <Amount
-        variant="keypad"
-        align="center"
-        color={amountCents === 0 ? 'placeholder' : 'text'}
-        aria-live="polite"
-      >
+      <Amount variant="keypad" align="center" color={amountCents === 0 ? 'placeholder' : 'text'}>
         {formatMoney(amountCents)}
       </Amount>
       {error ? (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { getCardBrandName } from '../../../domain/cardBrandNames';
 import type { CardBrand } from '../../../domain/cards';
 import { BRAND_COLORS, FONTS, GRADIENTS, type GradientStops } from '../../design-system';
-import { getCardBrandName } from './saleDisplay';
 
 // The color literals in this file belong to the card brands, so they do not follow the theme.
 const { white: WHITE } = BRAND_COLORS;

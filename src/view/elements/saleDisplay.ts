@@ -5,7 +5,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Link from 'lucide-react-native/icons/link';
 import Nfc from 'lucide-react-native/icons/nfc';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import type { CardBrand } from '../../../domain/cards';
+import { getCardBrandName } from '../../../domain/cardBrandNames';
 import type { IconComponent, Tone } from '../../design-system';
 import type { Sale, SaleMethod, SaleStatus } from '../../services/api/schema.generated';
 
@@ -27,24 +27,6 @@ export const SALE_STATUS_TONES: Record<SaleStatus, Tone> = {
   canceled: 'neutral',
   refunded: 'neutral',
 };
-
-const CARD_BRAND_NAMES: Record<string, string> = {
-  visa: 'Visa',
-  mastercard: 'Mastercard',
-  elo: 'Elo',
-  amex: 'American Express',
-  hipercard: 'Hipercard',
-  hiper: 'Hiper',
-  diners: 'Diners Club',
-  discover: 'Discover',
-  jcb: 'JCB',
-  maestro: 'Maestro',
-  unionpay: 'UnionPay',
-} satisfies Record<CardBrand, string>;
-
-export function getCardBrandName(brand: string): string {
-  return CARD_BRAND_NAMES[brand] ?? brand;
-}
 
 /** Returns `Mastercard •••• 4444`, or undefined for a sale without a card. */
 export function formatCard({ cardBrand, last4 }: Sale): string | undefined {

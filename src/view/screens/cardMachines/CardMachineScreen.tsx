@@ -44,16 +44,18 @@ export function CardMachineScreen({
         </>
       }
     >
-      <FormField
-        control={control}
-        name="name"
-        label={t('cardMachine.name.label')}
-        icon={Tag}
-        autoComplete="off"
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
-      />
       <Card>
+        <FormField
+          control={control}
+          name="name"
+          label={t('cardMachine.name.label')}
+          icon={Tag}
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
+      <Card paddingY="md">
         <DetailRow label={t('cardMachine.model')} value={machine.model} />
         <DetailRow label={t('cardMachine.serialNumber')} value={machine.serialNumber} />
         <DetailRow label={t('cardMachine.pairedAt')} value={formatDateTime(machine.createdAt)} />

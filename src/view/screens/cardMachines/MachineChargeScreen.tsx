@@ -1,7 +1,7 @@
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PageTitle, Screen } from '../../../design-system';
+import { Column, PageTitle, Screen, SIZES } from '../../../design-system';
 import { machineChargeOperation } from '../../../hooks/cardMachines/machineChargeOperation';
 import { useCardMachines } from '../../../hooks/cardMachines/useCardMachines';
 import type { ChargeQuote } from '../../../hooks/charge/chargeQuote';
@@ -22,7 +22,13 @@ import { PairMachineButton } from './PairMachineButton';
 function SendingView({ quote, name }: { quote: ChargeQuote; name: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen width="form" isCentered header={<CardPaymentHeader terms={quote} />}>
+    <Screen
+      width="form"
+      isCentered
+      header={<CardPaymentHeader terms={quote} />}
+      // Keeps the layout of the waiting screen, which replaces this one.
+      footer={<Column style={{ height: SIZES.button }} />}
+    >
       <CardPrompt
         icon={SALE_METHOD_ICONS.machine}
         amountCents={quote.buyerTotalCents}

@@ -1,13 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, Spinner, useAnnouncement } from '../../../design-system';
+import { Button, EmptyState, Screen, useAnnouncement } from '../../../design-system';
 import { useMachineSale } from '../../../hooks/cardMachines/useMachineSale';
 import type { Sale } from '../../../services/api/schema.generated';
 import { BackToHomeButton } from '../../elements/BackToHomeButton';
-import { QueryError } from '../../elements/QueryError';
-import { ScreenHeader } from '../../elements/ScreenHeader';
 import { useRestartCharge } from '../charge/receipt/useRestartCharge';
+import { SalePlaceholderScreen } from '../charge/SalePlaceholderScreen';
 import { MachineWaitingView } from './MachineWaitingView';
 
 interface UnpaidSaleViewProps {
@@ -46,18 +45,10 @@ export function MachineWaitingScreen({
 }: StaticScreenProps<{ saleId: string }>): ReactElement {
   const { t } = useTranslation();
   const { saleQuery, cancellation } = useMachineSale(route.params.saleId);
-  const { data: sale, error, refetch } = saleQuery;
+  const sale = saleQuery.data;
 
   if (!sale) {
-    return (
-      <Screen width="form" isCentered header={<ScreenHeader title={t('sales.method.machine')} />}>
-        {error ? (
-          <QueryError error={error} onRetry={refetch} />
-        ) : (
-          <Spinner label={t('common.loading')} />
-        )}
-      </Screen>
-    );
+    return <SalePlaceholderScreen title={t('sales.method.machine')} query={saleQuery} />;
   }
   if (sale.status === 'canceled' || sale.status === 'expired') {
     return <UnpaidSaleView sale={sale} status={sale.status} />;

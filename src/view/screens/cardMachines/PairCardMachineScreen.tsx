@@ -4,11 +4,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PageTitle, Screen } from '../../../design-system';
+import { Card, PageTitle, Screen } from '../../../design-system';
 import { useCardMachineAction, useCardMachines } from '../../../hooks/cardMachines/useCardMachines';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { pairCardMachine } from '../../../services/api/cardMachines';
 import { ErrorBanner } from '../../elements/ErrorBanner';
+import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { FormField } from '../../elements/FormField';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
@@ -53,30 +54,30 @@ export function PairCardMachineScreen(): ReactElement {
         title={t('cardMachine.pair.question')}
         description={t('cardMachine.pair.instructions')}
       />
-      <FormField
-        control={control}
-        name="pairingCode"
-        label={t('cardMachine.pair.code')}
-        icon={Hash}
-        placeholder="000 000"
-        keyboardType="number-pad"
-        autoComplete="off"
-        autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('name')}
-      />
-      <FormField
-        control={control}
-        name="name"
-        label={t('cardMachine.name.label')}
-        hint={t('cardMachine.name.hint')}
-        icon={Tag}
-        autoComplete="off"
-        selectTextOnFocus
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
-      />
+      <Card gap="lg">
+        <FormField
+          control={control}
+          name="pairingCode"
+          label={t('cardMachine.pair.code')}
+          icon={Hash}
+          placeholder="000 000"
+          keyboardType="number-pad"
+          autoComplete="off"
+          autoFocus
+          {...getNextFieldProps(() => setFocus('name'))}
+        />
+        <FormField
+          control={control}
+          name="name"
+          label={t('cardMachine.name.label')}
+          hint={t('cardMachine.name.hint')}
+          icon={Tag}
+          autoComplete="off"
+          selectTextOnFocus
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActionTile, Row, Screen } from '../../../design-system';
+import { Screen } from '../../../design-system';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { DEFAULT_SALES_PERIOD } from '../../../hooks/sales/useSaleFilter';
 import { useSales, useSalesTotals } from '../../../hooks/sales/useSales';
 import { useSalesSummary } from '../../../hooks/sales/useSalesSummary';
 import { useReceivables } from '../../../hooks/sales/useSettlements';
-import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import { BalanceCard } from '../../elements/BalanceCard';
 import { QueryError } from '../../elements/QueryError';
@@ -13,6 +12,7 @@ import { RecoveryAlertBanner } from '../../elements/RecoveryAlertBanner';
 import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { HomeHeader } from './HomeHeader';
 import { LatestSales } from './LatestSales';
+import { QuickActions } from './QuickActions';
 import { ReceivablesRow } from './ReceivablesRow';
 
 /** Caches what the Sales tab opens with, so it shows offline even if it was never visited. */
@@ -27,7 +27,6 @@ export function HomeScreen(): ReactElement {
   const salesQuery = useSales();
   const receivablesQuery = useReceivables();
   const refresh = useScreenRefresh([accountQuery, summaryQuery, salesQuery, receivablesQuery]);
-  const actions = useQuickActions();
   usePrefetchSalesTab();
 
   return (
@@ -38,12 +37,7 @@ export function HomeScreen(): ReactElement {
     >
       <RecoveryAlertBanner />
       <BalanceCard accountQuery={accountQuery} summaryQuery={summaryQuery} />
-      <Row gap="sm">
-        <ActionTile {...actions.charge} isPrimary />
-        <ActionTile {...actions.pix} />
-        <ActionTile {...actions.payBill} />
-        <ActionTile {...actions.transfer} />
-      </Row>
+      <QuickActions />
       <ReceivablesRow receivables={receivablesQuery.data} />
       {salesQuery.isLoadingError ? (
         <QueryError error={salesQuery.error} onRetry={refresh.refetchQueries} />

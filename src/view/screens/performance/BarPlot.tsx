@@ -82,6 +82,7 @@ function Bars({
       xAxisColor={colors.divider}
       xAxisLabelsHeight={0}
       rulesColor={colors.divider}
+      allowFontScaling={false}
       disablePress
       disableScroll
     />

@@ -58,7 +58,7 @@ export function ChartColumn({
   onPress,
 }: ChartColumnProps): ReactElement {
   return (
-    <Container role="button" aria-label={description} aria-selected={isSelected} onPress={onPress}>
+    <Container role="radio" aria-label={description} aria-checked={isSelected} onPress={onPress}>
       {overflowLabel && (
         <>
           <Label>

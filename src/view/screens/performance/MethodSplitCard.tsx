@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { useTheme } from 'styled-components/native';
 import { SALE_METHODS } from '../../../../domain/saleMethods';
-import { Card, Column, Row, Text } from '../../../design-system';
+import {
+  Card,
+  Column,
+  MAX_REGULAR_FONT_SCALE,
+  Row,
+  Text,
+  useIsLargeText,
+} from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { LegendLabel } from './LegendLabel';
@@ -18,6 +25,8 @@ export function MethodSplitCard({ summary }: { summary: SalesSummary }): ReactEl
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const { colors, chartSeries } = useTheme();
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
   const slices = summary.byMethod
     .map(({ method, grossCents }) => ({
       method,
@@ -28,8 +37,8 @@ export function MethodSplitCard({ summary }: { summary: SalesSummary }): ReactEl
 
   return (
     <Card>
-      <Row gap="lg">
-        <Column accessible>
+      <Layout gap="lg">
+        <Column accessible align="center">
           <PieChart
             data={slices}
             donut
@@ -38,13 +47,19 @@ export function MethodSplitCard({ summary }: { summary: SalesSummary }): ReactEl
             innerCircleColor={colors.card}
           />
           <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-            <Text variant="header">{formatInteger(summary.saleCount)}</Text>
-            <Text variant="secondary" color="textSecondary">
+            <Text variant="header" maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}>
+              {formatInteger(summary.saleCount)}
+            </Text>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
+            >
               {t('performance.saleUnit', { count: summary.saleCount })}
             </Text>
           </Column>
         </Column>
-        <Column flex gap="sm">
+        <Column flex={!isLargeText} gap="sm">
           {slices.map(({ method, value, color }) => (
             <Row key={method} accessible gap="sm">
               <Column flex>
@@ -54,7 +69,7 @@ export function MethodSplitCard({ summary }: { summary: SalesSummary }): ReactEl
             </Row>
           ))}
         </Column>
-      </Row>
+      </Layout>
     </Card>
   );
 }

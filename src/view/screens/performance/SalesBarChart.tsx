@@ -26,7 +26,7 @@ function PointValues({
   return (
     <Column accessible gap="xs" paddingY="sm">
       <Text variant="label">{`${formatPointName(point)} · ${formatSaleCount(point.saleCount)}`}</Text>
-      <Row wrap justify="space-between" gap="xs">
+      <Row wrap gap="xs">
         <LegendLabel
           color={colors.chartPrimary}
           label={`${t('sales.gross')} ${formatMoney(point.grossCents)}`}

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useAndroidBackButton } from '../../../design-system';
 import type { ChargeQuote } from '../../../hooks/charge/chargeQuote';
 import { useChargeTexts } from '../../../hooks/charge/useChargeTexts';
 import { usePaymentStatus } from '../../../hooks/payments/usePaymentStatus';
@@ -17,19 +18,18 @@ export function TapStatusScreen({
   const { formatChargeSummary } = useChargeTexts();
   const status = usePaymentStatus(tapChargeOperation, attempt);
   const [isReaderOpen, setIsReaderOpen] = useState(false);
+  const isReaderVisible = isReaderOpen && status.phase === 'notFound';
+  const closeReader = (): void => setIsReaderOpen(false);
+  useAndroidBackButton(closeReader, isReaderVisible);
 
   function resendCharge(card: ContactlessCard): void {
-    setIsReaderOpen(false);
+    closeReader();
     status.resend.run(card);
   }
 
-  if (isReaderOpen && status.phase === 'notFound') {
+  if (isReaderVisible) {
     return (
-      <CardReaderView
-        quote={attempt.request}
-        onCardRead={resendCharge}
-        onClose={() => setIsReaderOpen(false)}
-      />
+      <CardReaderView quote={attempt.request} onCardRead={resendCharge} onClose={closeReader} />
     );
   }
   return (

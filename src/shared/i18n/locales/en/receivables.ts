@@ -7,8 +7,7 @@ export const receivables = {
   partArrives: '{{amount}} arrives {{when}}',
   when: { today: 'today', tomorrow: 'tomorrow', onDate: '{{date}}' },
   total: 'Still to arrive',
-  schedule:
-    'Card, link and slip sales arrive at 6 AM on the next business day. Pix arrives at once.',
+  schedule: 'Card, link and slip sales arrive at 6 AM on the next business day. Pix is instant.',
   upcoming: 'Upcoming deposits',
   past: 'Past deposits',
   settlement: 'Deposit',

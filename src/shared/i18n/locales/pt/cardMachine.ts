@@ -16,7 +16,7 @@ export const cardMachine: Translation<typeof en.cardMachine> = {
   },
   pair: {
     title: 'Conectar maquininha',
-    question: 'Qual é o código na maquininha?',
+    question: 'Qual código aparece na maquininha?',
     instructions: 'Ligue a maquininha e conecte à internet. Ela mostra um código de 6 dígitos.',
     code: 'Código de conexão',
     invalidCode: 'Digite os 6 dígitos que aparecem na maquininha.',
@@ -45,7 +45,7 @@ export const cardMachine: Translation<typeof en.cardMachine> = {
   sending: 'Enviando para a maquininha…',
   waiting: {
     title: 'Pague na maquininha',
-    message: 'Enviada para {{name}}. Aproxime ou insira o cartão nela.',
+    message: 'Enviada para {{name}}. Aproxime ou insira o cartão.',
   },
   cancel: {
     action: 'Cancelar cobrança',
@@ -54,5 +54,5 @@ export const cardMachine: Translation<typeof en.cardMachine> = {
     keepWaiting: 'Continuar esperando',
   },
   canceled: 'Se a maquininha já tinha aprovado o cartão, a venda vale e aparece em Vendas.',
-  expired: 'Nenhum cartão foi usado na maquininha a tempo.',
+  expired: 'O tempo para passar o cartão acabou. Nada foi cobrado.',
 };

@@ -7,7 +7,7 @@ export const charge: Translation<typeof en.charge> = {
   buyerPays: 'Cliente paga {{summary}}',
   method: {
     question: 'Como o cliente vai pagar?',
-    sections: { inPerson: 'Aqui na loja', remote: 'A distância' },
+    sections: { inPerson: 'Aqui na loja', remote: 'À distância' },
     fromRate: 'A partir de {{rate}}',
     fixedFee: '{{amount}} por venda paga',
     noFee: 'Sem taxa',
@@ -29,7 +29,7 @@ export const charge: Translation<typeof en.charge> = {
     buyerTotal: 'Cliente paga',
     netOnDate: 'Você recebe em {{date}}',
     netAtOnce: 'Você recebe na hora',
-    netAfterPayment: 'Você recebe se pago',
+    netAfterPayment: 'Você vai receber',
     enterMinimum: 'Digite {{amount}} ou mais',
     submit: 'Cobrar {{amount}}',
   },
@@ -60,7 +60,7 @@ export const charge: Translation<typeof en.charge> = {
     holderNameError: 'Digite o nome como está no cartão.',
     required: {
       number: 'Digite um número de cartão válido para continuar.',
-      expiry: 'Digite a validade correta para continuar.',
+      expiry: 'Confira a validade para continuar.',
       cvv: 'Digite o código de segurança para continuar.',
       holderName: 'Digite o nome do titular para continuar.',
     },

@@ -7,7 +7,7 @@ export const openCharge: Translation<typeof en.openCharge> = {
   dueDate: 'Vencimento',
   payer: 'Pagador',
   issuing:
-    'O código está demorando mais que o normal. Ele vai aparecer aqui, e você o encontra depois em Vendas.',
+    'O código está demorando mais que o normal. Assim que ficar pronto, ele aparece aqui e em Vendas.',
   shareFailed: 'Não foi possível enviar a cobrança. Tente de novo.',
   cancelTitle: 'Cancelar esta cobrança?',
   cancelMessage:

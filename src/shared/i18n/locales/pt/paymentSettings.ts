@@ -3,8 +3,8 @@ import type * as en from '../en';
 
 export const paymentSettings: Translation<typeof en.paymentSettings> = {
   title: 'Formas de pagamento',
-  subtitle: 'As mudanças são salvas na hora',
-  saveFailed: 'Sua mudança não foi salva',
+  subtitle: 'Tudo é salvo na hora',
+  saveFailed: 'A alteração não foi salva',
   sections: {
     methods: 'Aparecem em Cobrar',
     defaults: 'Em toda cobrança',
@@ -17,7 +17,7 @@ export const paymentSettings: Translation<typeof en.paymentSettings> = {
   installmentLimit_other: 'Em até {{count}}x',
   fees: {
     title: 'Tabela de taxas',
-    subtitle: 'Por forma e por parcelas',
+    subtitle: 'Débito, crédito, boleto e Pix',
     example: 'Em uma venda de {{amount}}',
     withoutCard: 'Boleto e Pix',
     withCard: 'Cartões',

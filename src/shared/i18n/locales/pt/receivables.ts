@@ -22,7 +22,7 @@ export const receivables: Translation<typeof en.receivables> = {
   fees: 'Taxas',
   empty: {
     title: 'Nenhum depósito ainda',
-    message: 'Cada depósito aparece aqui com as vendas que o compõem.',
+    message: 'Cada depósito aparece aqui com a lista das vendas.',
   },
   cleared: {
     title: 'Nada mais para este dia',

@@ -23,7 +23,7 @@ export const sales: Translation<typeof en.sales> = {
   },
   noMatch: {
     title: 'Nada encontrado',
-    filterMessage: 'Não há vendas com este período e estes filtros.',
+    filterMessage: 'Não há vendas neste período com esses filtros.',
     searchMessage: 'Confira o que digitou ou tente o valor exato.',
     action: 'Ver todas as vendas',
   },
@@ -64,7 +64,7 @@ export const sales: Translation<typeof en.sales> = {
     action: 'Fazer uma cobrança',
   },
   detail: {
-    title: 'Detalhe da venda',
+    title: 'Detalhes da venda',
     viewReceipt: 'Ver comprovante',
     amounts: 'Valores',
     gross: 'Valor da venda',

@@ -11,8 +11,8 @@ export const tap: Translation<typeof en.tap> = {
       message: 'Encoste na parte de trás do celular e segure até vibrar.',
     },
     cardRemoved: {
-      title: 'Cartão afastado cedo demais',
-      message: 'Encoste de novo na parte de trás do celular e segure até vibrar.',
+      title: 'Aproxime de novo',
+      message: 'O cartão saiu antes da hora. Segure atrás do celular até vibrar.',
     },
     reading: { title: 'Lendo o cartão…', message: 'Segure só mais um instante.' },
     cardRead: { title: 'Autorizando…', message: 'Cartão lido. Já pode afastar.' },

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { Button, ResultCard, Screen, Text } from '../../../../design-system';
+import { Button, Column, ResultCard, Screen, Text } from '../../../../design-system';
 import { useMerchant } from '../../../../hooks/session/useMerchant';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useReplaceFlow } from '../../../../hooks/useReplaceFlow';
@@ -54,9 +54,11 @@ function FailedRefund({ sale }: { sale: Sale }): ReactElement {
         title={t('refund.failedTitle')}
         amount={formatMoney(sale.buyerTotalCents)}
       >
-        <Text variant="bodyLarge" color="textSecondary" align="center">
-          {t('refund.failedMessage')}
-        </Text>
+        <Column paddingY="sm">
+          <Text variant="bodyLarge" color="textSecondary" align="center">
+            {t('refund.failedMessage')}
+          </Text>
+        </Column>
       </ResultCard>
     </Screen>
   );

@@ -14,6 +14,7 @@ import { useConfirmedQuote } from '../../../../hooks/charge/useConfirmedQuote';
 import { useSubmitPayment } from '../../../../hooks/payments/useSubmitPayment';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { DiscardPrompt } from '../../../elements/DiscardPrompt';
+import { getNextFieldProps } from '../../../elements/form/getNextFieldProps';
 import { TaxIdField } from '../../../elements/form/TaxIdField';
 import { FormField } from '../../../elements/FormField';
 import { OnlineButton } from '../../../elements/OnlineButton';
@@ -76,9 +77,7 @@ export function SlipPayerScreen({
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('payerTaxId')}
+          {...getNextFieldProps(() => form.setFocus('payerTaxId'))}
         />
         <TaxIdField
           control={form.control}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, useIsCompactHeight } from '../../../../design-system';
 import { CardBrandMark } from '../../../elements/CardBrandMark';
+import { getNextFieldProps } from '../../../elements/form/getNextFieldProps';
 import { FormField } from '../../../elements/FormField';
 import { CVV_MASK, getCardNumberMask, getExpiryMask, parseCardNumber } from './cardInput';
 import { MAX_HOLDER_NAME_LENGTH } from './cardSchema';
@@ -24,12 +25,7 @@ export function CardFields({
   const isCompact = useIsCompactHeight();
   const { brand, cvvLength } = parseCardNumber(card.number);
   const fieldProps = { control, readOnly: isReadOnly, autoCorrect: false };
-  const numericFieldProps = {
-    ...fieldProps,
-    inputMode: 'numeric',
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-  } as const;
+  const numericFieldProps = { ...fieldProps, inputMode: 'numeric' } as const;
 
   return (
     <Card gap={isCompact ? 'sm' : 'lg'} paddingY={isCompact ? 'md' : 'lg'}>
@@ -47,7 +43,7 @@ export function CardFields({
           )
         }
         autoComplete="cc-number"
-        onSubmitEditing={() => setFocus('expiry')}
+        {...getNextFieldProps(() => setFocus('expiry'))}
       />
       <Row gap="md" align="flex-start">
         <Column flex>
@@ -58,7 +54,7 @@ export function CardFields({
             placeholder={t('charge.card.expiryPlaceholder')}
             mask={getExpiryMask}
             autoComplete="cc-exp"
-            onSubmitEditing={() => setFocus('cvv')}
+            {...getNextFieldProps(() => setFocus('cvv'))}
           />
         </Column>
         <Column flex>
@@ -71,7 +67,7 @@ export function CardFields({
             autoComplete="cc-csc"
             onFocus={() => onCvvFocusChange(true)}
             onBlur={() => onCvvFocusChange(false)}
-            onSubmitEditing={() => setFocus('holderName')}
+            {...getNextFieldProps(() => setFocus('holderName'))}
           />
         </Column>
       </Row>

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useAndroidBackButton } from '../../../../design-system';
 import type { ChargeQuote } from '../../../../hooks/charge/chargeQuote';
 import { typedChargeOperation } from '../../../../hooks/charge/typedChargeOperation';
 import { useChargeTexts } from '../../../../hooks/charge/useChargeTexts';
@@ -18,15 +19,18 @@ export function TypedCardStatusScreen({
   const status = usePaymentStatus(typedChargeOperation, attempt);
   const form = useCardForm();
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const isFormVisible = isFormOpen && status.phase === 'notFound';
+  const closeForm = (): void => setIsFormOpen(false);
+  useAndroidBackButton(closeForm, isFormVisible);
 
-  if (isFormOpen && status.phase === 'notFound') {
+  if (isFormVisible) {
     return (
       <CardFormView
         quote={attempt.request}
         form={form}
         submission={status.resend}
         onSubmit={status.resend.run}
-        onBack={() => setIsFormOpen(false)}
+        onBack={closeForm}
       />
     );
   }
