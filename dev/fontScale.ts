@@ -1,7 +1,7 @@
 import { Dimensions, type TextProps } from 'react-native';
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
-const TEXT_SELECTOR = '[style*="font-size"], input, textarea';
+const TEXT_SELECTOR = '[style*="font-size"]:not(svg *), input, textarea';
 
 interface Fiber {
   memoizedProps: TextProps | null;

@@ -1,6 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -9,7 +9,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+
+// The preset's font scale is 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // The preset reports version 1000, and libraries choose their code path by version.
 const { major, minor, patch } = ReactNativeVersion;

@@ -15,9 +15,9 @@ import { test } from '../support/fixtures';
 test('the form', async ({ page, t, captureScreen }) => {
   const applicant = buildApplicant();
   await openRegistration(page, t);
-  await pressButton(page, t('register.identity.CNPJ.option'));
+  await page.getByRole('radio', { name: t('register.identity.CNPJ.option') }).click();
   await captureScreen('register-company');
-  await pressButton(page, t('register.identity.CPF.option'));
+  await page.getByRole('radio', { name: t('register.identity.CPF.option') }).click();
   await fillIdentity(page, t, '12345678900');
   await captureScreen('register-invalid-tax-id');
   await pressButton(page, t('common.back'));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { cardSurface } from '../surfaces/Card';
+import { GradientFill } from '../surfaces/GradientFill';
 import { ELEVATION, RADIUS, SIZES, SPACING } from '../tokens';
 import type { Action } from './Button';
 import { IconTile } from './IconTile';
@@ -43,16 +44,23 @@ export function ActionTile({
   isPrimary = false,
   isInline = false,
 }: ActionTileProps): ReactElement {
+  const { gradients } = useTheme();
+  const isFilled = isPrimary && isInline;
   const Container = isInline ? InlineTile : StackedTile;
 
   return (
     <Container style={ELEVATION.card} isDisabled={isDisabled} onPress={() => onPress()}>
+      {isFilled && <GradientFill stops={gradients.accent} radius={RADIUS.input - 1} />}
       {isInline ? (
-        <Icon icon={icon} size={18} color="accent" />
+        <Icon icon={icon} size={18} color={isFilled ? 'onAccent' : 'accent'} />
       ) : (
         <IconTile icon={icon} size={44} isFilled={isPrimary} />
       )}
-      <WrappingText variant={isInline ? 'label' : 'tile'} align="center">
+      <WrappingText
+        variant={isInline ? 'label' : 'tile'}
+        color={isFilled ? 'onAccent' : 'text'}
+        align="center"
+      >
         {label}
       </WrappingText>
     </Container>

@@ -22,17 +22,23 @@ const errorFilled = css`
   background-color: ${getColor('error')};
 `;
 
-const VARIANTS = {
+const neutralFilled = css`
+  background-color: ${getColor('neutralSoft')};
+`;
+
+const APPEARANCES = {
   primary: { color: 'onAccent', textVariant: 'button', surface: undefined },
   outline: { color: 'text', textVariant: 'button', surface: outlined },
   destructive: { color: 'onAccent', textVariant: 'button', surface: errorFilled },
   text: { color: 'accent', textVariant: 'rowTitle', surface: textOnly },
   danger: { color: 'error', textVariant: 'rowTitle', surface: textOnly },
+  inactive: { color: 'neutral', textVariant: 'button', surface: neutralFilled },
 } as const;
 
-type ButtonVariant = keyof typeof VARIANTS;
+type Appearance = keyof typeof APPEARANCES;
+type ButtonVariant = Exclude<Appearance, 'inactive'>;
 
-const Container = styled(Touchable)<{ $variant: ButtonVariant }>`
+const Container = styled(Touchable)<{ $appearance: Appearance }>`
   flex-direction: row;
   align-items: center;
   justify-content: center;
@@ -40,7 +46,7 @@ const Container = styled(Touchable)<{ $variant: ButtonVariant }>`
   min-height: ${SIZES.button}px;
   padding: ${SPACING.sm}px ${SPACING.xl}px;
   border-radius: ${RADIUS.button}px;
-  ${({ $variant }) => VARIANTS[$variant].surface}
+  ${({ $appearance }) => APPEARANCES[$appearance].surface}
 `;
 
 /** What a component needs to render a button of its own. */
@@ -68,20 +74,25 @@ export function Button({
   disabledReason,
 }: ButtonProps): ReactElement {
   const { colors, gradients } = useTheme();
-  const { color, textVariant } = VARIANTS[variant];
+  // A dimmed fill would make the label illegible, and a label may say what is missing.
+  const isInactive = isDisabled && (variant === 'primary' || variant === 'destructive');
+  const appearance = isInactive ? 'inactive' : variant;
+  const { color, textVariant } = APPEARANCES[appearance];
 
   return (
     <Column gap="sm">
       {isDisabled && disabledReason ? <Note align="center">{disabledReason}</Note> : null}
       <Container
-        $variant={variant}
+        $appearance={appearance}
         aria-label={label}
         aria-busy={isLoading}
         isDisabled={isDisabled || isLoading}
-        isDimmed={isDisabled}
+        isDimmed={isDisabled && !isInactive}
         onPress={() => onPress()}
       >
-        {variant === 'primary' && <GradientFill stops={gradients.accent} radius={RADIUS.button} />}
+        {appearance === 'primary' && (
+          <GradientFill stops={gradients.accent} radius={RADIUS.button} />
+        )}
         {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
         {icon && !isLoading && <Icon icon={icon} color={color} />}
         <WrappingText variant={textVariant} color={color} align="center">

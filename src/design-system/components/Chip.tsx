@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import styled from 'styled-components/native';
+import { useIsLargeText } from '../behavior/useIsLargeText';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { cardSurface } from '../surfaces/Card';
 import { RADIUS, SIZES, SPACING } from '../tokens';
@@ -10,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 38;
 
-const Container = styled(Touchable)<{ $isSelected: boolean }>`
+const Container = styled(Touchable)<{ $isSelected: boolean; $isLargeText: boolean }>`
   ${cardSurface}
   flex-direction: row;
   flex-shrink: 1;
@@ -18,7 +19,7 @@ const Container = styled(Touchable)<{ $isSelected: boolean }>`
   justify-content: center;
   gap: ${SPACING.xs}px;
   min-height: ${CHIP_HEIGHT}px;
-  padding: 0 14px;
+  padding: 0 ${({ $isLargeText }) => ($isLargeText ? 11 : 14)}px;
   border-radius: ${RADIUS.pill}px;
   background-color: ${({ $isSelected, theme }) => theme.colors[$isSelected ? 'accent' : 'card']};
 `;
@@ -38,12 +39,14 @@ export function Chip({
   isSelected,
   isDropdown = false,
 }: ChipProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isOption = isSelected !== undefined && !isDropdown;
   const color = isSelected ? 'onAccent' : 'text';
 
   return (
     <Container
       $isSelected={isSelected === true}
+      $isLargeText={isLargeText}
       role={isOption ? 'radio' : 'button'}
       aria-checked={isOption ? isSelected : undefined}
       hitSlop={(SIZES.touchTarget - CHIP_HEIGHT) / 2}

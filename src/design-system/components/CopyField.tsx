@@ -25,18 +25,19 @@ interface CopyFieldProps {
   /** Names the action, such as "Copy link". */
   label: string;
   onCopy: () => void;
-  numberOfLines?: number;
+  /** Shows the whole value, for a code that people read out or type. */
+  isMultiline?: boolean;
 }
 
 export function CopyField({
   value,
   label,
   onCopy,
-  numberOfLines = 1,
+  isMultiline = false,
 }: CopyFieldProps): ReactElement {
   return (
     <Container aria-label={label} onPress={() => onCopy()}>
-      <WrappingText variant="bodyStrong" color="accent" numberOfLines={numberOfLines}>
+      <WrappingText variant="bodyStrong" color="accent" numberOfLines={isMultiline ? undefined : 1}>
         {value}
       </WrappingText>
       <Icon icon={Copy} color="accent" />

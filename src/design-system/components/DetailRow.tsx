@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { ColorRole } from '../tokens';
+import { useIsLargeText } from '../behavior/useIsLargeText';
+import { SPACING, type ColorRole } from '../tokens';
 import { Row } from './Flex';
 import { Text, WrappingText } from './Text';
 
 const Container = styled(Row)`
+  column-gap: ${SPACING.md}px;
   padding: 5px 0;
 `;
 
-const Value = styled(Text)`
-  max-width: 68%;
+/** An identifier that would break in the middle if it shared a line with its label. */
+const LONG_WORD_PATTERN = /\S{24}/;
+
+const Value = styled(Text)<{ $maxWidthPercent: number }>`
+  max-width: ${({ $maxWidthPercent }) => $maxWidthPercent}%;
   flex-shrink: 0;
 `;
 
@@ -22,10 +27,13 @@ interface DetailRowProps {
 
 /** A label and its value. Rows include their vertical spacing, so stack them without a gap. */
 export function DetailRow({ label, value, isTotal = false, color }: DetailRowProps): ReactElement {
+  const sharedWidthPercent = useIsLargeText() ? 62 : 68;
+  const hasLongWord = LONG_WORD_PATTERN.test(value);
+
   return (
     <Container
       accessible
-      gap="md"
+      wrap={hasLongWord}
       justify="space-between"
       align={isTotal ? 'center' : 'flex-start'}
     >
@@ -35,7 +43,12 @@ export function DetailRow({ label, value, isTotal = false, color }: DetailRowPro
       >
         {label}
       </WrappingText>
-      <Value variant={isTotal ? 'heading' : 'bodyStrong'} color={color} align="right">
+      <Value
+        $maxWidthPercent={hasLongWord ? 100 : sharedWidthPercent}
+        variant={isTotal ? 'heading' : 'bodyStrong'}
+        color={color}
+        align={hasLongWord ? 'left' : 'right'}
+      >
         {value}
       </Value>
     </Container>

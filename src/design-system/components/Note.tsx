@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../behavior/useAnnouncement';
 import { Icon, type IconComponent } from '../icons/Icon';
-import type { Tone } from '../tokens';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type Tone } from '../tokens';
 import { Column, Row } from './Flex';
 import { WrappingText } from './Text';
 
@@ -19,13 +20,15 @@ export function Note({
   align = 'left',
   children,
 }: NoteProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = TYPOGRAPHY.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const isError = tone === 'error';
   useAnnouncement(isError ? children : undefined);
 
   return (
     <Row gap="xs" align="flex-start" justify={align === 'center' ? 'center' : 'flex-start'}>
       {icon && (
-        <Column paddingY="xxs">
+        <Column justify="center" style={{ height: lineHeight }}>
           <Icon icon={icon} size={14} color={tone} />
         </Column>
       )}
@@ -33,7 +36,7 @@ export function Note({
         role={isError ? 'alert' : undefined}
         variant="secondary"
         color={tone}
-        align={align}
+        align={icon ? 'left' : align}
       >
         {children}
       </WrappingText>

@@ -27,7 +27,7 @@ const Input = styled.TextInput`
   flex: 1;
   min-width: 0;
   min-height: ${SIZES.touchTarget}px;
-  padding: ${SPACING.md}px ${SPACING.xs}px ${SPACING.md}px 0;
+  padding: ${SPACING.md}px ${SPACING.sm}px ${SPACING.md}px 0;
   font-family: ${FONTS.regular};
   font-size: 16px;
   color: ${getColor('text')};

@@ -47,9 +47,11 @@ const Content = styled.View`
   padding: 0 20px ${SPACING.lg}px;
 `;
 
-const TitleBlock = styled(Content)`
+const TitleBlock = styled(Content)<{ $isSticky: boolean }>`
   gap: ${SPACING.xs}px;
   padding-bottom: ${SPACING.md}px;
+  border-bottom-width: ${({ $isSticky }) => ($isSticky ? 1 : 0)}px;
+  border-bottom-color: ${getColor('divider')};
   background-color: ${getColor('card')};
 `;
 
@@ -170,7 +172,10 @@ function OpenSheet({
         stickyHeaderIndices={isHeightLimited ? TITLE_INDICES : undefined}
         onAccessibilityEscape={requestClose}
       >
-        <TitleBlock onLayout={event => setTitleHeight(event.nativeEvent.layout.height)}>
+        <TitleBlock
+          $isSticky={isHeightLimited}
+          onLayout={event => setTitleHeight(event.nativeEvent.layout.height)}
+        >
           <Text role="heading" variant="heading" align={align}>
             {title}
           </Text>

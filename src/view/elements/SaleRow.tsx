@@ -20,9 +20,10 @@ function describeSale(sale: Sale, t: TFunction): { title: string; detail: string
   if (!saleName) {
     return { title: method, detail: formatSaleTerms(sale, t) };
   }
+  const methodTag = t(`sales.methodTag.${sale.method}`);
   return {
     title: saleName,
-    detail: sale.installments > 1 ? `${method} ${sale.installments}x` : method,
+    detail: sale.installments > 1 ? `${methodTag}\u00a0${sale.installments}x` : methodTag,
   };
 }
 

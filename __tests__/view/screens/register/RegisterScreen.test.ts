@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { apiMock, buildProblem, getPostedBodies } from '../../../support/apiMock';
 import { fillFields, pressButton, renderApp } from '../../../support/renderApp';
@@ -43,7 +43,7 @@ it.each([
 });
 
 it('accepts a company whose CNPJ has letters', async () => {
-  await pressButton('Company');
+  await userEvent.press(screen.getByRole('radio', { name: 'Company' }));
 
   await submitSteps({
     'Legal name': 'Studio 21 Ltda.',

@@ -8,8 +8,10 @@ import { useFormatters } from '../../../hooks/useFormatters';
 /** Large enough for every number of installments. */
 export const EXAMPLE_GROSS_CENTS = 100_000;
 
-const Cell = styled(Text)<{ $weight: number }>`
-  flex: ${({ $weight }) => $weight};
+const COLUMN_WEIGHTS = { terms: 9, fee: 6, net: 10 };
+
+const Cell = styled(Text)<{ $column: keyof typeof COLUMN_WEIGHTS }>`
+  flex: ${({ $column }) => COLUMN_WEIGHTS[$column]};
 `;
 
 function FeeRow({ rate }: { rate: FeeRate }): ReactElement {
@@ -28,15 +30,15 @@ function FeeRow({ rate }: { rate: FeeRate }): ReactElement {
 
   return (
     <Row accessible gap="sm" paddingY="md">
-      <Cell $weight={4}>
+      <Cell $column="terms">
         {cardFunding
           ? t(`sales.terms.${cardFunding}`, { count: installments })
           : t(`sales.method.${method}`)}
       </Cell>
-      <Cell $weight={3} variant="bodyStrong" align="right">
+      <Cell $column="fee" variant="bodyStrong" align="right">
         {feeParts.filter(Boolean).join(' + ') || t('sales.detail.free')}
       </Cell>
-      <Cell $weight={4} color="textSecondary" align="right">
+      <Cell $column="net" color="textSecondary" align="right">
         {formatMoney(example.netCents)}
       </Cell>
     </Row>
@@ -48,13 +50,13 @@ export function FeeTable({ rates }: { rates: FeeRate[] }): ReactElement {
   return (
     <ListCard>
       <Row accessible gap="sm" paddingY="md">
-        <Cell $weight={4} variant="label" color="textSecondary">
+        <Cell $column="terms" variant="label" color="textSecondary">
           {t('sales.detail.terms')}
         </Cell>
-        <Cell $weight={3} variant="label" color="textSecondary" align="right">
+        <Cell $column="fee" variant="label" color="textSecondary" align="right">
           {t('sales.detail.fee')}
         </Cell>
-        <Cell $weight={4} variant="label" color="textSecondary" align="right">
+        <Cell $column="net" variant="label" color="textSecondary" align="right">
           {t('sales.detail.net')}
         </Cell>
       </Row>

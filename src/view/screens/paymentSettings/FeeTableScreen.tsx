@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import type { FeeRate } from '../../../../domain/fees';
 import { resolveCardFunding, SALE_METHODS, type SaleMethod } from '../../../../domain/saleMethods';
 import { Chip, Note, Row, Screen, SectionLabel } from '../../../design-system';
@@ -12,6 +13,11 @@ import { PricingPlaceholder } from '../charge/PricingPlaceholder';
 import { EXAMPLE_GROSS_CENTS, FeeTable } from './FeeTable';
 
 const CARD_METHODS = SALE_METHODS.filter(method => resolveCardFunding(method) !== null);
+
+const MethodCell = styled.View`
+  flex-grow: 1;
+  width: 40%;
+`;
 
 /** Debit first, then credit by number of installments. */
 function listCardRates(rates: FeeRate[], method: SaleMethod): FeeRate[] {
@@ -33,12 +39,13 @@ function FeeSections({ rates }: { rates: FeeRate[] }): ReactElement {
       <SectionLabel label={t('paymentSettings.fees.withCard')} />
       <Row wrap gap="sm">
         {CARD_METHODS.map(method => (
-          <Chip
-            key={method}
-            label={t(`sales.shortMethod.${method}`)}
-            isSelected={method === cardMethod}
-            onPress={() => setCardMethod(method)}
-          />
+          <MethodCell key={method}>
+            <Chip
+              label={t(`sales.shortMethod.${method}`)}
+              isSelected={method === cardMethod}
+              onPress={() => setCardMethod(method)}
+            />
+          </MethodCell>
         ))}
       </Row>
       <Note icon={CalendarCheck}>{t('paymentSettings.fees.settlement')}</Note>

@@ -51,6 +51,7 @@ function UpcomingRow({ receivable }: { receivable: Receivable }): ReactElement {
     <ListRow
       {...text}
       icon={CalendarClock}
+      numberOfLines={1}
       trailing={
         <>
           <Text variant="rowTitle">{formatMoney(netCents)}</Text>
@@ -71,6 +72,7 @@ function SettledRow({ settlement }: { settlement: Settlement }): ReactElement {
     <ListRow
       {...text}
       icon={Wallet}
+      numberOfLines={1}
       tone="success"
       trailing={
         <Text variant="rowTitle" color="success">

@@ -28,7 +28,8 @@ import { SaleTimeline } from './SaleTimeline';
 function SaleSections({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const methodAndCard = [t(`sales.shortMethod.${sale.method}`), formatCard(sale)];
+  const nonBreakingCard = formatCard(sale)?.replace(/ /g, '\u00a0');
+  const methodAndCard = [t(`sales.shortMethod.${sale.method}`), nonBreakingCard];
 
   return (
     <>

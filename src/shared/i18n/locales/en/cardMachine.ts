@@ -22,7 +22,7 @@ export const cardMachine = {
   },
   name: {
     label: 'Machine name',
-    hint: 'Where it stays, or who uses it.',
+    hint: 'Where it is kept, or who uses it.',
     default_one: 'Counter',
     default_other: 'Machine {{count}}',
     missing: 'Give the machine a name.',
@@ -42,7 +42,7 @@ export const cardMachine = {
   sending: 'Sending to the machine…',
   waiting: {
     title: 'Pay on the card machine',
-    message: 'Sent to {{name}}. Tap or insert the card there.',
+    message: 'Sent to {{name}}. Tap or insert the card.',
   },
   cancel: {
     action: 'Cancel charge',
@@ -52,5 +52,5 @@ export const cardMachine = {
   },
   canceled:
     'If the machine had already approved the card, the sale still counts and shows in Sales.',
-  expired: 'No card was used on the machine in time.',
+  expired: 'Time ran out before a card was used. Nothing was charged.',
 } as const;

@@ -17,7 +17,10 @@ export const receivables = {
   inStatement: 'In your statement',
   buyerTotal: 'Sales',
   fees: 'Fees',
-  empty: { title: 'No deposits yet', message: 'Each deposit appears here with the sales in it.' },
+  empty: {
+    title: 'No deposits yet',
+    message: 'Each deposit appears here with the list of its sales.',
+  },
   cleared: {
     title: 'Nothing left for this day',
     message: 'Its sales have been deposited or refunded.',

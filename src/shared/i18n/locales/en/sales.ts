@@ -16,7 +16,7 @@ export const sales = {
     open: 'Search sales',
     close: 'Close search',
     clear: 'Clear search',
-    placeholder: 'Item, payer, amount or last 4 digits',
+    placeholder: 'Item, payer, amount or card',
   },
   noMatch: {
     title: 'Nothing matches',
@@ -47,6 +47,14 @@ export const sales = {
     typed: 'Typed card',
     link: 'Link',
     slip: 'Bank slip',
+    pix: 'Pix',
+  },
+  methodTag: {
+    tap: 'Tap',
+    machine: 'Machine',
+    typed: 'Typed',
+    link: 'Link',
+    slip: 'Slip',
     pix: 'Pix',
   },
   terms: {

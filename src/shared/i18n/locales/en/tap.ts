@@ -12,7 +12,7 @@ export const tap = {
       message: 'Touch it to the phone again and hold until it vibrates.',
     },
     reading: { title: 'Reading the card…', message: 'Keep it still for a moment.' },
-    cardRead: { title: 'Authorizing…', message: 'Card read. You can take it away.' },
+    cardRead: { title: 'Authorizing…', message: 'Card read. You can remove it now.' },
   },
   notices: {
     consentRequired: {

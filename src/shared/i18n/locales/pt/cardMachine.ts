@@ -16,7 +16,7 @@ export const cardMachine: Translation<typeof en.cardMachine> = {
   },
   pair: {
     title: 'Conectar maquininha',
-    question: 'Qual código aparece na maquininha?',
+    question: 'Digite o código da maquininha',
     instructions: 'Ligue a maquininha e conecte à internet. Ela mostra um código de 6 dígitos.',
     code: 'Código de conexão',
     invalidCode: 'Digite os 6 dígitos que aparecem na maquininha.',

@@ -19,7 +19,7 @@ export const sales: Translation<typeof en.sales> = {
     open: 'Buscar vendas',
     close: 'Fechar busca',
     clear: 'Limpar busca',
-    placeholder: 'Item, nome, valor ou final do cartão',
+    placeholder: 'Item, nome, valor ou cartão',
   },
   noMatch: {
     title: 'Nada encontrado',
@@ -48,6 +48,14 @@ export const sales: Translation<typeof en.sales> = {
     tap: 'Aproximação',
     machine: 'Maquininha',
     typed: 'Venda digitada',
+    link: 'Link',
+    slip: 'Boleto',
+    pix: 'Pix',
+  },
+  methodTag: {
+    tap: 'Aproximação',
+    machine: 'Maquininha',
+    typed: 'Digitada',
     link: 'Link',
     slip: 'Boleto',
     pix: 'Pix',

@@ -12,7 +12,7 @@ export const tap: Translation<typeof en.tap> = {
     },
     cardRemoved: {
       title: 'Aproxime de novo',
-      message: 'O cartão saiu antes da hora. Segure atrás do celular até vibrar.',
+      message: 'O cartão saiu antes da hora. Segure até o celular vibrar.',
     },
     reading: { title: 'Lendo o cartão…', message: 'Segure só mais um instante.' },
     cardRead: { title: 'Autorizando…', message: 'Cartão lido. Já pode afastar.' },

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 
 interface InstallmentsRowProps {
   quote: ChargeQuote;
-  /** Leaves out the visible label, to fit half a row. */
+  /** Leaves out the visible label, to fit half a row or large text. */
   isCompact: boolean;
   onPress: () => void;
 }

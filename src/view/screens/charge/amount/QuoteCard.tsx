@@ -10,6 +10,7 @@ import {
   StatPair,
   SwitchRow,
   useIsCompactHeight,
+  useIsLargeText,
 } from '../../../../design-system';
 import type { ChargeQuote } from '../../../../hooks/charge/chargeQuote';
 import type { DraftQuote } from '../../../../hooks/charge/useChargeQuote';
@@ -52,16 +53,22 @@ function QuoteTotals({ quote }: { quote: ChargeQuote }): ReactElement {
 export function QuoteCard({ quote, installmentOptions, updateDraft }: DraftQuote): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasInstallments = allowsInstallments(quote.method, quote.cardFunding);
-  const isSingleRow = isCompactHeight && hasInstallments;
+  const isSingleRow = isCompactHeight && hasInstallments && !isLargeText;
+  const hasShortLabels = isSingleRow || isLargeText;
 
   const installmentsRow = hasInstallments && (
-    <InstallmentsRow quote={quote} isCompact={isSingleRow} onPress={() => setIsSheetOpen(true)} />
+    <InstallmentsRow
+      quote={quote}
+      isCompact={hasShortLabels}
+      onPress={() => setIsSheetOpen(true)}
+    />
   );
   const passThroughRow = quote.hasFee && (
     <SwitchRow
-      title={t(isSingleRow ? 'charge.amount.passThroughShort' : 'charge.amount.passThrough')}
+      title={t(hasShortLabels ? 'charge.amount.passThroughShort' : 'charge.amount.passThrough')}
       titleVariant="body"
       value={quote.feePassThrough}
       onChange={feePassThrough => updateDraft({ feePassThrough })}

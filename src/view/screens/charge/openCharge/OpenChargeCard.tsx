@@ -90,7 +90,7 @@ function PaymentDetails({ sale }: SaleProps): ReactElement {
       <QrCode value={charge.url ?? code} />
       <CopyField
         value={method === 'slip' ? formatBillLine(code) : code.replace(/^https?:\/\//, '')}
-        numberOfLines={method === 'slip' ? 3 : 1}
+        isMultiline={method === 'slip'}
         label={t(`openCharge.${method}.copy`)}
         onCopy={() => copyText(code, t(`openCharge.${method}.copied`))}
       />

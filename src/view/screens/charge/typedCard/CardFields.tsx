@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row, useIsCompactHeight } from '../../../../design-system';
+import { Card, Column, Row, useIsCompactHeight, useIsLargeText } from '../../../../design-system';
 import { CardBrandMark } from '../../../elements/CardBrandMark';
 import { getNextFieldProps } from '../../../elements/form/getNextFieldProps';
 import { FormField } from '../../../elements/FormField';
@@ -23,6 +23,7 @@ export function CardFields({
 }: CardFieldsProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const { brand, cvvLength } = parseCardNumber(card.number);
   const fieldProps = { control, readOnly: isReadOnly, autoCorrect: false };
   const numericFieldProps = { ...fieldProps, inputMode: 'numeric' } as const;
@@ -36,7 +37,8 @@ export function CardFields({
         placeholder="0000 0000 0000 0000"
         mask={getCardNumberMask}
         trailing={
-          brand && (
+          brand &&
+          !isLargeText && (
             <Column paddingX="sm">
               <CardBrandMark brand={brand} />
             </Column>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Button, Sheet } from '../../src/design-system';
-import { renderThemed } from './renderThemed';
+import { Button, Sheet } from '../../../src/design-system';
+import { renderThemed } from '../../support/renderThemed';
 
 function ScreenWithSheet({ isOpen }: { isOpen: boolean }) {
   return (

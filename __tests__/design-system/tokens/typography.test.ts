@@ -1,4 +1,4 @@
-import { getMaxFontScale } from '../../src/design-system/tokens';
+import { getMaxFontScale } from '../../../src/design-system/tokens';
 
 it.each([
   ['body', 2],
