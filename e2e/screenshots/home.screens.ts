@@ -1,5 +1,6 @@
 import { enterChargeAmount, getChargeButton, selectInstallments } from '../flows/charge';
-import { presentCard, pressButton, waitForHeading } from '../flows/inPerson';
+import { pressButton, waitForHeading } from '../flows/controls';
+import { presentCard } from '../flows/inPerson';
 import { getSaleRows } from '../flows/sales';
 import { test } from '../support/fixtures';
 
