@@ -30,7 +30,7 @@ function renderCharge(sale) {
 async function confirmCancellation() {
   await pressButton('Cancel link');
   await screen.findByText('Cancel this charge?');
-  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Cancel link' })[1]));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Cancel link' })));
 }
 
 it.each(['link', 'slip', 'pix'])(
