@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useAnnouncement } from '../behavior/useAnnouncement';
 import { Icon, type IconComponent } from '../icons/Icon';
-import { RADIUS, type Tone } from '../tokens';
+import { RADIUS, SPACING, type Tone } from '../tokens';
 import type { Action } from './Button';
 import { Column, Row } from './Flex';
 import { Text, WrappingText } from './Text';
@@ -12,6 +12,10 @@ const Container = styled(Row)<{ $tone: Tone }>`
   padding: 11px 14px;
   border-radius: ${RADIUS.tile}px;
   background-color: ${({ $tone, theme }) => theme.colors[`${$tone}Soft`]};
+`;
+
+const ActionSlot = styled.View`
+  padding-left: ${SPACING.sm}px;
 `;
 
 interface BannerProps {
@@ -48,7 +52,11 @@ export function Banner({ tone, icon, title, message, detail, action }: BannerPro
           </Text>
         ) : null}
       </Column>
-      {action && <TextLink {...action} color={tone} />}
+      {action && (
+        <ActionSlot>
+          <TextLink {...action} color={tone} />
+        </ActionSlot>
+      )}
     </Container>
   );
 }

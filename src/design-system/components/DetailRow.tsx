@@ -13,8 +13,9 @@ const Container = styled(Row)`
 /** An identifier that would break in the middle if it shared a line with its label. */
 const LONG_WORD_PATTERN = /\S{24}/;
 
-const Value = styled(Text)<{ $maxWidthPercent: number }>`
-  max-width: ${({ $maxWidthPercent }) => $maxWidthPercent}%;
+const Value = styled(Text)<{ $canTakeOwnLine: boolean }>`
+  max-width: ${({ $canTakeOwnLine }) => ($canTakeOwnLine ? 100 : 68)}%;
+  flex-grow: 1;
   flex-shrink: 0;
 `;
 
@@ -27,13 +28,12 @@ interface DetailRowProps {
 
 /** A label and its value. Rows include their vertical spacing, so stack them without a gap. */
 export function DetailRow({ label, value, isTotal = false, color }: DetailRowProps): ReactElement {
-  const sharedWidthPercent = useIsLargeText() ? 62 : 68;
-  const hasLongWord = LONG_WORD_PATTERN.test(value);
+  const canTakeOwnLine = useIsLargeText() || LONG_WORD_PATTERN.test(value);
 
   return (
     <Container
       accessible
-      wrap={hasLongWord}
+      wrap={canTakeOwnLine}
       justify="space-between"
       align={isTotal ? 'center' : 'flex-start'}
     >
@@ -44,10 +44,10 @@ export function DetailRow({ label, value, isTotal = false, color }: DetailRowPro
         {label}
       </WrappingText>
       <Value
-        $maxWidthPercent={hasLongWord ? 100 : sharedWidthPercent}
+        $canTakeOwnLine={canTakeOwnLine}
         variant={isTotal ? 'heading' : 'bodyStrong'}
         color={color}
-        align={hasLongWord ? 'left' : 'right'}
+        align="right"
       >
         {value}
       </Value>

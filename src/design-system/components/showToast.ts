@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { BRAND_COLORS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
+import { BRAND_COLORS, DARK_COLORS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
 
 /** Confirms an action briefly. It appears under the header, clear of the main action. */
 export function showToast(message: string): void {
@@ -17,6 +17,8 @@ export function showToast(message: string): void {
     containerStyle: {
       paddingHorizontal: SPACING.xl,
       paddingVertical: SPACING.md,
+      borderWidth: 1,
+      borderColor: DARK_COLORS.controlBorder,
       borderRadius: RADIUS.header,
     },
   });

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSkeleton, Screen } from '../../../design-system';
+import { CardSkeleton } from '../../../design-system';
 import type { Sale } from '../../../services/api/schema.generated';
-import { QueryError } from '../../elements/QueryError';
+import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 
 const SKELETON_HEIGHT = 440;
@@ -14,18 +14,11 @@ interface SalePlaceholderScreenProps {
 }
 
 /** Stands for a screen of one sale until the sale has loaded. */
-export function SalePlaceholderScreen({
-  title,
-  query: { error, refetch },
-}: SalePlaceholderScreenProps): ReactElement {
+export function SalePlaceholderScreen({ title, query }: SalePlaceholderScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen width="form" header={<ScreenHeader title={title} />} isCentered={error !== null}>
-      {error ? (
-        <QueryError error={error} onRetry={refetch} />
-      ) : (
-        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
-      )}
-    </Screen>
+    <PlaceholderScreen header={<ScreenHeader title={title} />} query={query}>
+      <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+    </PlaceholderScreen>
   );
 }

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Header, IconButton, SPACING, Touchable } from '../../../design-system';
+import { Header, IconButton, SPACING, Touchable } from '../../../design-system';
 import { useInbox } from '../../../hooks/notifications/useInbox';
 import { useMerchant } from '../../../hooks/session/useMerchant';
+import { MerchantAvatar } from '../../elements/MerchantAvatar';
 
 function InboxButton(): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function HomeHeader(): ReactElement {
           hitSlop={SPACING.sm}
           onPress={() => navigation.navigate('Profile')}
         >
-          <Avatar name={isPerson ? legalName : shopName} />
+          <MerchantAvatar />
         </Touchable>
       }
       trailing={<InboxButton />}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import styled from 'styled-components/native';
 import { MIN_CHARGE_CENTS } from '../../../../../domain/chargeLimits';
-import { Column, Screen, useIsCompactHeight } from '../../../../design-system';
+import { Screen, useIsCompactHeight } from '../../../../design-system';
 import type { ChargeQuote, Pricing } from '../../../../hooks/charge/chargeQuote';
 import { useChargeQuote } from '../../../../hooks/charge/useChargeQuote';
 import { usePricing } from '../../../../hooks/charge/usePricing';
@@ -11,6 +10,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { getErrorMessage } from '../../../../shared/i18n/getErrorMessage';
 import type { ChargeDraft } from '../../../../shared/redux/chargeDraftSlice';
 import { useAppSelector } from '../../../../shared/redux/hooks';
+import { AmountArea } from '../../../elements/AmountArea';
 import { AmountDisplay } from '../../../elements/AmountDisplay';
 import { AmountKeypad } from '../../../elements/AmountKeypad';
 import { OnlineButton } from '../../../elements/OnlineButton';
@@ -20,10 +20,6 @@ import { PricingPlaceholder } from '../PricingPlaceholder';
 import { DraftChips } from './DraftChips';
 import { QuoteCard } from './QuoteCard';
 import { useAmountSubmission, type AmountSubmission } from './useAmountSubmission';
-
-const AmountArea = styled(Column)`
-  flex-grow: 1;
-`;
 
 function AmountHeader(): ReactElement {
   const { t } = useTranslation();
