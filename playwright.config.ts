@@ -9,6 +9,8 @@ import {
 import { SCREENSHOT_PROJECTS } from './e2e/support/screenshots';
 
 const reuseExistingServer = process.env.E2E_REUSE_SERVERS === '1';
+// React reports its warnings only in a development build.
+const previewMode = process.env.E2E_PREVIEW_MODE ?? 'development';
 const viteOptions = `--config dev/vite.config.mts --outDir "${RUN_OUTPUT_DIRECTORY}/preview"`;
 
 export default defineConfig({
@@ -34,7 +36,11 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...SCREENSHOT_PROJECTS],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
+    ...SCREENSHOT_PROJECTS,
+  ],
   webServer: [
     {
       name: 'server',
@@ -49,10 +55,9 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `vite build ${viteOptions} --mode development && vite preview ${viteOptions}`,
+      command: `vite build ${viteOptions} --mode ${previewMode} && vite preview ${viteOptions}`,
       env: {
-        // React reports its warnings only in a development build.
-        NODE_ENV: 'development',
+        NODE_ENV: previewMode,
         PREVIEW_PORT: String(PORTS.preview),
         VITE_API_URL: API_URL,
       },
