@@ -17,7 +17,7 @@ test('methods that are switched off are hidden on Charge', async ({ page }) => {
 test('a new charge starts with the saved defaults', async ({ page, t, api, keypad }) => {
   await page.getByRole('switch', { name: 'Pass the fee on' }).click();
   await page.getByRole('button', { name: 'Maximum installments' }).click();
-  await pressButton(page, '3x');
+  await page.getByRole('radio', { name: '3x', exact: true }).click();
   await expect.poll(() => api.get('/settings')).toMatchObject({ maxInstallments: 3 });
 
   await pressButton(page, 'Back');
@@ -33,7 +33,7 @@ test('the fee table shows the rate and the net of the chosen method', async ({ p
   await page.getByRole('button', { name: 'Fee table' }).click();
   await expect(page.getByText(/^Debit\s*1\.29%\s*R\$987\.10$/)).toBeVisible();
 
-  await pressButton(page, 'Typed card');
+  await page.getByRole('radio', { name: 'Typed card' }).click();
 
   await expect(page.getByText(/^Credit 1x\s*3\.49%\s*R\$965\.10$/)).toBeVisible();
 });

@@ -162,7 +162,7 @@ test.describe('with a sale today and one a week ago', () => {
   test('a touched bar of the previous period shows its values', async ({ page }) => {
     await page.getByRole('button', { name: 'Previous period' }).click();
 
-    await page.getByRole('button', { name: 'gross R$80.00' }).tap();
+    await page.getByRole('radio', { name: 'gross R$80.00' }).tap();
 
     await expect(page.getByText('Net R$77.21', { exact: true })).toBeVisible();
   });

@@ -61,7 +61,3 @@ export function unblockMerchant(appPage: Page, email: string): Promise<void> {
 export function approveRecovery(appPage: Page, email: string): Promise<void> {
   return submitDecision(appPage, email, 'recovery_approved');
 }
-
-export function rejectRecovery(appPage: Page, email: string): Promise<void> {
-  return submitDecision(appPage, email, 'recovery_rejected');
-}
