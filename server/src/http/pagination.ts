@@ -27,7 +27,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-function encodeCursor({ occurredAt, id }: Cursor): string {
+export function encodeCursor({ occurredAt, id }: Cursor): string {
   return `${occurredAt.getTime()}_${id}`;
 }
 
