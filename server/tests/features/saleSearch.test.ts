@@ -1,7 +1,8 @@
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createMerchantWithHistory } from '../../benchmarks/salesHistory';
 import { createOpenCharge } from '../support/charges';
 import { APPROVED_CARD, createCharge, getResource, listSales } from '../support/requests';
-import { createMerchant } from '../support/server';
+import { createMerchant, dependencies } from '../support/server';
 
 let merchant;
 
@@ -33,9 +34,11 @@ it.each([
   ['900', [90_000]],
   ['1.000', [90_000]],
   ['1111', [90_000]],
-  ['%', [123_456]],
+  ['10%', [123_456]],
+  ['vest%do', []],
+  ['%', []],
   ['l_nho', []],
-  ['\\', []],
+  ['linho\\', []],
   ['99999999999999', []],
 ])('searches for %j', async (search, expectedAmounts) => {
   const sales = await listSales(merchant, { search });
@@ -55,4 +58,34 @@ it('totals the matches of a search', async () => {
   const totals = await getResource(merchant, '/sales/totals', { search: 'vestido' });
 
   expect(totals).toMatchObject({ saleCount: 2, grossCents: 152_446, netCents: 147_125 });
+});
+
+describe('among more than 10,000 sales', () => {
+  let largeMerchant;
+
+  beforeAll(async () => {
+    largeMerchant = await createMerchantWithHistory(dependencies, 12_000);
+    await createCharge(largeMerchant, { grossCents: 28_990, description: 'Vestido de linho' });
+  });
+
+  it('gives no amounts for more than 100 matches', async () => {
+    const totals = await getResource(largeMerchant, '/sales/totals', { search: 'caneca' });
+
+    expect(totals).toMatchObject({ saleCount: 100, grossCents: null, netCents: null });
+  });
+
+  it('totals fewer matches', async () => {
+    const totals = await getResource(largeMerchant, '/sales/totals', { search: 'vestido' });
+
+    expect(totals).toMatchObject({ saleCount: 1, grossCents: 28_990 });
+  });
+
+  it('totals more than 100 matches in a period with fewer sales', async () => {
+    const filter = { search: 'caneca', startDate: '2026-07-01' };
+
+    const totals = await getResource(largeMerchant, '/sales/totals', filter);
+
+    expect(totals.saleCount).toBeGreaterThan(101);
+    expect(totals.grossCents).toBeGreaterThan(0);
+  });
 });

@@ -33,6 +33,17 @@ it('says that nothing matches when all sales are outside the filter', async () =
   expect(await screen.findByRole('heading', { name: 'Nothing matches' })).toBeOnTheScreen();
 });
 
+it('gives a lower bound when a search has too many matches to total', async () => {
+  apiMock
+    .onGet('/sales/totals')
+    .reply(200, { saleCount: 100, grossCents: null, netCents: null, firstSaleDate: '2025-01-10' });
+  await renderApp();
+
+  await pressTab('Sales');
+
+  expect(await screen.findByText('More than 100 sales')).toBeOnTheScreen();
+});
+
 it('says so when an export cannot be saved', async () => {
   apiMock.onGet('/sales').reply(200, { items: [buildSale()], nextCursor: null, dayTotals: [] });
   apiMock.onGet('/sales/export').reply(200, new ArrayBuffer(8));

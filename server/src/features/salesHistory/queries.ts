@@ -13,7 +13,10 @@ import type { SaleRow } from '../sales/queries';
 import type { SaleFilter, SaleListQuery } from './schemas';
 
 /** The trigram index finds one or two characters only at the start of a word. */
-const SHORT_WORD = /^[\p{L}\p{N}]{1,2}$/u;
+const SHORT_WORD = /^[\p{L}\p{N}]{1,2}[^\p{L}\p{N}]*$/u;
+
+/** The trigram index ignores every other character. */
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /**
  * Matches the words in order. With one pattern for each word, the planner would expect many matches
@@ -27,6 +30,9 @@ function buildLikePattern(words: string[]): string {
 }
 
 function matchesSearch(searchText: string): Expression<SqlBool> {
+  if (!LETTER_OR_DIGIT.test(searchText)) {
+    return sql`false`;
+  }
   const { words, amountCents, last4 } = parseSaleSearch(searchText);
   const { eb, or } = expressionBuilder<DB, 'sales'>();
   const pattern = sql<string>`normalize_search_text(${buildLikePattern(words)})`;

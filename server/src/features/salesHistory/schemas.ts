@@ -52,8 +52,17 @@ export const salePageSchema = saleItemsSchema
   .meta({ id: 'SalePage' });
 export type SalePage = z.infer<typeof salePageSchema>;
 
+const searchSumSchema = z
+  .int()
+  .nullable()
+  .describe('Null when a search has too many matches to total: more than saleCount.');
+
 export const salesTotalsSchema = totalsSchema
-  .extend({ firstSaleDate: firstSaleDateSchema })
+  .extend({
+    grossCents: searchSumSchema,
+    netCents: searchSumSchema,
+    firstSaleDate: firstSaleDateSchema,
+  })
   .meta({ id: 'SalesTotals' });
 export type SalesTotals = z.infer<typeof salesTotalsSchema>;
 

@@ -17,12 +17,17 @@ import type {
 } from './schemas';
 import {
   findFirstSaleDate,
+  sumMatchingSales,
   sumSales,
   sumSalesByIntervalAndMethod,
   type IntervalSums,
 } from './totalsQueries';
 
 const ZERO_SUMS = addSums([]);
+
+/** No rollup answers a search, so one among more sales than this stops at a number of matches. */
+const LARGE_SEARCH_SALE_COUNT = 10_000;
+const MAX_LARGE_SEARCH_MATCHES = 100;
 
 /** Sales that are not approved or paid have an amount, but the merchant receives none of it. */
 function clearUnpaidNet(sums: SaleSums, { status }: SaleFilter): SaleSums {
@@ -69,16 +74,34 @@ export async function listSales(
   return { items, nextCursor: page.nextCursor, dayTotals };
 }
 
+async function calculateTotals(
+  database: Database,
+  merchantId: string,
+  filter: SaleFilter,
+): Promise<Omit<SalesTotals, 'firstSaleDate'>> {
+  const { search, ...rollupFilter } = filter;
+  const rollupSums = await sumSales(database, merchantId, rollupFilter);
+  if (!search) {
+    return clearUnpaidNet(rollupSums, filter);
+  }
+  const limit =
+    rollupSums.saleCount > LARGE_SEARCH_SALE_COUNT ? MAX_LARGE_SEARCH_MATCHES + 1 : null;
+  const sums = await sumMatchingSales(database, merchantId, filter, limit);
+  return sums.saleCount === limit
+    ? { saleCount: MAX_LARGE_SEARCH_MATCHES, grossCents: null, netCents: null }
+    : clearUnpaidNet(sums, filter);
+}
+
 export async function getSalesTotals(
   database: Database,
   merchantId: string,
   filter: SaleFilter,
 ): Promise<SalesTotals> {
-  const [sums, firstSaleDate] = await Promise.all([
-    sumSales(database, merchantId, filter),
+  const [totals, firstSaleDate] = await Promise.all([
+    calculateTotals(database, merchantId, filter),
     findFirstSaleDate(database, merchantId),
   ]);
-  return { ...clearUnpaidNet(sums, filter), firstSaleDate };
+  return { ...totals, firstSaleDate };
 }
 
 export async function getSalesSummary(

@@ -36,21 +36,34 @@ function selectRollupRows(
     .where('date', '<=', filter.endDate ?? 'infinity');
 }
 
-/** Reads the rollup, or for a search each matching sale. */
-export function sumSales(
-  database: Database,
-  merchantId: string,
-  filter: SaleFilter,
-): Promise<SaleSums> {
-  const rows = filter.search
-    ? selectMatchingSales(database, merchantId, filter)
-        .where(hasCountedStatus(filter))
-        .select([sql`1`.as('saleCount'), 'grossCents', 'buyerTotalCents', 'netCents'])
-    : selectRollupRows(database, merchantId, filter);
+function sumRows(database: Database, rows: Expression<unknown>): Promise<SaleSums> {
   return database
     .selectFrom(sql<SaleSums>`(select ${SUM_COLUMNS} from ${rows} as counted)`.as('sums'))
     .selectAll()
     .executeTakeFirstOrThrow();
+}
+
+export function sumSales(
+  database: Database,
+  merchantId: string,
+  filter: RollupFilter,
+): Promise<SaleSums> {
+  return sumRows(database, selectRollupRows(database, merchantId, filter));
+}
+
+/** Sums the `limit` newest sales that match a search, or all of them when `limit` is null. */
+export function sumMatchingSales(
+  database: Database,
+  merchantId: string,
+  filter: SaleFilter,
+  limit: number | null,
+): Promise<SaleSums> {
+  const rows = selectMatchingSales(database, merchantId, filter)
+    .where(hasCountedStatus(filter))
+    .select([sql`1`.as('saleCount'), 'grossCents', 'buyerTotalCents', 'netCents'])
+    .orderBy('occurredAt', 'desc')
+    .limit(limit);
+  return sumRows(database, rows);
 }
 
 export interface IntervalSums extends SaleSums {

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, StatPair } from '../../../design-system';
+import { Card, StatPair, Text } from '../../../design-system';
 import { useSaleCountFormatter } from '../../../hooks/sales/useSaleCountFormatter';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
 import type { SaleStatus, SalesTotals } from '../../../services/api/schema.generated';
@@ -16,6 +16,20 @@ export function SalesTotalsCard({ query, status }: SalesTotalsCardProps): ReactE
   const formatQueryAmount = useQueryAmountFormatter();
   const formatSaleCount = useSaleCountFormatter();
   const totals = query.data;
+
+  if (totals?.grossCents === null || totals?.netCents === null) {
+    return (
+      <Card>
+        <Text variant="label">
+          {t('sales.tooManyMatches.title', { sales: formatSaleCount(totals.saleCount) })}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {t('sales.tooManyMatches.message')}
+        </Text>
+      </Card>
+    );
+  }
+
   // "Gross" always means approved and paid sales, so the sum of another status takes its name.
   const isGross = status === undefined || status === 'approved' || status === 'paid';
   const name = isGross ? t('sales.gross') : t(`sales.status.${status}`);

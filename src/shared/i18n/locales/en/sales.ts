@@ -18,6 +18,10 @@ export const sales = {
     clear: 'Clear search',
     placeholder: 'Item, payer, amount or card',
   },
+  tooManyMatches: {
+    title: 'More than {{sales}}',
+    message: 'Choose a shorter period to see their total.',
+  },
   noMatch: {
     title: 'Nothing matches',
     filterMessage: 'There are no sales for this period and these filters.',

@@ -21,6 +21,10 @@ export const sales: Translation<typeof en.sales> = {
     clear: 'Limpar busca',
     placeholder: 'Item, nome, valor ou cartão',
   },
+  tooManyMatches: {
+    title: 'Mais de {{sales}}',
+    message: 'Escolha um período menor para ver o total.',
+  },
   noMatch: {
     title: 'Nada encontrado',
     filterMessage: 'Não há vendas neste período com esses filtros.',
