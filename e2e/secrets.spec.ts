@@ -6,6 +6,7 @@ import { openPixPinSheet } from './flows/pixSend';
 import { submitSignIn } from './flows/signIn';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { dropResponses, STATUS_LOOKUP_URL } from './support/network';
 
 interface PaymentBody {
   idempotencyKey: string;
@@ -34,8 +35,8 @@ async function submitWithDroppedResponse(
   path: string,
   submitPayment: () => Promise<void>,
 ): Promise<PaymentBody> {
-  await page.route(/idempotencyKey=/, route => route.abort());
-  await page.route(API_URL + path, route => route.fetch().then(() => route.abort()));
+  await page.route(STATUS_LOOKUP_URL, route => route.abort());
+  await dropResponses(page, API_URL + path);
   const [request] = await Promise.all([page.waitForRequest(API_URL + path), submitPayment()]);
   await page.getByText('Checking status…').waitFor();
   return request.postDataJSON();
