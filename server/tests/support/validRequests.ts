@@ -59,6 +59,7 @@ const INPUT_BUILDERS = {
     body: { currentPassword: password, newPassword: 'changed-password' },
   }),
   deleteAccount: ({ pin }) => ({ body: { pin } }),
+  deleteApplication: ({ password }) => ({ body: { password } }),
   revokeSession: async merchant => ({
     path: { sessionId: await getFirstId(merchant, '/sessions') },
   }),
@@ -102,6 +103,7 @@ const INPUT_BUILDERS = {
 const MERCHANT_OPTIONS_BY_OPERATION_ID = {
   createPin: { pin: null },
   deleteAccount: { balanceCents: 0 },
+  deleteApplication: { status: 'draft', balanceCents: 0 },
   submitApplication: { status: 'rejected' },
   updateApplication: { status: 'draft' },
   uploadDocument: { status: 'draft' },
