@@ -58,7 +58,12 @@ export function Amount({
   }
 
   return (
-    <Bounds style={{ width: fullWidth, alignSelf: SELF_ALIGNMENT[align] }} onLayout={handleLayout}>
+    <Bounds
+      // Longer text in bounds that are already at their limit would cause no layout event.
+      key={fullWidth}
+      style={{ width: fullWidth, alignSelf: SELF_ALIGNMENT[align] }}
+      onLayout={handleLayout}
+    >
       <Text
         variant={variant}
         align={align}

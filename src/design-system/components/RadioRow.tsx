@@ -34,7 +34,7 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactEleme
   );
 
   return (
-    <View ref={isSelected ? selectedOptionRef : null}>
+    <View ref={isSelected && !rowProps.isDisabled ? selectedOptionRef : null}>
       <ListRow
         {...rowProps}
         role="radio"
