@@ -37,11 +37,16 @@ describe.each([
   ['deletion', () => runtime.store.dispatch(endSession('deleted'))],
   ['a 401', receiveUnauthorized],
 ])('%s', (_cause, finishSession) => {
-  it('removes the token and the cached queries', async () => {
+  it('removes the cached queries', async () => {
     await finishSession();
 
     expect(getStoredText()).not.toMatch(/availableCents|marina@example.com/);
     expect(runtime.queryClient.getQueriesData({})).toEqual([]);
+  });
+
+  it('removes the token', async () => {
+    await finishSession();
+
     expect(await runtime.deviceServices.keychain.getToken()).toBeNull();
   });
 
