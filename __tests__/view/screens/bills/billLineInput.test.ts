@@ -37,3 +37,10 @@ describe('isBillLineComplete', () => {
     expect(isBillLineComplete(line)).toBe(isComplete);
   });
 });
+
+it('takes only the line from a pasted message', () => {
+  const message =
+    'R$289.90, due on 01/16/2027. Line: 23799063613373383937971570448317116700000020000 https://tilim.example/slip/7';
+
+  expect(formatBillLine(message)).toBe('23799.06361 33733.839379 71570.448317 1 16700000020000');
+});

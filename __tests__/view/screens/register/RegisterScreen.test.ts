@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 it.each([
   ['Enter your first and last name, with letters only.', [{ ...IDENTITY, 'Full name': 'Marina' }]],
-  ['Enter a valid date.', [{ ...IDENTITY, 'Date of birth': '02301991' }]],
+  ['Enter a valid date, as MM/DD/YYYY.', [{ ...IDENTITY, 'Date of birth': '02301991' }]],
   ['Use at least 8 characters.', [IDENTITY, { ...CONTACT, Password: 'short' }]],
   ['Use a code, such as SP.', [IDENTITY, CONTACT, { ...ADDRESS, 'State (UF)': 'XX' }]],
 ])('stops at "%s"', async (expectedError, steps) => {
@@ -116,4 +116,10 @@ describe('when the tax ID is taken', () => {
 
     expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();
   });
+});
+
+it('switches to a company when a CNPJ is pasted as the CPF', async () => {
+  await fillFields({ CPF: '11.222.333/0001-81' });
+
+  expect(screen.getByLabelText('CNPJ')).toHaveDisplayValue('11.222.333/0001-81');
 });

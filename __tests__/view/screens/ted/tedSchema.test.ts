@@ -26,7 +26,7 @@ it.each([
 it.each([
   ['bankCode', '', 'Choose a bank from the list.'],
   ['branch', '12345', 'Enter the branch with up to 4 digits.'],
-  ['accountNumber', '12A45-6', 'Enter the account with its check digit, like 12345-6.'],
+  ['accountNumber', '12A45-6', 'Include the check digit, like 12345-6.'],
   ['holderName', '  ', "Enter the holder's name."],
   ['holderTaxId', '529.982.247-26', expect.stringContaining('CPF')],
 ])('refuses the %s %j', (field, text, message) => {

@@ -4,6 +4,7 @@ const BANK_SLIP_PATTERN = '#####.##### #####.###### #####.###### # #############
 const UTILITY_BILL_PATTERN = '###########-# ###########-# ###########-# ###########-#';
 // Longer than either pattern, so that inserting a digit into a full line does not drop the last one.
 const MASK_LENGTH = 80;
+const BILL_CODE_LENGTHS = [44, 47, 48];
 
 function getDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -13,11 +14,18 @@ function getPattern(text: string): string {
   return getDigits(text).startsWith('8') ? UTILITY_BILL_PATTERN : BANK_SLIP_PATTERN;
 }
 
+/** A pasted message also has the digits of an amount, a date or a link. */
+function findBillCode(text: string): string | undefined {
+  const digitRuns = text.match(/\d[\d.\s-]*/g) ?? [];
+  return digitRuns.map(getDigits).find(digits => BILL_CODE_LENGTHS.includes(digits.length));
+}
+
 /** Groups the digits as the bill prints them. A first digit of 8 marks a utility or tax bill. */
 export function formatBillLine(text: string): string {
-  const pattern = getPattern(text).padEnd(MASK_LENGTH, '#');
+  const digits = findBillCode(text) ?? getDigits(text);
+  const pattern = getPattern(digits).padEnd(MASK_LENGTH, '#');
   const mask = Array.from(pattern, character => (character === '#' ? /\d/ : character));
-  return formatWithMask({ text: getDigits(text), mask }).masked;
+  return formatWithMask({ text: digits, mask }).masked;
 }
 
 export function countBillLineDigits(text: string): { digitCount: number; expectedCount: number } {

@@ -8,7 +8,8 @@ import { getBirthOrOpeningDateRange, type TaxType } from '../../../../domain/ide
 import { getBusinessDate } from '../../../../domain/isoDate';
 import { Card, Chip, Row } from '../../../design-system';
 import { DateField } from '../../elements/form/DateField';
-import { TAX_ID_PATTERNS } from '../../elements/form/fieldInput';
+import { formatTaxIdInput, TAX_ID_PATTERNS } from '../../elements/form/fieldInput';
+import { createTaxIdRule } from '../../elements/form/fieldRules';
 import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { TaxIdField } from '../../elements/form/TaxIdField';
 import { FormField } from '../../elements/FormField';
@@ -31,6 +32,15 @@ export function IdentityFields({ form, onSubmit }: SectionFieldsProps): ReactEle
   function selectTaxType(nextTaxType: TaxType): void {
     form.setValue('taxType', nextTaxType);
     form.clearErrors();
+  }
+
+  // The CPF mask would cut a pasted CNPJ short.
+  function handleTaxIdText(text: string): string {
+    if (taxType === 'CPF' && createTaxIdRule(t, 'CNPJ').safeParse(text).success) {
+      selectTaxType('CNPJ');
+      return formatTaxIdInput(text, 'CNPJ');
+    }
+    return formatTaxIdInput(text, taxType);
   }
 
   return (
@@ -61,6 +71,7 @@ export function IdentityFields({ form, onSubmit }: SectionFieldsProps): ReactEle
           name="taxId"
           label={taxType}
           taxType={taxType}
+          formatText={handleTaxIdText}
           {...getNextFieldProps(() => setFocus('birthOrOpeningDate'))}
         />
         <DateField

@@ -4,7 +4,7 @@ export const registrationErrors = {
   invalid_phone: 'Enter a mobile number with its area code.',
   invalid_person_name: 'Enter your first and last name, with letters only.',
   invalid_company_name: 'Enter the full legal name, with at least two words.',
-  invalid_date: 'Enter a valid date.',
+  invalid_date: 'Enter a valid date, as MM/DD/YYYY.',
   future_date: "The date can't be in the future.",
   underage: 'You must be 18 or older to open an account.',
   invalid_postal_code: 'Enter a valid CEP, with 8 digits.',

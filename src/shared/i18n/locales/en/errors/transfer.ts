@@ -19,7 +19,7 @@ export const transferErrors = {
   pix_already_returned: 'This Pix has already been returned.',
   invalid_bank: 'Choose a bank from the list.',
   invalid_branch: 'Enter the branch with up to 4 digits.',
-  invalid_account_number: 'Enter the account with its check digit, like 12345-6.',
+  invalid_account_number: 'Include the check digit, like 12345-6.',
   invalid_holder_tax_id: "This CPF or CNPJ isn't valid. Check the digits.",
   ted_not_cancelable: "This TED is no longer scheduled, so it can't be canceled.",
   invalid_phone_or_tax_id: 'Enter a mobile number with its area code, a CPF or a CNPJ.',

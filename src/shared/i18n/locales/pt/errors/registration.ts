@@ -4,7 +4,7 @@ export const registrationErrors = {
   invalid_phone: 'Digite um número de celular com DDD.',
   invalid_person_name: 'Digite nome e sobrenome, só com letras.',
   invalid_company_name: 'Digite a razão social completa, com pelo menos duas palavras.',
-  invalid_date: 'Digite uma data válida.',
+  invalid_date: 'Digite uma data válida, no formato DD/MM/AAAA.',
   future_date: 'A data não pode estar no futuro.',
   underage: 'É preciso ter 18 anos ou mais para abrir a conta.',
   invalid_postal_code: 'Digite um CEP válido, com 8 dígitos.',
