@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CoinMark, Column, PageTitle, useIsCompactHeight } from '../../design-system';
+import {
+  CoinMark,
+  Column,
+  PageTitle,
+  useAndroidBackButton,
+  useIsCompactHeight,
+} from '../../design-system';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 import { PinPad } from './PinPad';
@@ -13,6 +19,7 @@ export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> })
   const [isMismatch, setIsMismatch] = useState(false);
   const step = firstEntry === null ? 'create' : 'confirm';
   const saveError = savePin.error ? getErrorMessage(savePin.error, t) : undefined;
+  useAndroidBackButton(() => setFirstEntry(null), step === 'confirm');
 
   function handleEntry(pin: string): void {
     savePin.clearError();

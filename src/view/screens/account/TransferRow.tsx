@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Chip, Row, SIZES, SPACING, Spinner } from '../../../design-system';
+import { Chip, Row, SIZES, SPACING, Spinner, useIsLargeText } from '../../../design-system';
 import { isRepeatable } from '../../../hooks/account/movementActions';
 import { useSendAgain } from '../../../hooks/outgoing/useSendAgain';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -13,16 +13,18 @@ import { MovementRow } from '../../elements/MovementRow';
 const TITLE_OFFSET = SIZES.iconTile + SPACING.md;
 
 const ActionRow = styled(Row)`
-  padding: 0 0 ${SPACING.md}px ${TITLE_OFFSET}px;
+  padding-bottom: ${SPACING.md}px;
 `;
 
 function SendAgainAction({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const sendAgain = useSendAgain();
+  // With large text the row has no icon.
+  const paddingLeft = useIsLargeText() ? 0 : TITLE_OFFSET;
 
   return (
-    <ActionRow gap="md">
+    <ActionRow gap="md" style={{ paddingLeft }}>
       <Chip
         icon={RotateCw}
         label={t('movements.sendAgain')}
