@@ -81,8 +81,8 @@
     --divider: #94a3b829;
     --control-border: #64748b;
     --hero-border: #f5c45159;
-    --artwork-fill: #132040;
-    --artwork-line: #33446a;
+    --artwork-fill: #1a2b55;
+    --artwork-line: #4d6190;
     --glow-top: #112449;
     --glow-bottom: #211e1a;
     --button-gradient: linear-gradient(135deg, #fde68a, #e9a92b);

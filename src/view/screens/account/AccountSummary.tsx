@@ -1,7 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionTile, Column, HeroCard, Row, StatPair } from '../../../design-system';
+import {
+  ActionTile,
+  Column,
+  HeroCard,
+  Row,
+  StatPair,
+  useIsLargeText,
+} from '../../../design-system';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
 import { useQuickActions } from '../../../hooks/useQuickActions';
@@ -15,6 +22,7 @@ export function AccountSummary({ query }: { query: UseQueryResult<Account> }): R
   const { isBalanceMasked } = usePreferences().preferences;
   const formatAmount = isBalanceMasked ? () => MASKED_AMOUNT : formatQueryAmount;
   const actions = useQuickActions();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -36,9 +44,9 @@ export function AccountSummary({ query }: { query: UseQueryResult<Account> }): R
         </Row>
       </HeroCard>
       <Row gap="sm">
-        <ActionTile {...actions.pix} isInline />
-        <ActionTile {...actions.payBill} label={t('account.payBill')} isInline />
-        <ActionTile {...actions.transfer} isInline />
+        <ActionTile {...actions.pix} isInline={!isLargeText} />
+        <ActionTile {...actions.payBill} label={t('account.payBill')} isInline={!isLargeText} />
+        <ActionTile {...actions.transfer} isInline={!isLargeText} />
       </Row>
     </>
   );
