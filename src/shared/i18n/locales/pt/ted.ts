@@ -29,7 +29,7 @@ export const ted: Translation<typeof en.ted> = {
   holderTaxId: 'CPF ou CNPJ',
   useOwnDetails: 'A conta é minha',
   reviewTitle: 'Confirmar TED',
-  scheduledTitle: 'Agendada para {{date}}',
+  scheduledTitle: 'A TED sai na {{date}}',
   scheduledMessage:
     'Estamos fora do horário bancário. O valor fica reservado, e você pode cancelar até lá.',
   discard: {
