@@ -24,13 +24,16 @@ create table merchants (
   address jsonb not null,
   status merchant_status not null,
   reject_reason text,
-  created_at timestamptz(3) not null
+  created_at timestamptz(3) not null,
+  -- The time of the latest submission for review.
+  submitted_at timestamptz(3)
 );
 create unique index merchants_email_unique on merchants (email) where status <> 'deleted';
 -- A draft or a rejected application does not reserve the tax ID.
 create unique index merchants_tax_id_unique on merchants (tax_id)
   where status in ('pending_review', 'active', 'blocked');
 create index on merchants (phone);
+create index on merchants (submitted_at) where status = 'pending_review';
 
 create table sessions (
   id uuid primary key,
@@ -38,7 +41,9 @@ create table sessions (
   token_hash text not null unique,
   device_name text,
   created_at timestamptz(3) not null,
-  expires_at timestamptz(3) not null
+  expires_at timestamptz(3) not null,
+  -- Null until the session's app first polls for notifications.
+  last_active_at timestamptz(3)
 );
 create index on sessions (user_id);
 

@@ -17,8 +17,13 @@ create table accounts (
   last_posted_at timestamptz(3),
   notification_count bigint not null default 0,
   closed_at timestamptz(3),
+  -- Reversals that arrived after `closed_at`. The operator owes them to the former holder.
+  unclaimed_cents bigint not null default 0,
+  money_in_cents bigint not null default 0,
+  money_out_cents bigint not null default 0,
   constraint accounts_sufficient_balance check (blocked_cents <= balance_cents),
-  constraint accounts_empty_when_closed check (closed_at is null or balance_cents = 0)
+  constraint accounts_empty_when_closed
+    check (closed_at is null or balance_cents = unclaimed_cents)
 ) with (fillfactor = 70);
 
 create table movements (
@@ -47,7 +52,14 @@ create table movements (
   -- The time of the movement's ledger entry, or `created_at` while it has none.
   occurred_at timestamptz(3) not null
 );
-create index on movements (account_id, occurred_at, id);
+-- A statement page merges one range for each type and direction that its filter selects. This one
+-- index therefore serves every filter, however rare its rows are.
+create index movements_statement on movements (account_id, type, (amount_cents > 0), occurred_at, id)
+  include (amount_cents);
+-- Finds the Tilim account that paid the code of a Pix sale.
+create index movements_pix_code_payments on movements (end_to_end_id)
+  where type = 'pix_out' and destination ->> 'txid' is not null;
+create index movements_settlement on movements (settlement_id) where settlement_id is not null;
 create index on movements (account_id) where status = 'pending';
 create unique index movements_deduplication on movements (account_id, deduplication_key)
   where deduplication_key is not null and status in ('pending', 'completed');
@@ -61,6 +73,9 @@ create table ledger_entries (
   -- Null for platform accounts, which store no balance.
   balance_after_cents bigint,
   posted_at timestamptz(3) not null,
+  -- Running sums of credits and of debits. A period's totals are the difference between two entries.
+  money_in_after_cents bigint,
+  money_out_after_cents bigint,
   check ((account_id is null) <> (platform_account is null))
 );
 create index on ledger_entries (account_id, posted_at, id) where account_id is not null;
@@ -93,6 +108,16 @@ create table pix_keys (
 );
 create unique index pix_keys_confirmed_unique on pix_keys (value) where confirmed_at is not null;
 
+-- Each Pix from another bank, credited or returned, so that a repeated event does neither again.
+create table incoming_pix_payments (
+  end_to_end_id text primary key
+);
+
+-- Deleted keys that the processor's directory has yet to remove.
+create table pix_key_removals (
+  pix_key_id uuid primary key
+);
+
 -- The recipient that a merchant was shown. A payment refers to it, so it goes to exactly that one.
 create table lookups (
   id uuid primary key,
@@ -114,3 +139,5 @@ create table notifications (
   read_at timestamptz(3),
   primary key (account_id, sequence_number)
 );
+create index notifications_unread on notifications (account_id, sequence_number)
+  where read_at is null;

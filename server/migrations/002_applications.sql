@@ -1,10 +1,6 @@
 create type document_kind as enum ('id_front', 'id_back', 'selfie');
 create type recovery_status as enum ('pending', 'approved', 'rejected', 'canceled', 'completed');
 
--- The time of the latest submission for review.
-alter table merchants add column submitted_at timestamptz(3);
-create index on merchants (submitted_at) where status = 'pending_review';
-
 create table documents (
   id uuid primary key,
   merchant_id uuid not null references merchants,

@@ -3,7 +3,6 @@ create type sale_status as enum
   ('pending', 'approved', 'declined', 'paid', 'expired', 'canceled', 'refunded');
 create type card_funding as enum ('credit', 'debit');
 create type refund_status as enum ('pending', 'completed', 'failed');
-create type authorization_status as enum ('pending', 'approved', 'declined');
 
 create table payment_settings (
   merchant_id uuid primary key references merchants,
@@ -49,9 +48,11 @@ create table settlements (
   fee_cents bigint not null,
   net_cents bigint not null,
   created_at timestamptz(3) not null,
+  -- True for the settlement of a single Pix sale, which is never a receivable.
+  is_instant boolean not null default false,
   check (net_cents = buyer_total_cents - fee_cents)
 );
-create index on settlements (merchant_id, created_at, id);
+create index on settlements (merchant_id, created_at, id) where not is_instant;
 
 create table sales (
   id uuid primary key,
@@ -89,32 +90,16 @@ create index on sales (merchant_id, occurred_at, id);
 create index on sales (settlement_id, occurred_at, id) where settlement_id is not null;
 create index sales_unsettled on sales (merchant_id, settlement_date, occurred_at, id)
   where settlement_id is null and status in ('approved', 'paid');
-
--- What a buyer needs to pay a link, slip or Pix sale.
-create table charges (
-  id uuid primary key,
-  sale_id uuid not null unique references sales,
-  url text,
-  digitable_line text,
-  pix_code text,
-  payer_name text,
-  payer_tax_id text,
-  due_date date,
-  expires_at timestamptz(3) not null
-);
-
--- The ID of a row is the reference sent to the processor.
-create table card_authorizations (
-  id uuid primary key,
-  sale_id uuid not null references sales,
-  status authorization_status not null,
-  decline_reason text,
-  created_at timestamptz(3) not null
-);
-create index on card_authorizations (sale_id);
-create index on card_authorizations (created_at) where status = 'pending';
-create unique index card_authorizations_one_per_sale on card_authorizations (sale_id)
-  where status <> 'declined';
+-- Each filter of the sales list seeks its own index, so a rare method or status reads no other rows.
+create index on sales (merchant_id, method, occurred_at, id);
+create index on sales (merchant_id, status, occurred_at, id);
+create index on sales (merchant_id, method, status, occurred_at, id);
+create index sales_refunded on sales (merchant_id, refunded_at, paid_at) include (net_cents)
+  where status = 'refunded';
+create unique index sales_processor_ref_unique on sales (processor_ref)
+  where processor_ref is not null;
+-- Account deletion looks for open charges while it holds the merchant's lock.
+create index sales_pending_by_merchant on sales (merchant_id) where status = 'pending';
 
 -- Sums of `sales` by the business date of `occurred_at`, updated in each sale's transaction.
 create table sale_daily_totals (
@@ -130,4 +115,16 @@ create table sale_daily_totals (
   receivable_count integer not null,
   receivable_cents bigint not null,
   primary key (merchant_id, date, method, status)
+);
+create index on sale_daily_totals (merchant_id, status, date);
+create index sale_daily_totals_receivable on sale_daily_totals (merchant_id, date)
+  where receivable_count > 0;
+
+-- Net sums of settled sales by the business dates of their settlement and of their payment.
+create table settlement_daily_totals (
+  merchant_id uuid not null references merchants,
+  settlement_date date not null,
+  payment_date date not null,
+  net_cents bigint not null,
+  primary key (merchant_id, settlement_date, payment_date)
 );

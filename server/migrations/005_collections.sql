@@ -1,3 +1,4 @@
+create type authorization_status as enum ('pending', 'approved', 'declined');
 create type card_machine_status as enum ('pairing', 'paired', 'removing', 'removed');
 create type charge_processor_status as enum ('unregistered', 'open', 'closed');
 create type refund_reason as enum (
@@ -18,16 +19,37 @@ create table card_machines (
 create index on card_machines (merchant_id) where status = 'paired';
 create index on card_machines (created_at) where status in ('pairing', 'removing');
 
-alter table charges
+-- What a buyer needs to pay a link, slip, Pix or card machine sale.
+create table charges (
+  id uuid primary key,
+  sale_id uuid not null unique references sales,
+  url text,
+  digitable_line text,
+  pix_code text,
+  payer_name text,
+  payer_tax_id text,
+  due_date date,
+  expires_at timestamptz(3) not null,
   -- The last segment of `url`.
-  add column token text unique,
-  add column card_machine_id uuid references card_machines,
+  token text unique,
+  card_machine_id uuid references card_machines,
   -- What the processor has confirmed. A job makes it follow the status of the sale.
-  add column processor_status charge_processor_status not null default 'unregistered';
+  processor_status charge_processor_status not null default 'unregistered'
+);
 create index on charges (card_machine_id) where processor_status <> 'closed';
 
-create unique index sales_processor_ref_unique on sales (processor_ref)
-  where processor_ref is not null;
+-- The ID of a row is the reference sent to the processor.
+create table card_authorizations (
+  id uuid primary key,
+  sale_id uuid not null references sales,
+  status authorization_status not null,
+  decline_reason text,
+  created_at timestamptz(3) not null
+);
+create index on card_authorizations (sale_id);
+create index on card_authorizations (created_at) where status = 'pending';
+create unique index card_authorizations_one_per_sale on card_authorizations (sale_id)
+  where status <> 'declined';
 
 -- A payment that goes back to its payer. The ID of a row is the reference sent to the processor.
 create table refunds (
