@@ -1,4 +1,10 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type KyselyPlugin,
+  type Transaction,
+} from 'kysely';
 import pg, { type Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './schema.generated';
@@ -8,6 +14,15 @@ export type DatabaseTransaction = Transaction<DB>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+
+/**
+ * V8 allocates pg's query callback in the old generation, so its result survives until a major
+ * collection. Moving the rows out of the result lets a minor collection free them.
+ */
+const rowReleasePlugin: KyselyPlugin = {
+  transformQuery: ({ node }) => node,
+  transformResult: async ({ result }) => ({ ...result, rows: result.rows.splice(0) }),
+};
 
 export function connectDatabase(
   databaseUrl: string,
@@ -35,7 +50,7 @@ export function connectDatabase(
 
   const database = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [rowReleasePlugin, new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { pool, database };
 }

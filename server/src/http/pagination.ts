@@ -13,7 +13,8 @@ import { isoDateSchema } from './validation';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
-const EXPORT_BATCH_SIZE = 500;
+/** The rows of a larger batch outlive two minor collections and accumulate in the old generation. */
+const EXPORT_BATCH_SIZE = 200;
 const CURSOR_PATTERN = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** The sort key of a list row. Lists are ordered by it, newest first. */
