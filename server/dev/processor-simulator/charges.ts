@@ -16,7 +16,7 @@ const SLIP_FREE_FIELD_LENGTH = 25;
 const REFUSAL: RegistrationResult = { status: 'refused' };
 
 /** The location of a Pix sale's dynamic code, which ends in its txid. */
-export function getPixLocation(reference: string): string {
+function getPixLocation(reference: string): string {
   return `pix.example.com/qr/${reference.replaceAll('-', '')}`;
 }
 

@@ -1,7 +1,6 @@
 import { formatCnpj, formatCpf, isValidCnpj, isValidCpf } from '@brazilian-utils/brazilian-utils';
+import type { TaxType } from '../../../domain/identity';
 import { normalizeTaxId } from '../../../domain/pastedText';
-
-export type TaxType = 'CPF' | 'CNPJ';
 
 export type TaxIdResult =
   { valid: true; taxType: TaxType; normalized: string; formatted: string } | { valid: false };
