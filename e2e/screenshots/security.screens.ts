@@ -83,11 +83,11 @@ test.describe(() => {
 });
 
 test('deletion', async ({ signedInPage: page, t, keypad, captureScreen }) => {
-  await page.route(`${API_URL}/me/deletion-obstacles`, route => route.abort());
+  await page.route(`${API_URL}/me/deletion-blockers`, route => route.abort());
   await openProfileItem(page, t, t('deletion.title'));
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen('deletion-error');
-  await page.unroute(`${API_URL}/me/deletion-obstacles`);
+  await page.unroute(`${API_URL}/me/deletion-blockers`);
   await page.getByRole('button', { name: t('common.retry') }).click();
   await page.getByText(t('deletion.allowed.title')).waitFor();
   await captureScreen('deletion-allowed');
@@ -98,7 +98,7 @@ test('deletion', async ({ signedInPage: page, t, keypad, captureScreen }) => {
   await captureScreen('deletion-done');
 });
 
-test('a full inbox and every deletion obstacle', async ({
+test('a full inbox and every deletion blocker', async ({
   page,
   t,
   api,

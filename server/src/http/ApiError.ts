@@ -8,7 +8,7 @@ const problemDetailsSchema = z.object({
   remainingAttempts: z.int().optional(),
   lockedUntil: z.date().optional(),
   retryAfterSeconds: z.int().optional(),
-  obstacles: z.array(z.string()).optional().describe('Everything that prevents a deletion.'),
+  blockers: z.array(z.string()).optional().describe('Everything that prevents a deletion.'),
 });
 
 export const problemSchema = problemDetailsSchema

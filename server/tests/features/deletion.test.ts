@@ -25,7 +25,7 @@ function deleteAccount(merchant, pin = merchant.pin) {
   return requestAs(merchant).delete('/me').send({ pin });
 }
 
-async function createMerchantWithEveryObstacle() {
+async function createMerchantWithEveryBlocker() {
   const merchant = await createMerchant({ balanceCents: 20_000 });
   await createCharge(merchant).expect(201);
   await createOpenCharge(merchant, 'link');
@@ -36,10 +36,10 @@ async function createMerchantWithEveryObstacle() {
 }
 
 describe('a refused deletion', () => {
-  it('is announced with the count and amount of each obstacle', async () => {
-    const merchant = await createMerchantWithEveryObstacle();
+  it('is announced with the count and amount of each blocker', async () => {
+    const merchant = await createMerchantWithEveryBlocker();
 
-    expect((await getResource(merchant, '/me/deletion-obstacles')).items).toEqual([
+    expect((await getResource(merchant, '/me/deletion-blockers')).items).toEqual([
       { type: 'balance', count: 1, amountCents: 20_000 },
       { type: 'pending_movement', count: 1, amountCents: 8_000 },
       { type: 'unsettled_sale', count: 1, amountCents: 9_651 },
@@ -47,13 +47,13 @@ describe('a refused deletion', () => {
     ]);
   });
 
-  it('names every obstacle', async () => {
-    const response = await deleteAccount(await createMerchantWithEveryObstacle());
+  it('names every blocker', async () => {
+    const response = await deleteAccount(await createMerchantWithEveryBlocker());
 
     expect(response.body).toMatchObject({
       status: 409,
       code: 'deletion_refused',
-      obstacles: ['balance', 'pending_movement', 'unsettled_sale', 'open_charge'],
+      blockers: ['balance', 'pending_movement', 'unsettled_sale', 'open_charge'],
     });
   });
 

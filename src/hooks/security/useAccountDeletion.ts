@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import type { DeletionObstacleList } from '../../services/api/schema.generated';
+import type { DeletionBlockerList } from '../../services/api/schema.generated';
 import {
   deleteAccount,
   deleteApplication,
-  listDeletionObstacles,
+  listDeletionBlockers,
 } from '../../services/api/security';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { endSession } from '../../shared/redux/sessionThunks';
@@ -11,11 +11,11 @@ import { usePaymentAttemptStore } from '../payments/usePaymentAttemptStore';
 import { useMerchantQuery } from '../session/useMerchant';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 
-const OBSTACLES_QUERY_KEY = ['deletionObstacles'];
+const BLOCKERS_QUERY_KEY = ['deletionBlockers'];
 
-export function useDeletionObstacles(): UseQueryResult<DeletionObstacleList> {
-  // An earlier answer is never shown: the user has usually left to remove an obstacle.
-  return useQuery({ queryKey: OBSTACLES_QUERY_KEY, queryFn: listDeletionObstacles, gcTime: 0 });
+export function useDeletionBlockers(): UseQueryResult<DeletionBlockerList> {
+  // An earlier answer is never shown: the user has usually left to remove a blocker.
+  return useQuery({ queryKey: BLOCKERS_QUERY_KEY, queryFn: listDeletionBlockers, gcTime: 0 });
 }
 
 export function useDeleteAccount(): AsyncAction<[pin: string]> {
@@ -27,8 +27,8 @@ export function useDeleteAccount(): AsyncAction<[pin: string]> {
     try {
       await deleteAccount({ pin });
     } catch (error) {
-      // Money may have arrived since the obstacles were listed.
-      queryClient.invalidateQueries({ queryKey: OBSTACLES_QUERY_KEY });
+      // Money may have arrived since the blockers were listed.
+      queryClient.invalidateQueries({ queryKey: BLOCKERS_QUERY_KEY });
       throw error;
     }
     await dispatch(endSession('deleted'));

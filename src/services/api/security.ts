@@ -1,7 +1,7 @@
 import { apiClient } from './client';
 import type {
   ApplicationDeletionRequest,
-  DeletionObstacleList,
+  DeletionBlockerList,
   PasswordChangeRequest,
   PinChangeRequest,
   PinRequest,
@@ -31,8 +31,8 @@ export async function revokeSession(sessionId: string): Promise<void> {
   });
 }
 
-export async function listDeletionObstacles(): Promise<DeletionObstacleList> {
-  return (await apiClient.get('/me/deletion-obstacles')).data;
+export async function listDeletionBlockers(): Promise<DeletionBlockerList> {
+  return (await apiClient.get('/me/deletion-blockers')).data;
 }
 
 export async function deleteAccount(request: PinRequest): Promise<void> {

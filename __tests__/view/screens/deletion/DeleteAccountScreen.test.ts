@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { apiMock, buildProblem } from '../../../support/apiMock';
 import { pressButton, pressDigits, renderScreen } from '../../../support/renderApp';
 
-function mockObstacles(...types) {
+function mockBlockers(...types) {
   const items = types.map(type => ({ type, count: 2, amountCents: 5_000 }));
-  apiMock.onGet('/me/deletion-obstacles').reply(200, { items });
+  apiMock.onGet('/me/deletion-blockers').reply(200, { items });
 }
 
 it.each([
@@ -12,8 +12,8 @@ it.each([
   ['pending_movement', /2 pending payments/, 'Account'],
   ['unsettled_sale', /2 sales to receive/, 'Receivables'],
   ['open_charge', /2 open charges/, 'Sales'],
-])('leads from the obstacle %s to its next step', async (type, rowName, expectedRouteName) => {
-  mockObstacles(type);
+])('leads from the blocker %s to its next step', async (type, rowName, expectedRouteName) => {
+  mockBlockers(type);
   const { navigation } = await renderScreen('DeleteAccount');
 
   await pressButton(rowName);
@@ -21,19 +21,19 @@ it.each([
   expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
 });
 
-it('does not ask for the PIN while there is an obstacle', async () => {
-  mockObstacles('balance');
+it('does not ask for the PIN while there is a blocker', async () => {
+  mockBlockers('balance');
 
   await renderScreen('DeleteAccount');
 
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 
-it('shows an obstacle that appeared while the PIN was typed', async () => {
-  mockObstacles();
+it('shows a blocker that appeared while the PIN was typed', async () => {
+  mockBlockers();
   await renderScreen('DeleteAccount');
   await pressButton('Delete my account');
-  mockObstacles('balance');
+  mockBlockers('balance');
   apiMock.onDelete('/me').reply(...buildProblem(409, 'deletion_refused'));
 
   await pressDigits('482913');

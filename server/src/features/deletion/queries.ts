@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { MerchantIds } from '../merchants/queries';
-import type { DeletionObstacle } from './schemas';
+import type { DeletionBlocker } from './schemas';
 
-/** One statement has one snapshot, so money that moves between two obstacles is seen in one. */
-export async function listDeletionObstacles(
+/** One statement has one snapshot, so money that moves between two blockers is seen in one. */
+export async function listDeletionBlockers(
   database: Database,
   { id, accountId }: MerchantIds,
-): Promise<DeletionObstacle[]> {
-  const { rows } = await sql<DeletionObstacle>`
+): Promise<DeletionBlocker[]> {
+  const { rows } = await sql<DeletionBlocker>`
     select type, count, amount_cents::bigint from (
       select 1 as ordinal, 'balance' as type, 1 as count, balance_cents as amount_cents
       from accounts where id = ${accountId}
@@ -21,7 +21,7 @@ export async function listDeletionObstacles(
       union all
       select 4, 'open_charge', count(*), sum(buyer_total_cents)
       from sales where merchant_id = ${id} and status = 'pending'
-    ) as obstacles
+    ) as blockers
     where amount_cents > 0
     order by ordinal`.execute(database);
   return rows;

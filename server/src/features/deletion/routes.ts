@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { defineMerchantRoute } from '../auth/merchantRoute';
 import { PIN_ERROR_CODES, pinRequestSchema } from '../pin/schemas';
-import { listDeletionObstacles } from './queries';
-import { applicationDeletionRequestSchema, deletionObstacleListSchema } from './schemas';
+import { listDeletionBlockers } from './queries';
+import { applicationDeletionRequestSchema, deletionBlockerListSchema } from './schemas';
 import { deleteAccount, deleteApplication } from './service';
 
 export const deletionRoutes = [
   defineMerchantRoute({
-    operationId: 'listDeletionObstacles',
+    operationId: 'listDeletionBlockers',
     summary: 'List what currently prevents the deletion of the account',
     method: 'get',
-    path: '/me/deletion-obstacles',
-    response: deletionObstacleListSchema,
+    path: '/me/deletion-blockers',
+    response: deletionBlockerListSchema,
     handleRequest: async ({ dependencies, merchant }) => ({
-      items: await listDeletionObstacles(dependencies.database, merchant),
+      items: await listDeletionBlockers(dependencies.database, merchant),
     }),
   }),
   defineMerchantRoute({

@@ -1,20 +1,20 @@
 import { z } from 'zod';
 import { signInRequestSchema } from '../auth/schemas';
 
-const deletionObstacleSchema = z
+const deletionBlockerSchema = z
   .object({
     type: z
       .enum(['balance', 'pending_movement', 'unsettled_sale', 'open_charge'])
-      .meta({ id: 'DeletionObstacleType' }),
+      .meta({ id: 'DeletionBlockerType' }),
     count: z.int(),
     amountCents: z.int(),
   })
-  .meta({ id: 'DeletionObstacle' });
-export type DeletionObstacle = z.infer<typeof deletionObstacleSchema>;
+  .meta({ id: 'DeletionBlocker' });
+export type DeletionBlocker = z.infer<typeof deletionBlockerSchema>;
 
-export const deletionObstacleListSchema = z
-  .object({ items: z.array(deletionObstacleSchema) })
-  .meta({ id: 'DeletionObstacleList' });
+export const deletionBlockerListSchema = z
+  .object({ items: z.array(deletionBlockerSchema) })
+  .meta({ id: 'DeletionBlockerList' });
 
 export const applicationDeletionRequestSchema = z
   .object({ password: signInRequestSchema.shape.password })

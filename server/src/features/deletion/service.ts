@@ -14,7 +14,7 @@ import { removePixKeys } from '../pixKeys/queries';
 import {
   closeMerchant,
   eraseContactDetails,
-  listDeletionObstacles,
+  listDeletionBlockers,
   lockAccount,
   removePhotoRecords,
 } from './queries';
@@ -29,7 +29,7 @@ const APPLICATION_DELETION_RATE_LIMIT: RateLimit = {
 
 /**
  * Requires the merchant's lock. A new sale takes that lock and a credit takes the account's. Each
- * therefore either commits first and is an obstacle, or waits and finds the account closed.
+ * therefore either commits first and is a blocker, or waits and finds the account closed.
  */
 async function closeAccount(
   transaction: DatabaseTransaction,
@@ -37,10 +37,10 @@ async function closeAccount(
   closedAt: Date,
 ): Promise<void> {
   await lockAccount(transaction, merchant.accountId);
-  const obstacles = (await listDeletionObstacles(transaction, merchant)).map(({ type }) => type);
-  if (obstacles.length > 0) {
-    throw new ApiError('deletion_refused', `the account has: ${obstacles.join(', ')}`, {
-      obstacles,
+  const blockers = (await listDeletionBlockers(transaction, merchant)).map(({ type }) => type);
+  if (blockers.length > 0) {
+    throw new ApiError('deletion_refused', `the account has: ${blockers.join(', ')}`, {
+      blockers,
     });
   }
   await removePixKeys(transaction, merchant.accountId);

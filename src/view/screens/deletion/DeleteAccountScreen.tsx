@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton, Screen } from '../../../design-system';
 import { usePinPrompt } from '../../../hooks/pin/usePinPrompt';
-import { useDeleteAccount, useDeletionObstacles } from '../../../hooks/security/useAccountDeletion';
+import { useDeleteAccount, useDeletionBlockers } from '../../../hooks/security/useAccountDeletion';
 import { useScreenRefresh } from '../../../hooks/useScreenRefresh';
 import { ErrorBanner } from '../../elements/ErrorBanner';
 import { OnlineButton } from '../../elements/OnlineButton';
@@ -11,16 +11,16 @@ import { QueryError } from '../../elements/QueryError';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { StaleDataBanner } from '../../elements/StaleDataBanner';
 import { ConsequenceList } from './ConsequenceList';
-import { ObstacleList } from './ObstacleList';
+import { BlockerList } from './BlockerList';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useDeletionObstacles();
+  const query = useDeletionBlockers();
   const refresh = useScreenRefresh([query]);
   const deleteAccount = useDeleteAccount();
   const prompt = usePinPrompt(deleteAccount);
-  const obstacles = query.data?.items;
-  const hasObstacles = obstacles !== undefined && obstacles.length > 0;
+  const blockers = query.data?.items;
+  const hasBlockers = blockers !== undefined && blockers.length > 0;
 
   return (
     <Screen
@@ -30,11 +30,11 @@ export function DeleteAccountScreen(): ReactElement {
       banner={<StaleDataBanner refresh={refresh} />}
       onRefresh={refresh.refetchQueries}
       footer={
-        obstacles && (
+        blockers && (
           <OnlineButton
             label={t('deletion.submit')}
             variant="destructive"
-            isDisabled={hasObstacles}
+            isDisabled={hasBlockers}
             disabledReason={t('deletion.refused.reason')}
             onPress={prompt.open}
           />
@@ -44,8 +44,8 @@ export function DeleteAccountScreen(): ReactElement {
       <ErrorBanner error={prompt.requestError} />
       {query.isPending && <ListSkeleton label={t('common.loading')} rowCount={3} />}
       {query.isLoadingError && <QueryError error={query.error} onRetry={refresh.refetchQueries} />}
-      {hasObstacles && <ObstacleList obstacles={obstacles} />}
-      {obstacles?.length === 0 && <ConsequenceList subject="account" />}
+      {hasBlockers && <BlockerList blockers={blockers} />}
+      {blockers?.length === 0 && <ConsequenceList subject="account" />}
       <PinSheet prompt={prompt} subtitle={t('deletion.pinPurpose')} onSubmit={deleteAccount.run} />
     </Screen>
   );

@@ -8,7 +8,7 @@ export const deletion = {
     description: 'Settle these first, so no money is left behind.',
     reason: 'Settle the items above first.',
   },
-  obstacles: {
+  blockers: {
     balance: {
       title: 'Balance of {{amount}}',
       nextStep: 'The balance must be zero. Transfer it to another account.',

@@ -11,7 +11,7 @@ export const deletion: Translation<typeof en.deletion> = {
     description: 'Resolva estas pendências para não deixar dinheiro para trás.',
     reason: 'Resolva antes as pendências acima.',
   },
-  obstacles: {
+  blockers: {
     balance: {
       title: 'Saldo de {{amount}}',
       nextStep: 'O saldo precisa estar zerado. Transfira para outra conta.',

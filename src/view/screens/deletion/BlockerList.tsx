@@ -13,26 +13,23 @@ import {
   type IconComponent,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type {
-  DeletionObstacle,
-  DeletionObstacleType,
-} from '../../../services/api/schema.generated';
+import type { DeletionBlocker, DeletionBlockerType } from '../../../services/api/schema.generated';
 
-const OBSTACLE_ICONS: Record<DeletionObstacleType, IconComponent> = {
+const BLOCKER_ICONS: Record<DeletionBlockerType, IconComponent> = {
   balance: Wallet,
   pending_movement: Clock,
   unsettled_sale: CalendarClock,
   open_charge: Link,
 };
 
-/** Each row opens the screen on which its obstacle is removed or followed. */
-export function ObstacleList({ obstacles }: { obstacles: DeletionObstacle[] }): ReactElement {
+/** Each row opens the screen on which its blocker is removed or followed. */
+export function BlockerList({ blockers }: { blockers: DeletionBlocker[] }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
   useAnnouncement(t('deletion.refused.title'));
 
-  const nextSteps: Record<DeletionObstacleType, () => void> = {
+  const nextSteps: Record<DeletionBlockerType, () => void> = {
     balance: () => navigation.navigate('TransferMethod'),
     pending_movement: () => navigation.navigate('Tabs', { screen: 'Account' }, { pop: true }),
     unsettled_sale: () => navigation.navigate('Receivables'),
@@ -46,15 +43,15 @@ export function ObstacleList({ obstacles }: { obstacles: DeletionObstacle[] }): 
         description={t('deletion.refused.description')}
       />
       <ListCard>
-        {obstacles.map(({ type, count, amountCents }) => {
+        {blockers.map(({ type, count, amountCents }) => {
           const values = { count, amount: formatMoney(amountCents) };
           return (
             <ListRow
               key={type}
-              icon={OBSTACLE_ICONS[type]}
+              icon={BLOCKER_ICONS[type]}
               tone="warning"
-              title={t(`deletion.obstacles.${type}.title`, values)}
-              subtitle={t(`deletion.obstacles.${type}.nextStep`, values)}
+              title={t(`deletion.blockers.${type}.title`, values)}
+              subtitle={t(`deletion.blockers.${type}.nextStep`, values)}
               hasChevron
               onPress={nextSteps[type]}
             />
