@@ -46,7 +46,7 @@ test('acceptance check 7: typed card number check', async ({ signedInPage: page,
 test('a declined sale is charged again on another card', async ({ signedInPage: page, t, api }) => {
   await openCardForm(page, t, 10_000);
   await submitCard(page, t, DECLINED_CARD_NUMBER);
-  await expect(page.getByText('Not enough limit or balance')).toBeVisible();
+  await expect(page.getByText('Insufficient card funds')).toBeVisible();
 
   await page.getByRole('button', { name: 'Try another card' }).click();
   await submitCard(page, t, APPROVED_CARD_NUMBER);

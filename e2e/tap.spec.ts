@@ -33,7 +33,7 @@ test('Home to "hold card" takes 3 taps once NFC is allowed', async ({
   await enterChargeAmount(page, t, 'tap', 500);
   await getChargeButton(page, t).click();
 
-  await waitForHeading(page, 'Hold the card near');
+  await waitForHeading(page, 'Hold card to the phone');
   expect(await getTapCount()).toBe(3);
 });
 
@@ -46,7 +46,7 @@ test('"New sale" reaches "hold card" in 2 taps', async ({ signedInPage: page, t,
   await keypad.enterAmount(700);
   await getChargeButton(page, t).click();
 
-  await waitForHeading(page, 'Hold the card near');
+  await waitForHeading(page, 'Hold card to the phone');
   expect(await getTapCount()).toBe(2);
 });
 
@@ -91,7 +91,7 @@ test('a declined card shows the reason, and another card pays', async ({
 }) => {
   await openCardReader(page, t, 500);
   await presentCard(page, 'Declined card');
-  await expect(page.getByText('Not enough limit or balance')).toBeVisible();
+  await expect(page.getByText('Insufficient card funds')).toBeVisible();
 
   await pressButton(page, 'Try another card');
   await presentCard(page, 'Mastercard');
@@ -113,7 +113,7 @@ test('NFC that is off is switched on from the charge', async ({
 
   await pressButton(page, 'Open settings');
 
-  await expect(page.getByRole('heading', { name: 'Hold the card near' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Hold card to the phone' })).toBeVisible();
 });
 
 test.describe('a phone without NFC', () => {

@@ -100,7 +100,7 @@ it('shows a changed total and waits for the merchant before reading again', asyn
 it.each([
   ['Transit pass', "This card isn't accepted"],
   ['Locked wallet', 'Unlock the digital wallet'],
-  ['Chip only', 'The card refused contactless'],
+  ['Chip only', 'This card must be inserted'],
   ['Damaged card', "We couldn't read the card"],
 ])('charges nothing for "%s" and says why', async (cardName, expectedTitle) => {
   const { device } = await renderReader();

@@ -99,7 +99,7 @@ export const charge = {
   },
   declines: {
     insufficient_funds: {
-      reason: 'Not enough limit or balance',
+      reason: 'Insufficient card funds',
       advice: 'Ask for another card or another way to pay.',
     },
     card_expired: {

@@ -4,7 +4,7 @@ export const tap = {
   installmentTerms: 'Credit · {{installments}} × {{amount}}',
   prompts: {
     waiting: {
-      title: 'Hold the card near',
+      title: 'Hold card to the phone',
       message: 'Touch it to the back of the phone and hold until it vibrates.',
     },
     cardRemoved: {
@@ -50,12 +50,12 @@ export const tap = {
       message: 'Try another card, or go back and choose credit.',
     },
     contactlessRefused: {
-      title: 'The card refused contactless',
-      message: 'Nothing was charged. Insert it in a card machine, or try another card.',
+      title: 'This card must be inserted',
+      message: 'Nothing was charged. Use a card machine, or try another card.',
     },
     walletLocked: {
       title: 'Unlock the digital wallet',
-      message: 'The customer needs to unlock their phone or watch, then hold it near again.',
+      message: 'The customer needs to unlock their phone or watch, then tap it again.',
     },
     readerFailed: {
       title: "We couldn't read the card",
