@@ -43,6 +43,7 @@ export * from './components/showToast';
 export * from './icons/Icon';
 export * from './illustrations/GoldCard';
 export * from './illustrations/Illustration';
+export * from './logo/CardBrandMark';
 export * from './logo/CoinMark';
 export * from './logo/Logo';
 export * from './surfaces/Card';

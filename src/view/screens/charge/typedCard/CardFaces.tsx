@@ -5,8 +5,10 @@ import styled from 'styled-components/native';
 import { normalizeCardExpiry, type CardBrand } from '../../../../../domain/cards';
 import {
   BRAND_COLORS,
+  CardBrandMark,
   Column,
   ELEVATION,
+  getCardGradient,
   getColor,
   GradientFill,
   RADIUS,
@@ -15,7 +17,6 @@ import {
   Text,
 } from '../../../../design-system';
 import type { TypedCard } from '../../../../services/api/schema.generated';
-import { CardBrandMark, getCardGradient } from '../../../elements/CardBrandMark';
 import { parseCardNumber } from './cardInput';
 
 const Surface = styled.View`

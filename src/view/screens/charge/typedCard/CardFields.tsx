@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row, useIsCompactHeight, useIsLargeText } from '../../../../design-system';
-import { CardBrandMark } from '../../../elements/CardBrandMark';
+import {
+  Card,
+  CardBrandMark,
+  Column,
+  Row,
+  useIsCompactHeight,
+  useIsLargeText,
+} from '../../../../design-system';
 import { getNextFieldProps } from '../../../elements/form/getNextFieldProps';
 import { FormField } from '../../../elements/FormField';
 import { CVV_MASK, getCardNumberMask, getExpiryMask, parseCardNumber } from './cardInput';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { getCardBrandName } from '../../../domain/cardBrandNames';
 import type { CardBrand } from '../../../domain/cards';
-import { BRAND_COLORS, FONTS, GRADIENTS, type GradientStops } from '../../design-system';
+import { BRAND_COLORS, FONTS, GRADIENTS, type GradientStops } from '../tokens';
 
 // The color literals in this file belong to the card brands, so they do not follow the theme.
 const { white: WHITE } = BRAND_COLORS;
