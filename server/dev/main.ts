@@ -2,16 +2,21 @@ import testLogins from '../../dev/testLogins.json' with { type: 'json' };
 import '../scripts/buildBrowserAssets';
 import { startWorker } from '../src/jobs/worker';
 import { createLogger } from '../src/logger';
-import { DATABASE_URL, DatabaseUnreachableError, prepareDatabase } from './databases';
+import { DATABASE_URL, DatabaseUnreachableError, dropDatabase, prepareDatabase } from './databases';
 import { startDevServer } from './devServer';
 import { offsetClock } from './offsetClock';
 import { seedDatabase } from './seed/seedDatabase';
+import { hasUnfinishedSeed } from './seed/seedMarker';
 
 try {
   await prepareDatabase(DATABASE_URL);
 } catch (error) {
   console.error(error instanceof DatabaseUnreachableError ? error.message : error);
   process.exit(1);
+}
+if (await hasUnfinishedSeed(DATABASE_URL)) {
+  await dropDatabase(DATABASE_URL);
+  await prepareDatabase(DATABASE_URL);
 }
 
 const server = await startDevServer({

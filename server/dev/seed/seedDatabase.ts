@@ -9,6 +9,7 @@ import { pairSampleCardMachine } from './charges';
 import { listExpenseEvents } from './expenses';
 import { listSaleEvents } from './sales';
 import { createSampleMerchant } from './sampleMerchant';
+import { runWithSeedMarker } from './seedMarker';
 import { replayEvents } from './timeline';
 
 const HISTORY_DAY_COUNT = 110;
@@ -40,14 +41,7 @@ async function seedReviewer({ database }: Dependencies): Promise<void> {
   }
 }
 
-/** Creates the test logins. A database that already has a merchant gets no more merchants. */
-export async function seedDatabase(dependencies: Dependencies): Promise<void> {
-  await seedReviewer(dependencies);
-  if (
-    await dependencies.database.selectFrom('merchants').select('id').limit(1).executeTakeFirst()
-  ) {
-    return;
-  }
+async function seedMerchants(dependencies: Dependencies): Promise<void> {
   await createSampleMerchant(dependencies, {
     ...testLogins.emptyMerchant,
     legalName: 'João Pedro Siqueira',
@@ -70,4 +64,15 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
     pin: null,
   });
   await seedActiveMerchant(dependencies);
+}
+
+/** Creates the test logins. A database that already has a merchant gets no more merchants. */
+export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  await seedReviewer(dependencies);
+  if (
+    await dependencies.database.selectFrom('merchants').select('id').limit(1).executeTakeFirst()
+  ) {
+    return;
+  }
+  await runWithSeedMarker(dependencies.pool, () => seedMerchants(dependencies));
 }
