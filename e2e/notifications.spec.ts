@@ -9,10 +9,7 @@ test('a paid sale shows a notification, which opens the sale', async ({
 }) => {
   await createPaidSale(api, simulator);
 
-  await page
-    .getByTestId('system-banner')
-    .filter({ hasText: 'R$289.90 · Vestido de linho' })
-    .click();
+  await page.getByRole('log', { name: 'R$289.90 · Vestido de linho' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sale detail' })).toBeVisible();
   await expect.poll(() => api.get('/notifications')).toMatchObject({ unreadCount: 0 });

@@ -22,6 +22,5 @@ export async function openStatement(page: Page, t: TFunction): Promise<void> {
 }
 
 export function getStatementRow(page: Page, text: string): Locator {
-  // A notification of the same movement is also a button.
-  return page.getByRole('button', { name: text }).and(page.locator(':not(#system-banner)'));
+  return page.getByRole('button', { name: text });
 }
