@@ -29,8 +29,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
-    // Chromium runs headless without a GPU, so animations take CPU time from the tests.
-    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: 'America/Sao_Paulo',
     // A page that was loaded offline needs local-network-access to reach the API afterwards.
