@@ -20,10 +20,13 @@ async function readMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations: readMigrations } });
+}
+
 /** Applies the pending SQL migrations and those of the job queue. */
 export async function migrateDatabase(pool: Pool, database: Database): Promise<void> {
-  const migrator = new Migrator({ db: database, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) {
     throw error;
   }

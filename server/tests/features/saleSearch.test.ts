@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createMerchantWithHistory } from '../../benchmarks/salesHistory';
-import { createOpenCharge } from '../support/charges';
+import { createOpenCharge, payCharge } from '../support/charges';
 import { APPROVED_CARD, createCharge, getResource, listSales } from '../support/requests';
-import { createMerchant, dependencies } from '../support/server';
+import { createMerchant, dependencies, setTime } from '../support/server';
 
 let merchant;
 
@@ -58,6 +58,28 @@ it('totals the matches of a search', async () => {
   const totals = await getResource(merchant, '/sales/totals', { search: 'vestido' });
 
   expect(totals).toMatchObject({ saleCount: 2, grossCents: 152_446, netCents: 147_125 });
+});
+
+it('finds a description that is used again on a later day', async () => {
+  const seller = await createMerchant();
+  await createCharge(seller, { grossCents: 1_000, description: 'Bule' });
+  setTime('2027-01-12T17:00:00Z');
+  await createCharge(seller, { grossCents: 2_000, description: 'Bule' });
+
+  const sales = await listSales(seller, { search: 'bule' });
+
+  expect(sales.map(sale => sale.grossCents)).toEqual([2_000, 1_000]);
+});
+
+it('finds a charge that is paid on a later day', async () => {
+  const seller = await createMerchant();
+  const slip = await createOpenCharge(seller, 'slip', { description: 'Bule' });
+  setTime('2027-01-12T17:00:00Z');
+  await payCharge(slip);
+
+  const sales = await listSales(seller, { search: 'bule', startDate: '2027-01-12' });
+
+  expect(sales).toMatchObject([{ id: slip.id, status: 'paid' }]);
 });
 
 describe('among more than 10,000 sales', () => {

@@ -29,14 +29,37 @@ function buildLikePattern(words: string[]): string {
   return `%${parts.join('%')}%`;
 }
 
-function matchesSearch(searchText: string): Expression<SqlBool> {
+/** Returns a time that follows every sale whose text matches `pattern`, or null if none does. */
+async function findMatchUpperBound(
+  database: Database,
+  merchantId: string,
+  pattern: Expression<string>,
+): Promise<Date | null> {
+  const { usedUntil } = await database
+    .selectFrom('saleSearchTexts')
+    .select(({ fn }) => fn.max<Date | null>('usedUntil').as('usedUntil'))
+    .where('merchantId', '=', merchantId)
+    .where('searchText', 'like', pattern)
+    .executeTakeFirstOrThrow();
+  return usedUntil;
+}
+
+async function buildSearchCondition(
+  database: Database,
+  merchantId: string,
+  searchText: string,
+): Promise<Expression<SqlBool>> {
   if (!LETTER_OR_DIGIT.test(searchText)) {
     return sql`false`;
   }
   const { words, amountCents, last4 } = parseSaleSearch(searchText);
   const { eb, or } = expressionBuilder<DB, 'sales'>();
   const pattern = sql<string>`normalize_search_text(${buildLikePattern(words)})`;
-  const conditions = [eb('searchText', 'like', pattern)];
+  const upperBound = await findMatchUpperBound(database, merchantId, pattern);
+  const conditions: Expression<SqlBool>[] = [];
+  if (upperBound) {
+    conditions.push(eb('searchText', 'like', pattern).and('occurredAt', '<', upperBound));
+  }
   if (amountCents) {
     conditions.push(or({ grossCents: amountCents, buyerTotalCents: amountCents }));
   }
@@ -46,24 +69,24 @@ function matchesSearch(searchText: string): Expression<SqlBool> {
   return or(conditions);
 }
 
-export function selectMatchingSales(
+export async function selectMatchingSales(
   database: Database,
   merchantId: string,
   { method, status, search, ...period }: SaleFilter,
-): SelectQueryBuilder<DB, 'sales', object> {
+): Promise<SelectQueryBuilder<DB, 'sales', object>> {
   const query = database
     .selectFrom('sales')
     .where(({ and }) => and({ merchantId, method, status }))
     .where(isInPeriod(period));
-  return search ? query.where(matchesSearch(search)) : query;
+  return search ? query.where(await buildSearchCondition(database, merchantId, search)) : query;
 }
 
-export function listSaleRows(
+export async function listSaleRows(
   database: Database,
   merchantId: string,
   { idempotencyKey, ...filter }: SaleListQuery,
 ): Promise<Page<SaleRow>> {
-  let query = selectMatchingSales(database, merchantId, filter).selectAll();
+  let query = (await selectMatchingSales(database, merchantId, filter)).selectAll();
   if (idempotencyKey) {
     const saleId = database
       .selectFrom('idempotencyKeys')

@@ -52,13 +52,13 @@ export function sumSales(
 }
 
 /** Sums the `limit` newest sales that match a search, or all of them when `limit` is null. */
-export function sumMatchingSales(
+export async function sumMatchingSales(
   database: Database,
   merchantId: string,
   filter: SaleFilter,
   limit: number | null,
 ): Promise<SaleSums> {
-  const rows = selectMatchingSales(database, merchantId, filter)
+  const rows = (await selectMatchingSales(database, merchantId, filter))
     .where(hasCountedStatus(filter))
     .select([sql`1`.as('saleCount'), 'grossCents', 'buyerTotalCents', 'netCents'])
     .orderBy('occurredAt', 'desc')
