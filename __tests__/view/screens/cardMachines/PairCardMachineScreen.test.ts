@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { apiMock, buildProblem, getPostedBodies } from '../../../support/apiMock';
 import { mockCardMachines } from '../../../support/inPerson';
-import { fillFields, pressButton, renderScreen } from '../../../support/renderApp';
+import { fillFields, findHeading, pressButton, renderScreen } from '../../../support/renderApp';
 
 const UNKNOWN_CODE_MESSAGE = 'No card machine is showing this code. Check its screen.';
 
@@ -30,4 +30,14 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(getPostedBodies('/card-machines')).toEqual([]);
+});
+
+it('asks before it discards a typed name', async () => {
+  mockCardMachines();
+  await renderScreen('PairCardMachine');
+  await fillFields({ 'Machine name': 'Deliveries' });
+
+  await pressButton('Back');
+
+  expect(await findHeading('Discard this name?')).toBeOnTheScreen();
 });

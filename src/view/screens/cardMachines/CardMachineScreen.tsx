@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, DetailRow, Screen } from '../../../design-system';
 import { useCardMachineAction } from '../../../hooks/cardMachines/useCardMachines';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { renameCardMachine } from '../../../services/api/cardMachines';
+import { removeCardMachine, renameCardMachine } from '../../../services/api/cardMachines';
 import type { CardMachine } from '../../../services/api/schema.generated';
 import { ErrorBanner } from '../../elements/ErrorBanner';
 import { FormField } from '../../elements/FormField';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { DiscardNamePrompt } from './DiscardNamePrompt';
 import { createRenameSchema } from './machineSchemas';
 import { RemoveMachineButton } from './RemoveMachineButton';
 
@@ -23,7 +24,8 @@ export function CardMachineScreen({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const renaming = useCardMachineAction(renameCardMachine, t('cardMachine.name.saved'));
-  const { control, handleSubmit } = useForm({
+  const removal = useCardMachineAction(removeCardMachine, t('cardMachine.remove.done'));
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createRenameSchema(t)),
     defaultValues: { name: machine.name },
   });
@@ -60,7 +62,10 @@ export function CardMachineScreen({
         <DetailRow label={t('cardMachine.serialNumber')} value={machine.serialNumber} />
         <DetailRow label={t('cardMachine.pairedAt')} value={formatDateTime(machine.createdAt)} />
       </Card>
-      <RemoveMachineButton machine={machine} />
+      <RemoveMachineButton machine={machine} removal={removal} />
+      <DiscardNamePrompt
+        isEnabled={formState.isDirty && !renaming.isPending && !removal.isPending}
+      />
     </Screen>
   );
 }

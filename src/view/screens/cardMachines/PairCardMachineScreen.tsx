@@ -13,13 +13,14 @@ import { getNextFieldProps } from '../../elements/form/getNextFieldProps';
 import { FormField } from '../../elements/FormField';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { DiscardNamePrompt } from './DiscardNamePrompt';
 import { createPairingSchema } from './machineSchemas';
 
 export function PairCardMachineScreen(): ReactElement {
   const { t } = useTranslation();
   const machineCount = useCardMachines().data?.length ?? 0;
   const pairing = useCardMachineAction(pairCardMachine, t('cardMachine.pair.done'));
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(createPairingSchema(t)),
     defaultValues: {
       pairingCode: '',
@@ -78,6 +79,7 @@ export function PairCardMachineScreen(): ReactElement {
           onSubmitEditing={() => submitForm()}
         />
       </Card>
+      <DiscardNamePrompt isEnabled={formState.dirtyFields.name === true && !pairing.isPending} />
     </Screen>
   );
 }

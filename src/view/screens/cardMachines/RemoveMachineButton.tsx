@@ -2,16 +2,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../../design-system';
-import { useCardMachineAction } from '../../../hooks/cardMachines/useCardMachines';
+import type { AsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { removeCardMachine } from '../../../services/api/cardMachines';
 import type { CardMachine } from '../../../services/api/schema.generated';
 import { ErrorBanner } from '../../elements/ErrorBanner';
 
-export function RemoveMachineButton({ machine }: { machine: CardMachine }): ReactElement {
+interface RemoveMachineButtonProps {
+  machine: CardMachine;
+  removal: AsyncAction<[machineId: string]>;
+}
+
+export function RemoveMachineButton({ machine, removal }: RemoveMachineButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const removal = useCardMachineAction(removeCardMachine, t('cardMachine.remove.done'));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function confirmRemoval(): void {

@@ -29,6 +29,8 @@ export const cardMachine = {
     tooLong: 'Use up to {{maxLength}} characters.',
     save: 'Save name',
     saved: 'Name saved',
+    discardTitle: 'Discard this name?',
+    discardMessage: 'The name you typed has not been saved.',
   },
   remove: {
     action: 'Remove machine',

@@ -32,6 +32,8 @@ export const cardMachine: Translation<typeof en.cardMachine> = {
     tooLong: 'Use até {{maxLength}} caracteres.',
     save: 'Salvar nome',
     saved: 'Nome salvo',
+    discardTitle: 'Descartar este nome?',
+    discardMessage: 'O nome que você digitou ainda não foi salvo.',
   },
   remove: {
     action: 'Remover maquininha',
