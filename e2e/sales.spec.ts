@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addDays, addMonths, getBusinessDate, getEndOfMonth } from '../domain/isoDate';
 import {
   APPROVED_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
@@ -14,6 +15,9 @@ import {
   searchSales,
 } from './flows/sales';
 import { expect, test } from './support/fixtures';
+
+// The settlement job keeps the real time, so it never reaches a sale on this date.
+const END_OF_NEXT_MONTH = getEndOfMonth(addMonths(getBusinessDate(new Date()), 1));
 
 function getFigure(page: Page, label: string, value: string) {
   return getScreenText(page, `${label}${value}`);
@@ -175,16 +179,16 @@ test('the monthly report is shared as a PDF, and its sales as CSV', async ({
   device,
   merchant,
 }) => {
-  const saleTime = new Date('2025-03-12T12:00:00-03:00');
+  const saleTime = new Date(`${END_OF_NEXT_MONTH}T12:00:00-03:00`);
   await createSale(api.cloneWithTime(saleTime), { grossCents: 10_000, description: 'Vestido' });
-  await device.setTime(new Date('2025-03-13T12:00:00-03:00'));
+  await device.setTime(new Date(`${END_OF_NEXT_MONTH}T13:00:00-03:00`));
   await device.launchSignedIn(merchant);
   await openMonthlyReport(page, t);
 
   const pdf = await shareFile(page, 'Share report (PDF)');
   const csv = await shareFile(page, "Share the month's sales (CSV)");
 
-  expect(pdf.fileName).toBe('tilim-report_2025-03.pdf');
+  expect(pdf.fileName).toBe(`tilim-report_${END_OF_NEXT_MONTH.slice(0, 7)}.pdf`);
   expect(pdf.text).toMatch(/^%PDF-/);
   expect(csv.text).toContain('Vestido');
 });
@@ -192,24 +196,30 @@ test('the monthly report is shared as a PDF, and its sales as CSV', async ({
 test.describe('on a phone in Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
-  test('a sale at 21:30 on 31 January in São Paulo counts in January', async ({
+  test('a sale at 21:30 on the last day of a month in São Paulo counts in that month', async ({
     signedInPage: page,
     device,
     t,
   }) => {
-    await device.setTime(new Date('2025-01-31T21:30:00-03:00'));
+    const saleTime = new Date(`${END_OF_NEXT_MONTH}T21:30:00-03:00`);
+    const expectedMonth = saleTime.toLocaleDateString('en-US', {
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'America/Sao_Paulo',
+    });
+    await device.setTime(saleTime);
     await openCardForm(page, t, 10_000);
     await submitCard(page, t, APPROVED_CARD_NUMBER);
     await page.getByRole('button', { name: 'Back to Home' }).click();
     await expect(getFigure(page, 'Sales today', 'R$100.00')).toBeVisible();
 
-    await device.setTime(new Date('2025-02-01T00:30:00-03:00'));
+    await device.setTime(new Date(`${addDays(END_OF_NEXT_MONTH, 1)}T00:30:00-03:00`));
     await openMonthlyReport(page, t);
     await expect(getFigure(page, 'Opening receivables', 'R$96.51')).toBeVisible();
     await expect(getFigure(page, 'Paid by customers', 'R$0.00')).toBeVisible();
     await page.getByRole('button', { name: 'Previous period' }).click();
 
-    await expect(page.getByText('January 2025')).toBeVisible();
+    await expect(page.getByText(expectedMonth)).toBeVisible();
     await expect(getFigure(page, 'Gross', 'R$100.00')).toBeVisible();
   });
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Sale } from '../../src/services/api/schema.generated';
 import { ApiClient } from '../support/ApiClient';
@@ -54,9 +54,6 @@ export function getSaleRows(page: Page): Locator {
 
 export async function openMonthlyReport(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('tabs.performance') }).click();
-  // The row moves when the figures above it arrive, and a press during that move misses it.
-  await expect(async () => {
-    await page.getByRole('button', { name: t('report.title') }).click();
-    await expect(page.getByRole('tab').first()).toBeHidden({ timeout: 5_000 });
-  }).toPass();
+  await page.getByRole('button', { name: t('report.title') }).click();
+  await page.getByRole('tab').first().waitFor({ state: 'hidden' });
 }

@@ -14,6 +14,12 @@ const BAR_WIDTH_RATIO = 0.32;
 const MIN_BAR_HEIGHT = 3;
 const MIN_LABELED_COLUMN_WIDTH = 26;
 
+/** What the chart library adds to `PLOT_HEIGHT`, above the top rule and below the axis. */
+const CHART_MARGIN = 12;
+
+export const BAR_PLOT_HEIGHT =
+  SPACING.sm + PLOT_HEIGHT + CHART_MARGIN + TYPOGRAPHY.caption.lineHeight;
+
 const BarsLayer = styled.View`
   padding: ${SPACING.sm}px 0 ${TYPOGRAPHY.caption.lineHeight}px;
 `;

@@ -1,14 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import type { Interval } from '../../../../domain/intervals';
 import { Column, DividedList, Divider, Row, Sheet, Text, TextLink } from '../../../design-system';
 import { useSaleCountFormatter } from '../../../hooks/sales/useSaleCountFormatter';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
-import { BarPlot } from './BarPlot';
+import { BAR_PLOT_HEIGHT, BarPlot } from './BarPlot';
 import { LegendLabel } from './LegendLabel';
 import { useChartLabels, type SeriesPoint } from './useChartLabels';
+
+// The plot is drawn one layout pass later, once its width is known. A fixed height keeps the
+// controls below it from moving at that moment.
+const PlotArea = styled.View`
+  height: ${BAR_PLOT_HEIGHT}px;
+`;
 
 function PointValues({
   point,
@@ -73,7 +79,7 @@ export function SalesBarChart({ summary }: { summary: SalesSummary }): ReactElem
 
   return (
     <Column gap="xs">
-      <Column onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <PlotArea onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <BarPlot
             summary={summary}
@@ -82,7 +88,7 @@ export function SalesBarChart({ summary }: { summary: SalesSummary }): ReactElem
             onSelect={setSelectedIndex}
           />
         )}
-      </Column>
+      </PlotArea>
       {selectedPoint && <PointValues point={selectedPoint} interval={interval} />}
       <Divider />
       <SeriesListLink summary={summary} />
