@@ -24,8 +24,15 @@ const LARGE_TEXT_VARIANT: Variant = {
   height: 640,
   textPercent: 130,
 };
+const LARGE_PHONE_VARIANT: Variant = {
+  colorScheme: 'dark',
+  language: 'pt',
+  width: 430,
+  height: 932,
+};
 
 const hasLargeTextVariant = process.env.SCREENSHOT_LARGE_TEXT === '1';
+const hasLargePhoneVariant = process.env.SCREENSHOT_LARGE_PHONE === '1';
 const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 const DEFAULT_FONT_SIZE = 16;
@@ -67,6 +74,7 @@ function createProject({
 export const SCREENSHOT_PROJECTS: Project[] = [
   ...DEFAULT_VARIANTS,
   ...(hasLargeTextVariant ? [LARGE_TEXT_VARIANT] : []),
+  ...(hasLargePhoneVariant ? [LARGE_PHONE_VARIANT] : []),
 ].map(createProject);
 
 export interface CaptureOptions {
