@@ -69,6 +69,7 @@ export const receipt = {
     account_closed: 'The account is closed',
     holder_mismatch: 'The account belongs to someone else',
     rejected_by_bank: 'The other bank refused it',
+    returned_by_recipient: 'The recipient returned it',
     already_paid: 'It was already paid',
     merchant_not_active: 'Your account was blocked',
   },

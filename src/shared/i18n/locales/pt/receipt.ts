@@ -72,6 +72,7 @@ export const receipt: Translation<typeof en.receipt> = {
     account_closed: 'Conta de destino encerrada',
     holder_mismatch: 'A conta é de outra pessoa',
     rejected_by_bank: 'O outro banco recusou',
+    returned_by_recipient: 'Devolvido por quem recebeu',
     already_paid: 'Já estava pago',
     merchant_not_active: 'Sua conta foi bloqueada',
   },
