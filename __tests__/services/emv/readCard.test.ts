@@ -137,6 +137,17 @@ describe('a Mastercard', () => {
     });
   });
 
+  it('in a wallet is asked to verify its owner, and the issuer is told so', async () => {
+    const [generateAcCommand, generateAcResponse] = MASTERCARD_EXCHANGES[5];
+    const exchanges = [
+      ...replaceResponse(MASTERCARD_EXCHANGES, 2, '770A 8202 1B80 9404 10010201 9000'),
+      ...MASTERCARD_EXCHANGES.slice(3, 5),
+      [generateAcCommand.replace('3F0000', '010002'), generateAcResponse],
+    ];
+
+    expect(await readValues(exchanges)).toMatchObject({ '9F34': '010002' });
+  });
+
   it.each([
     ['declines offline', 5, '800B 00 0007 8877665544332211 9000', 'contactless_refused'],
     ['approves offline', 5, '800B 40 0007 8877665544332211 9000', 'contactless_refused'],

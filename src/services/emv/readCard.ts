@@ -18,10 +18,11 @@ import {
   parseGpoResponse,
 } from './responses';
 import { TAGS } from './tags';
-import { buildTerminalData, fillDol, type EmvTransaction } from './terminalData';
+import { buildTerminalData, fillDol, selectCvm, type EmvTransaction } from './terminalData';
 import { parseTlvValues, type ValueByTag } from './tlv';
 
 const PPSE_NAME = Uint8Array.from('2PAY.SYS.DDF01'.split(''), letter => letter.charCodeAt(0));
+// Book C-3's status words for GET PROCESSING OPTIONS.
 const SELECT_NEXT_STATUS = '6985';
 const SEE_PHONE_STATUS = '6986';
 
@@ -95,9 +96,10 @@ export async function readCard(
   transceive: Transceive,
   transaction: EmvTransaction,
 ): Promise<string> {
-  const terminalData = buildTerminalData(transaction);
+  const initialTerminalData = buildTerminalData(transaction);
   const candidateIds = listCandidateIds(await readDirectory(transceive), transaction.cardFunding);
-  const gpoData = await startApplication(transceive, candidateIds, terminalData);
+  const gpoData = await startApplication(transceive, candidateIds, initialTerminalData);
+  const terminalData = selectCvm(initialTerminalData, gpoData);
   const recordData = await readRecords(transceive, gpoData);
   // A Visa card has already returned its cryptogram.
   const cryptogramData = gpoData.has(TAGS.cryptogram)

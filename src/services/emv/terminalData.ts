@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- The application interchange profile is a bit field. */
 import type { IsoDate } from '../../../domain/isoDate';
 import type { CardFunding } from '../../../domain/saleMethods';
 import { concatBytes, parseHex } from './bytes';
@@ -32,6 +33,10 @@ const TERMINAL_CONFIGURATION = {
   [TAGS.terminalTransactionQualifiers]: '20804000',
 };
 
+/** In byte 1 of the application interchange profile. */
+const ON_DEVICE_VERIFICATION_BIT = 0x02;
+const ON_DEVICE_CVM_RESULTS = '010002';
+
 /** Binary-coded decimals. */
 const NUMERIC_TAGS: string[] = [
   TAGS.amount,
@@ -52,6 +57,15 @@ export function buildTerminalData(transaction: EmvTransaction): ValueByTag {
     [TAGS.unpredictableNumber]: transaction.unpredictableNumber,
   };
   return new Map(Object.entries(hexByTag).map(([tag, hex]) => [tag, parseHex(hex)]));
+}
+
+/** Book C-2: the CVM results of GENERATE AC ask a phone or watch to verify its owner. */
+export function selectCvm(terminalData: ValueByTag, gpoData: ValueByTag): ValueByTag {
+  const profileByte = gpoData.get(TAGS.applicationInterchangeProfile)?.[0] ?? 0;
+  if (gpoData.has(TAGS.cryptogram) || (profileByte & ON_DEVICE_VERIFICATION_BIT) === 0) {
+    return terminalData;
+  }
+  return new Map([...terminalData, [TAGS.cvmResults, parseHex(ON_DEVICE_CVM_RESULTS)]]);
 }
 
 /** EMV Book 3, 5.4: a number is padded or truncated on the left, any other value on the right. */
