@@ -105,6 +105,15 @@ describe('subscribeToPresses', () => {
     expect(await collectPresses()).toEqual([{ saleId: 'sale-1' }]);
   });
 
+  it('does not repeat the launching press after another press', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: NOTIFICATION });
+    await collectPresses();
+    const detail = { notification: { ...NOTIFICATION, id: 'notification-2' } };
+    await notifee.onForegroundEvent.mock.lastCall[0]({ ...PRESS_EVENT, detail });
+
+    expect(await collectPresses()).toEqual([]);
+  });
+
   it('delivers a launching press once when it also arrives as an event', async () => {
     notifee.getInitialNotification.mockResolvedValue({ notification: NOTIFICATION });
     await notifee.onBackgroundEvent.mock.lastCall[0](PRESS_EVENT);

@@ -7,8 +7,8 @@ import type { NotificationData, NotificationService } from '../types';
  */
 export function registerPressHandlers(): NotificationService['subscribeToPresses'] {
   const listeners = new Set<(data: NotificationData) => void>();
+  const pressedIds = new Set<Notification['id']>();
   let undeliveredData: NotificationData | null = null;
-  let lastPressedId: string | undefined;
 
   function deliverPress(): void {
     const data = undeliveredData;
@@ -19,11 +19,12 @@ export function registerPressHandlers(): NotificationService['subscribeToPresses
   }
 
   function handlePress(notification: Notification | undefined): void {
-    // A press that launches the app arrives both as an event and as the initial notification.
-    if (!notification || notification.id === lastPressedId) {
+    // A press that launches the app arrives as an event, and on Android also as the initial
+    // notification of every later subscription.
+    if (!notification || pressedIds.has(notification.id)) {
       return;
     }
-    lastPressedId = notification.id;
+    pressedIds.add(notification.id);
     undeliveredData = notification.data as NotificationData;
     deliverPress();
   }
