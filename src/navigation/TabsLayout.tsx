@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePrefetchStatement } from '../hooks/account/useStatement';
 import { useNotificationPresses } from '../hooks/notifications/useNotificationPresses';
+import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
 import { useResumePaymentAttempts } from '../hooks/payments/useResumePaymentAttempts';
 
 interface TabsLayoutProps {
@@ -10,7 +11,7 @@ interface TabsLayoutProps {
 /** Mounted for as long as an active merchant is signed in: the place for session-wide hooks. */
 function TabsLayout({ children }: TabsLayoutProps): ReactElement {
   useResumePaymentAttempts();
-  useNotificationPresses();
+  useNotificationPresses(useOpenNotification());
   usePrefetchStatement();
   return children;
 }

@@ -1,10 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import { apiMock } from '../../support/apiMock';
+import { buildMerchant } from '../../support/fixtures';
 import { buildNotification, mockNotificationPolls } from '../../support/notifications';
 import { renderApp } from '../../support/renderApp';
 
 async function renderWithNotification(overrides = {}, newCount = 1) {
   const server = mockNotificationPolls();
-  const app = await renderApp();
+  const device = createFakeDeviceServices({ notificationPermission: 'granted' });
+  const app = await renderApp({ device });
   await server.sendUpdate([buildNotification(overrides)], newCount);
   return { ...app, notification: app.device.notifications.displayed[0] };
 }
@@ -51,4 +55,42 @@ it("ignores another merchant's notification", async () => {
   await act(async () => device.notifications.press({ ...notification, data }));
 
   expect(navigation.getCurrentRoute().name).toBe('Home');
+});
+
+describe('for a blocked merchant', () => {
+  beforeEach(() => {
+    apiMock.onGet('/me').reply(200, buildMerchant({ status: 'blocked' }));
+  });
+
+  it('opens a recovery request', async () => {
+    const { device, navigation, notification } = await renderWithNotification({
+      type: 'recovery_requested',
+    });
+
+    await act(async () => device.notifications.press(notification));
+
+    expect(navigation.getCurrentRoute().name).toBe('RecoveryAlert');
+  });
+
+  it('says when the details of received money can be seen', async () => {
+    const { device, notification } = await renderWithNotification({ type: 'money_received' });
+
+    await act(async () => device.notifications.press(notification));
+
+    expect(
+      await screen.findByText('You can see the details once your account is unblocked.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('returns a rejected merchant to Status, which has the reason', async () => {
+  apiMock.onGet('/me').reply(200, buildMerchant({ status: 'rejected' }));
+  const { device, navigation, notification } = await renderWithNotification({
+    type: 'application_rejected',
+  });
+  await act(async () => navigation.navigate('DeleteApplication'));
+
+  await act(async () => device.notifications.press(notification));
+
+  expect(navigation.getCurrentRoute().name).toBe('Status');
 });

@@ -1,25 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { NotificationData } from '../../services/device/types';
 import { useMerchant } from '../session/useMerchant';
 import { useDeviceServices } from '../useDeviceServices';
-import { useOpenNotification } from './useOpenNotification';
+import type { NotificationTarget } from './useOpenNotification';
 
-/** Opens the subject of a notification pressed in the system tray, also one that launched the app. */
-export function useNotificationPresses(): void {
-  const navigation = useNavigation();
+/**
+ * Calls `onPress` for a notification pressed in the system tray, also one that launched the app.
+ * A summary of several notifications has no target.
+ */
+export function useNotificationPresses(onPress: (target: NotificationTarget | null) => void): void {
   const { notifications } = useDeviceServices();
   const merchant = useMerchant();
-  const openNotification = useOpenNotification();
 
   const handlePress = useEffectEvent(({ merchantId, target }: NotificationData) => {
-    if (merchantId !== merchant.id) {
-      return;
-    }
-    if (target) {
-      openNotification(JSON.parse(target));
-    } else {
-      navigation.navigate('Inbox');
+    if (merchantId === merchant.id) {
+      onPress(target ? JSON.parse(target) : null);
     }
   });
 

@@ -4,8 +4,8 @@ import { useMarkNotificationsRead } from './useInbox';
 
 export type NotificationTarget = Pick<AccountNotification, 'type' | 'subjectId' | 'sequenceNumber'>;
 
-/** Returns the function that opens a notification's subject and marks the notification as read. */
-export function useOpenNotification(): (target: NotificationTarget) => void {
+/** Returns the function that opens a target's subject and marks it as read. Null opens the inbox. */
+export function useOpenNotification(): (target: NotificationTarget | null) => void {
   const navigation = useNavigation();
   const markRead = useMarkNotificationsRead();
 
@@ -27,7 +27,12 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
     }
   }
 
-  return ({ type, subjectId, sequenceNumber }) => {
+  return target => {
+    if (target === null) {
+      navigation.navigate('Inbox');
+      return;
+    }
+    const { type, subjectId, sequenceNumber } = target;
     markRead.mutate({ firstSequenceNumber: sequenceNumber, lastSequenceNumber: sequenceNumber });
     openSubject(type, subjectId ?? '');
   };

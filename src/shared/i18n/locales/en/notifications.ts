@@ -7,6 +7,7 @@ export const notifications = {
   unread: 'New',
   markAllRead: 'Mark all as read',
   channelName: 'Sales and account',
+  unavailableWhileBlocked: 'You can see the details once your account is unblocked.',
   summary: {
     title_one: '{{count}} new notification',
     title_other: '{{count}} new notifications',

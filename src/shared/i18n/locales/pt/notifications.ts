@@ -10,6 +10,7 @@ export const notifications: Translation<typeof en.notifications> = {
   unread: 'Nova',
   markAllRead: 'Marcar todas como lidas',
   channelName: 'Vendas e conta',
+  unavailableWhileBlocked: 'Você poderá ver os detalhes quando sua conta for desbloqueada.',
   summary: {
     title_one: '{{count}} nova notificação',
     title_other: '{{count}} novas notificações',
