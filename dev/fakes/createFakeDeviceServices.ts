@@ -61,6 +61,7 @@ export function createFakeDeviceServices(
   const keychainStorage = createMemoryStorage();
   return {
     settings,
+    appearance: { setTheme: () => undefined },
     appSettings: createFakeAppSettings(),
     biometricLock: createFakeBiometricLock(keychainStorage, settings),
     camera: createFakeCamera(settings, createFilePhoto),

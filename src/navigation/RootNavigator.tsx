@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useMerchantQuery } from '../hooks/session/useMerchant';
+import { useSyncAppearance } from '../hooks/useSyncAppearance';
 import { useAppSelector } from '../shared/redux/hooks';
 import { AccountDeletedScreen } from '../view/screens/deletion/AccountDeletedScreen';
 import { LockScreen } from '../view/screens/security/LockScreen';
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement {
   const sessionStatus = useAppSelector(state => state.session.status);
   const { data: merchant } = useMerchantQuery();
   const theme = useNavigationTheme();
+  useSyncAppearance();
 
   if (sessionStatus === 'locked') {
     return <LockScreen />;

@@ -195,6 +195,11 @@ export interface NotificationService extends PermissionService {
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
 }
 
+export interface AppearanceService {
+  /** Sets the theme of what the system draws for the app, such as dialogs and pickers. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface AppSettingsService {
   /** Opens the app's page in the system settings. */
   open(): Promise<void>;
@@ -202,6 +207,7 @@ export interface AppSettingsService {
 
 /** Everything that the app needs from the phone. The entry point passes an implementation to `App`. */
 export interface DeviceServices {
+  appearance: AppearanceService;
   appSettings: AppSettingsService;
   biometricLock: BiometricLockService;
   camera: CameraService;

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking, Vibration } from 'react-native';
 import type { DeviceServices, HapticFeedback } from '../types';
+import { appearance } from './appearance';
 import { camera } from './camera';
 import { DatePickerDialog } from './DatePickerDialog';
 import { getDeviceInfo } from './deviceInfo';
@@ -22,6 +23,7 @@ const VIBRATION_DURATIONS_MS: Record<HapticFeedback, number> = { success: 40, er
 export function createNativeDeviceServices(): DeviceServices {
   const storage = createAsyncStorage('tilim');
   return {
+    appearance,
     appSettings: { open: () => Linking.openSettings() },
     biometricLock,
     camera,

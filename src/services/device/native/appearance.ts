@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+import type { AppearanceService } from '../types';
+
+export const appearance: AppearanceService = {
+  setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+};
