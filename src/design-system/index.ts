@@ -34,6 +34,7 @@ export * from './components/Spinner';
 export * from './components/StatPair';
 export * from './components/StepProgress';
 export * from './components/SwitchRow';
+export * from './components/SwitchTrack';
 export * from './components/Text';
 export * from './components/TextField';
 export * from './components/TextLink';

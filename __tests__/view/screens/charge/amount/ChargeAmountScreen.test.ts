@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CARD_FUNDINGS } from '../../../../../domain/saleMethods';
 import { apiMock, buildProblem } from '../../../../support/apiMock';
 import { buildFeeRate, buildPricing, mockPricing } from '../../../../support/charge';
 import { pressButton, pressDigits, renderScreen } from '../../../../support/renderApp';
@@ -20,6 +21,19 @@ it('blocks the chosen installments when the amount is lowered', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Each installment must be at least R$5.00.');
   expect(screen.getByRole('button', { name: 'Charge R$10.00' })).toBeDisabled();
+});
+
+it('shows a debit sale as one installment that cannot be changed', async () => {
+  const { settings } = buildPricing();
+  const rates = CARD_FUNDINGS.map(cardFunding => buildFeeRate({ method: 'tap', cardFunding }));
+  mockPricing({ settings, rates });
+  await renderScreen('ChargeMethod');
+  await pressButton(/Tap On Phone/);
+  await pressDigits('4500');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Debit' }));
+
+  expect(screen.getByRole('button', { name: /^Installments: 1 × R\$45\.00/ })).toBeDisabled();
 });
 
 it('names the minimum while the amount is below it', async () => {

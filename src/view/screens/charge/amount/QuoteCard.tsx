@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { getBusinessDate } from '../../../../../domain/isoDate';
-import { allowsInstallments, getSettlementDate } from '../../../../../domain/saleMethods';
+import { getSettlementDate } from '../../../../../domain/saleMethods';
 import {
   Column,
   ListCard,
   Row,
   StatPair,
-  SwitchRow,
   useIsCompactHeight,
   useIsLargeText,
 } from '../../../../design-system';
@@ -17,16 +15,17 @@ import type { DraftQuote } from '../../../../hooks/charge/useChargeQuote';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { InstallmentSheet } from './InstallmentSheet';
 import { InstallmentsRow } from './InstallmentsRow';
-
-const SwitchColumn = styled.View`
-  width: 43%;
-`;
+import { PassThroughSwitch } from './PassThroughSwitch';
 
 function QuoteTotals({ quote }: { quote: ChargeQuote }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   function getNetLabel(): string {
+    if (isLargeText) {
+      return t('sales.detail.net');
+    }
     if (quote.method === 'link' || quote.method === 'slip') {
       return t('charge.amount.netAfterPayment');
     }
@@ -51,26 +50,20 @@ function QuoteTotals({ quote }: { quote: ChargeQuote }): ReactElement {
 
 /** The terms and totals of the draft. On a short screen the two controls share a row. */
 export function QuoteCard({ quote, installmentOptions, updateDraft }: DraftQuote): ReactElement {
-  const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hasInstallments = allowsInstallments(quote.method, quote.cardFunding);
-  const isSingleRow = isCompactHeight && hasInstallments && !isLargeText;
-  const hasShortLabels = isSingleRow || isLargeText;
+  // Debit keeps the row, so that choosing it does not move the chips above the card.
+  const isCardSale = quote.cardFunding !== null;
+  const isSingleRow = isCompactHeight && isCardSale && quote.hasFee;
 
-  const installmentsRow = hasInstallments && (
-    <InstallmentsRow
-      quote={quote}
-      isCompact={hasShortLabels}
-      onPress={() => setIsSheetOpen(true)}
-    />
+  const installmentsRow = isCardSale && (
+    <InstallmentsRow quote={quote} isCompact={isSingleRow} onPress={() => setIsSheetOpen(true)} />
   );
   const passThroughRow = quote.hasFee && (
-    <SwitchRow
-      title={t(hasShortLabels ? 'charge.amount.passThroughShort' : 'charge.amount.passThrough')}
-      titleVariant="body"
+    <PassThroughSwitch
       value={quote.feePassThrough}
+      isCompact={isSingleRow}
       onChange={feePassThrough => updateDraft({ feePassThrough })}
     />
   );
@@ -79,14 +72,14 @@ export function QuoteCard({ quote, installmentOptions, updateDraft }: DraftQuote
     <>
       <ListCard>
         {isSingleRow && (
-          <Row gap="md">
-            <Column flex>{installmentsRow}</Column>
-            <SwitchColumn>{passThroughRow}</SwitchColumn>
+          <Row gap="sm" paddingY={isLargeText ? 'xs' : 'sm'}>
+            {installmentsRow}
+            {passThroughRow}
           </Row>
         )}
         {!isSingleRow && installmentsRow}
         {!isSingleRow && passThroughRow}
-        <Column paddingY={isCompactHeight ? 'sm' : 'md'}>
+        <Column paddingY={isCompactHeight && quote.hasFee ? 'sm' : 'md'}>
           <QuoteTotals quote={quote} />
         </Column>
       </ListCard>
