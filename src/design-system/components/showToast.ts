@@ -1,6 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { BRAND_COLORS, DARK_COLORS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
 
 /** Confirms an action briefly. It appears under the header, clear of the main action. */
@@ -8,7 +7,8 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show(message, {
     duration: Toast.durations.LONG,
-    position: (initialWindowMetrics?.insets.top ?? 0) + SIZES.header + SPACING.lg,
+    // The library adds the top inset.
+    position: SIZES.header + SPACING.lg,
     opacity: 1,
     shadow: false,
     backgroundColor: BRAND_COLORS.toast,
