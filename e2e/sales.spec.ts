@@ -236,6 +236,7 @@ test('a list of 10,000 sales mounts only the rows near the screen', async ({
     id: `sale-${index}`,
     description: `Item ${index}`,
   }));
+  const mountedRows = page.getByText(/^Item \d+$/);
   await page.route(/\/sales\?period=/, route =>
     route.fulfill({ json: { items, nextCursor: null, dayTotals: [] } }),
   );
@@ -244,5 +245,13 @@ test('a list of 10,000 sales mounts only the rows near the screen', async ({
   await page.getByRole('tab', { name: 'Sales' }).click();
 
   await expect(page.getByText('Item 0', { exact: true })).toBeVisible();
-  expect(await page.getByText(/^Item \d+$/).count()).toBeLessThan(40);
+  expect(await mountedRows.count()).toBeLessThan(40);
+
+  await page.getByText('Item 0', { exact: true }).hover();
+  // The list estimates its height from the rows measured so far, so one scroll can fall short.
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByText('Item 9999')).toBeVisible({ timeout: 1_000 });
+  }).toPass();
+  expect(await mountedRows.count()).toBeLessThan(40);
 });
