@@ -179,6 +179,11 @@ test('payment settings', async ({
   await captureScreen('machine-list');
   await page.getByRole('button', { name: 'Smart POS' }).click();
   await captureScreen('machine-detail');
+  await page.getByRole('textbox', { name: t('cardMachine.name.label') }).fill('Entregas');
+  await pressButton(page, t('common.back'));
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('machine-discard');
+  await pressButton(page, t('charge.card.discard.cancel'));
   await pressButton(page, t('cardMachine.remove.action'));
   await page.getByRole('dialog').waitFor();
   await captureScreen('machine-remove');

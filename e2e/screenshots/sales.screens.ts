@@ -39,6 +39,26 @@ test('sales list', async ({ page, device, seededMerchant, t, captureScreen }) =>
   await captureScreen('sales-search-open');
 });
 
+test('a search with too many matches to total', async ({
+  page,
+  device,
+  seededMerchant,
+  t,
+  captureScreen,
+}) => {
+  // The server answers this only to a shop with over 10,000 sales.
+  await page.route(/\/sales\/totals\?.*search=/, route =>
+    route.fulfill({
+      json: { saleCount: 100, grossCents: null, netCents: null, firstSaleDate: '2025-01-10' },
+    }),
+  );
+  await device.launchSignedIn(seededMerchant);
+  await page.getByRole('tab', { name: t('tabs.sales') }).click();
+  await searchSales(page, t, 'vestido');
+  await expect(page.getByText(t('sales.tooManyMatches.message'))).toBeVisible();
+  await captureScreen('sales-too-many-matches');
+});
+
 test('receivables and deposits', async ({ page, device, seededMerchant, t, captureScreen }) => {
   await device.launchSignedIn(seededMerchant);
   await expect(getSaleRows(page).first()).toBeVisible();

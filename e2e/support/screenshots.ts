@@ -38,7 +38,7 @@ const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 const DEFAULT_FONT_SIZE = 16;
 const LOADING_INDICATOR = ':not([aria-valuenow]):visible';
 const HIDE_FAKE_DEVICE_STYLE =
-  '[data-testid=card-picker], [data-testid=system-banner] { display: none !important }';
+  '[data-testid=card-picker], [data-testid=system-banner], [aria-label="Simulated code"] { display: none !important }';
 const MAX_CAPTURE_COUNT = 5;
 
 function createProject({

@@ -10,6 +10,7 @@ import { WrappingText } from './Text';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 38;
+const HIT_SLOP = (SIZES.touchTarget - CHIP_HEIGHT) / 2;
 
 const Container = styled(Touchable)<{ $isSelected: boolean; $isLargeText: boolean }>`
   ${cardSurface}
@@ -22,6 +23,22 @@ const Container = styled(Touchable)<{ $isSelected: boolean; $isLargeText: boolea
   padding: 0 ${({ $isLargeText }) => ($isLargeText ? 11 : 14)}px;
   border-radius: ${RADIUS.pill}px;
   background-color: ${({ $isSelected, theme }) => theme.colors[$isSelected ? 'accent' : 'card']};
+`;
+
+/** One line of chips that scrolls past the screen's gutters. Its padding holds their `hitSlop`. */
+export const ChipRow = styled.ScrollView.attrs({
+  horizontal: true,
+  alwaysBounceHorizontal: false,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: {
+    gap: SPACING.sm,
+    paddingVertical: HIT_SLOP,
+    paddingHorizontal: SIZES.gutter,
+  },
+})`
+  flex-grow: 0;
+  margin: ${-HIT_SLOP}px ${-SIZES.gutter}px;
 `;
 
 interface ChipProps extends Action {
@@ -49,7 +66,7 @@ export function Chip({
       $isLargeText={isLargeText}
       role={isOption ? 'radio' : 'button'}
       aria-checked={isOption ? isSelected : undefined}
-      hitSlop={(SIZES.touchTarget - CHIP_HEIGHT) / 2}
+      hitSlop={HIT_SLOP}
       isDisabled={isDisabled}
       onPress={() => onPress()}
     >

@@ -11,7 +11,7 @@ const Container = styled(Row)`
 `;
 
 /** An identifier that would break in the middle if it shared a line with its label. */
-const LONG_WORD_PATTERN = /\S{24}/;
+const LONG_WORD_PATTERN = /[^\s-]{24}/;
 
 const Value = styled(Text)<{ $canTakeOwnLine: boolean }>`
   max-width: ${({ $canTakeOwnLine }) => ($canTakeOwnLine ? 100 : 68)}%;

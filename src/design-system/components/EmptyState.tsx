@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Illustration, type IllustrationName } from '../illustrations/Illustration';
-import { Button, type ButtonProps } from './Button';
+import { useIsCompactHeight } from '../behavior/useIsCompactHeight';
+import { Illustration } from '../illustrations/Illustration';
+import { Button } from './Button';
 import { Column } from './Flex';
+import { StateCard, type StateContent } from './StateCard';
 import { Text } from './Text';
 
 const TextBlock = styled(Column)`
   max-width: 300px;
 `;
 
-interface EmptyStateProps {
-  illustration?: IllustrationName;
-  title: string;
-  message: string;
-  action?: ButtonProps;
+interface EmptyStateProps extends StateContent {
+  /** On a short screen such a state is a card, so that its action stays in view. */
+  isBelowContent?: boolean;
 }
 
-export function EmptyState({
-  illustration = 'empty',
-  title,
-  message,
-  action,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ isBelowContent = false, ...content }: EmptyStateProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
+  const { illustration = 'empty', title, message, action } = content;
+
+  if (isBelowContent && isCompactHeight) {
+    return <StateCard {...content} />;
+  }
   return (
     <Column align="center" gap="lg" padding="lg">
       <Illustration name={illustration} />

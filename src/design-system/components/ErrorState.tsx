@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useAnnouncement } from '../behavior/useAnnouncement';
 import { EmptyState } from './EmptyState';
+import { StateCard } from './StateCard';
 
 interface ErrorStateProps {
   title: string;
@@ -9,6 +10,8 @@ interface ErrorStateProps {
   retryLabel: string;
   onRetry: () => void;
   isOffline?: boolean;
+  /** For an error below other content, whose retry must stay in view. */
+  isCard?: boolean;
 }
 
 export function ErrorState({
@@ -17,11 +20,13 @@ export function ErrorState({
   retryLabel,
   onRetry,
   isOffline = false,
+  isCard = false,
 }: ErrorStateProps): ReactElement {
+  const Layout = isCard ? StateCard : EmptyState;
   useAnnouncement(title);
 
   return (
-    <EmptyState
+    <Layout
       illustration={isOffline ? 'offline' : 'error'}
       title={title}
       message={message}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsCompactHeight } from '../behavior/useIsCompactHeight';
 import { Column } from './Flex';
 import { Text, type TextProps } from './Text';
 
@@ -9,9 +10,11 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, description, align }: PageTitleProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
+
   return (
-    <Column gap="xs" paddingX="xs" paddingY="sm">
-      <Text role="heading" variant="title" align={align}>
+    <Column gap="xs" paddingX="xs" paddingY={isCompactHeight ? 'xxs' : 'sm'}>
+      <Text role="heading" variant={isCompactHeight ? 'heading' : 'title'} align={align}>
         {title}
       </Text>
       {description ? (

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useIsCompactHeight } from '../behavior/useIsCompactHeight';
 import { MOTION, RESULT_COLORS } from '../tokens';
 import { Column } from './Flex';
 import { Disc } from './IconTile';
@@ -17,6 +18,7 @@ export function ResultMark({ status }: { status: ResultStatus }): ReactElement {
   const scale = useSharedValue(INITIAL_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
   const { fill, icon } = RESULT_COLORS[status];
+  const size = useIsCompactHeight() ? 48 : 68;
   const Glyph = ICONS[status];
 
   useEffect(() => {
@@ -27,9 +29,9 @@ export function ResultMark({ status }: { status: ResultStatus }): ReactElement {
   return (
     <Column aria-hidden align="center" paddingY="xs">
       <Animated.View style={scaleStyle}>
-        <Disc $size={88} $color={`${fill}${HALO_ALPHA_HEX}`}>
-          <Disc $size={68} $color={fill}>
-            <Glyph size={36} color={icon} strokeWidth={2.2} />
+        <Disc $size={size * 1.3} $color={`${fill}${HALO_ALPHA_HEX}`}>
+          <Disc $size={size} $color={fill}>
+            <Glyph size={size * 0.53} color={icon} strokeWidth={2.2} />
           </Disc>
         </Disc>
       </Animated.View>

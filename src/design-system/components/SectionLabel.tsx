@@ -4,7 +4,7 @@ import { SPACING } from '../tokens';
 import { Row } from './Flex';
 import { Text, WrappingText } from './Text';
 
-const Container = styled(Row)`
+export const SectionLabelRow = styled(Row)`
   padding: 6px ${SPACING.xs}px 0;
 `;
 
@@ -16,7 +16,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ label, trailing }: SectionLabelProps): ReactElement {
   return (
-    <Container gap="md" justify="space-between">
+    <SectionLabelRow gap="md" justify="space-between">
       <WrappingText role="heading" variant="section" color="textSecondary">
         {label}
       </WrappingText>
@@ -27,6 +27,6 @@ export function SectionLabel({ label, trailing }: SectionLabelProps): ReactEleme
       ) : (
         trailing
       )}
-    </Container>
+    </SectionLabelRow>
   );
 }

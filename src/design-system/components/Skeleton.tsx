@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, type DimensionValue } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Card, ListCard } from '../surfaces/Card';
-import { RADIUS, SIZES } from '../tokens';
+import { getMaxFontScale, RADIUS, SIZES, TYPOGRAPHY, type TextVariant } from '../tokens';
 import { Column, Row } from './Flex';
 import { Pulse } from './Pulse';
+import { SectionLabelRow } from './SectionLabel';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -22,15 +23,41 @@ export function Skeleton({
   return <Pulse style={{ width, height, borderRadius: radius, backgroundColor: colors.divider }} />;
 }
 
+interface TextSkeletonProps {
+  variant: TextVariant;
+  width: DimensionValue;
+}
+
+/** Takes the height of one line of `variant` at the system's text size. */
+export function TextSkeleton({ variant, width }: TextSkeletonProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+
+  return (
+    <Column justify="center" style={{ width, height: lineHeight * fontScale }}>
+      <Skeleton height={fontSize * fontScale} />
+    </Column>
+  );
+}
+
+interface ListSkeletonProps {
+  label: string;
+  rowCount?: number;
+  hasSectionLabel?: boolean;
+}
+
 export function ListSkeleton({
   label,
   rowCount = 4,
-}: {
-  label: string;
-  rowCount?: number;
-}): ReactElement {
+  hasSectionLabel = false,
+}: ListSkeletonProps): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={label}>
+    <Column accessible role="progressbar" aria-label={label} gap="md">
+      {hasSectionLabel && (
+        <SectionLabelRow>
+          <TextSkeleton variant="section" width="25%" />
+        </SectionLabelRow>
+      )}
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap="md" paddingY="md">
@@ -43,7 +70,7 @@ export function ListSkeleton({
           </Row>
         ))}
       </ListCard>
-    </View>
+    </Column>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { getColor } from '../theme/themes';
-import { TYPOGRAPHY, type ColorRole } from '../tokens';
+import type { ColorRole } from '../tokens';
 import { Amount } from './Amount';
 import { Column, Row } from './Flex';
-import { Skeleton } from './Skeleton';
+import { TextSkeleton } from './Skeleton';
 import { Text } from './Text';
 
 const VerticalDivider = styled.View`
@@ -26,7 +26,7 @@ function Stat({ label, value, color }: StatProps): ReactElement {
         {label}
       </Text>
       {value === undefined ? (
-        <Skeleton width="70%" height={TYPOGRAPHY.header.lineHeight} />
+        <TextSkeleton variant="header" width="70%" />
       ) : (
         <Amount variant="header" color={color}>
           {value}

@@ -2,11 +2,13 @@ import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
 import Svg, { Circle, G } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { Disc } from '../components/IconTile';
@@ -34,9 +36,12 @@ const DRAWINGS = {
   chart: { Shape: ChartShape },
   noMatch: { Shape: ReceiptShape, Glyph: Search },
   error: { Shape: ReceiptShape, Glyph: TriangleAlert },
+  canceled: { Shape: ReceiptShape, Glyph: X },
+  expired: { Shape: ReceiptShape, Glyph: Hourglass },
   offline: { Shape: PhoneShape, Glyph: WifiOff },
   permissionDenied: { Shape: PhoneShape, Glyph: Ban },
   locked: { Shape: PhoneShape, Glyph: Lock },
+  pixKey: { Shape: PhoneShape, Glyph: KeyRound },
   underReview: { Shape: IdCardShape, Glyph: Hourglass },
   rejected: { Shape: IdCardShape, Glyph: TriangleAlert },
   contactless: { Shape: PhoneShape, Glyph: Nfc },
@@ -52,9 +57,16 @@ const Coin = styled(Disc)`
   bottom: 10%;
 `;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+interface IllustrationProps {
+  name: IllustrationName;
+  /** For an illustration beside its text. */
+  isSmall?: boolean;
+}
+
+export function Illustration({ name, isSmall = false }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
-  const size = useIsCompactHeight() ? 120 : 160;
+  const fullSize = useIsCompactHeight() ? 120 : 160;
+  const size = isSmall ? 68 : fullSize;
   const { Shape, Glyph }: Drawing = DRAWINGS[name];
 
   return (

@@ -6,6 +6,7 @@ import { Column } from '../components/Flex';
 import { ResultMark, type ResultStatus } from '../components/ResultMark';
 import { Text } from '../components/Text';
 import { useAnnouncement } from '../behavior/useAnnouncement';
+import { useIsCompactHeight } from '../behavior/useIsCompactHeight';
 import { Logo } from '../logo/Logo';
 import { HERO_THEME } from '../theme/themes';
 import { GRADIENTS, RADIUS } from '../tokens';
@@ -35,12 +36,13 @@ export function ResultCard({
   caption,
   children,
 }: ResultCardProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
   useAnnouncement(title);
 
   return (
     <Surface>
       <ThemeProvider theme={HERO_THEME}>
-        <Column padding="xl" gap="xs">
+        <Column padding={isCompactHeight ? 'md' : 'xl'} gap="xs">
           <GradientFill stops={GRADIENTS[status]} />
           <ResultMark status={status} />
           <Text role="heading" variant="heading" align="center">

@@ -8,10 +8,9 @@ import {
   Divider,
   HeroCard,
   Row,
-  Skeleton,
   StatPair,
   Text,
-  TYPOGRAPHY,
+  TextSkeleton,
 } from '../../design-system';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useQueryAmountFormatter } from '../../hooks/useQueryAmountFormatter';
@@ -41,7 +40,7 @@ export function BalanceCard({ accountQuery, summaryQuery }: BalanceCardProps): R
             {t('account.available')}
           </Text>
           {balance === undefined ? (
-            <Skeleton width="70%" height={TYPOGRAPHY.amount.lineHeight} />
+            <TextSkeleton variant="amount" width="70%" />
           ) : (
             <Amount>{balance}</Amount>
           )}

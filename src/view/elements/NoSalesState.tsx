@@ -7,15 +7,22 @@ interface NoSalesStateProps {
   illustration?: IllustrationName;
   title?: string;
   message?: string;
+  isBelowContent?: boolean;
 }
 
-export function NoSalesState({ illustration, title, message }: NoSalesStateProps): ReactElement {
+export function NoSalesState({
+  illustration,
+  title,
+  message,
+  isBelowContent,
+}: NoSalesStateProps): ReactElement {
   const { t } = useTranslation();
   const { onPress, isDisabled } = useQuickActions().charge;
 
   return (
     <EmptyState
       illustration={illustration}
+      isBelowContent={isBelowContent}
       title={title ?? t('sales.empty.title')}
       message={message ?? t('sales.empty.message')}
       action={{ label: t('sales.empty.action'), onPress, isDisabled }}

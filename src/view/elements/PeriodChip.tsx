@@ -26,7 +26,7 @@ export function PeriodChip({ value, onChange }: PeriodChipProps): ReactElement {
         start: formatDate(customRange.startDate, 'numericDayMonth'),
         end: formatDate(customRange.endDate, 'numericDayMonth'),
       })
-    : t(`period.${period ?? 'allTime'}`);
+    : t(`period.${period ?? 'title'}`);
 
   function selectOption(option: PeriodOption): void {
     if (option === 'custom') {

@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import QrCodeSvg from 'react-native-qrcode-svg';
 import styled from 'styled-components/native';
-import { BRAND_COLORS, getColor, RADIUS, SPACING, useIsCompactHeight } from '../../design-system';
+import {
+  BRAND_COLORS,
+  getColor,
+  RADIUS,
+  Skeleton,
+  SPACING,
+  useIsCompactHeight,
+} from '../../design-system';
 
 // Scanners need dark modules inside a light margin, so the frame is white in both themes.
 const Frame = styled.View`
@@ -13,12 +20,30 @@ const Frame = styled.View`
   background-color: ${BRAND_COLORS.white};
 `;
 
+const EmptyFrame = styled(Frame)`
+  background-color: ${getColor('card')};
+`;
+
+function useQrCodeSize(): number {
+  return useIsCompactHeight() ? 160 : 200;
+}
+
 export function QrCode({ value }: { value: string }): ReactElement {
   const { t } = useTranslation();
-  const size = useIsCompactHeight() ? 160 : 200;
+  const size = useQrCodeSize();
   return (
     <Frame accessible role="img" aria-label={t('pix.qrCode')}>
       <QrCodeSvg value={value} size={size} color={BRAND_COLORS.ink} />
     </Frame>
+  );
+}
+
+export function QrCodeSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const size = useQrCodeSize();
+  return (
+    <EmptyFrame accessible role="progressbar" aria-label={t('common.loading')}>
+      <Skeleton width={size} height={size} />
+    </EmptyFrame>
   );
 }

@@ -7,10 +7,11 @@ import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 interface QueryErrorProps {
   error: unknown;
   onRetry: () => void;
+  isCard?: boolean;
 }
 
 /** Takes the place of content that could not be loaded. */
-export function QueryError({ error, onRetry }: QueryErrorProps): ReactElement {
+export function QueryError({ error, onRetry, isCard }: QueryErrorProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
@@ -20,6 +21,7 @@ export function QueryError({ error, onRetry }: QueryErrorProps): ReactElement {
       retryLabel={t('common.retry')}
       onRetry={onRetry}
       isOffline={isOffline}
+      isCard={isCard}
     />
   );
 }

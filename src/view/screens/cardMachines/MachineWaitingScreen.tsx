@@ -35,7 +35,7 @@ function UnpaidSaleView({ sale, status }: UnpaidSaleViewProps): ReactElement {
         </>
       }
     >
-      <EmptyState illustration="cardMachine" title={title} message={t(`cardMachine.${status}`)} />
+      <EmptyState illustration={status} title={title} message={t(`cardMachine.${status}`)} />
     </Screen>
   );
 }

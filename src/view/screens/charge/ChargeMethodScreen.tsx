@@ -66,7 +66,6 @@ function MethodList({ methods, pricing }: MethodListProps): ReactElement {
   const sections = CHARGE_SECTIONS.filter(name => methods.some(({ section }) => section === name));
   return (
     <>
-      <PageTitle title={t('charge.method.question')} />
       {sections.map(section => (
         <Fragment key={section}>
           <SectionLabel label={t(`charge.method.sections.${section}`)} />
@@ -93,15 +92,18 @@ export function ChargeMethodScreen(): ReactElement {
   const { t } = useTranslation();
   const pricingQuery = usePricing();
   const methods = useAvailableMethods();
+  const hasNoMethods = methods?.length === 0;
+  const isLoadingError = !pricingQuery.pricing && Boolean(pricingQuery.error);
 
   return (
     <Screen
       width="form"
       header={<ScreenHeader title={t('charge.title')} subtitle={t('charge.step', { step: 1 })} />}
       banner={<OfflineBanner />}
-      isCentered={methods?.length === 0}
+      isCentered={hasNoMethods}
       onRefresh={pricingQuery.refetch}
     >
+      {!hasNoMethods && !isLoadingError && <PageTitle title={t('charge.method.question')} />}
       {pricingQuery.pricing && methods ? (
         <MethodList methods={methods} pricing={pricingQuery.pricing} />
       ) : (

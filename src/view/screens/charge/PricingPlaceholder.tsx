@@ -20,5 +20,5 @@ export function PricingPlaceholder({ query }: { query: PricingQuery }): ReactEle
       </ErrorArea>
     );
   }
-  return <ListSkeleton label={t('common.loading')} rowCount={6} />;
+  return <ListSkeleton label={t('common.loading')} rowCount={6} hasSectionLabel />;
 }

@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
       <QuickActions />
       <ReceivablesRow receivables={receivablesQuery.data} />
       {salesQuery.isLoadingError ? (
-        <QueryError error={salesQuery.error} onRetry={refresh.refetchQueries} />
+        <QueryError isCard error={salesQuery.error} onRetry={refresh.refetchQueries} />
       ) : (
         <LatestSales sales={salesQuery.data?.pages[0]?.items} />
       )}

@@ -2,41 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBusinessDate } from '../../../../domain/isoDate';
-import {
-  Card,
-  EmptyState,
-  ListCard,
-  ListSkeleton,
-  SectionLabel,
-  Text,
-  TextLink,
-  useIsCompactHeight,
-} from '../../../design-system';
+import { EmptyState, ListCard, ListSkeleton, SectionLabel, TextLink } from '../../../design-system';
 import { usePreferences } from '../../../hooks/usePreferences';
 import type { Sale } from '../../../services/api/schema.generated';
 import { SaleRow } from '../../elements/SaleRow';
 
 const LATEST_SALE_COUNT = 5;
-
-/** On a short screen an illustration would push the text behind the tab bar. */
-function NoLatestSales(): ReactElement {
-  const { t } = useTranslation();
-  const isCompactHeight = useIsCompactHeight();
-
-  if (!isCompactHeight) {
-    return <EmptyState title={t('sales.empty.title')} message={t('sales.empty.message')} />;
-  }
-  return (
-    <Card gap="xxs" paddingY="md">
-      <Text role="heading" variant="rowTitle" align="center">
-        {t('sales.empty.title')}
-      </Text>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {t('sales.empty.message')}
-      </Text>
-    </Card>
-  );
-}
 
 /** `sales` is undefined while it loads. */
 export function LatestSales({ sales }: { sales: Sale[] | undefined }): ReactElement {
@@ -46,7 +17,13 @@ export function LatestSales({ sales }: { sales: Sale[] | undefined }): ReactElem
   const today = getBusinessDate(new Date());
 
   if (sales?.length === 0) {
-    return <NoLatestSales />;
+    return (
+      <EmptyState
+        isBelowContent
+        title={t('sales.empty.title')}
+        message={t('sales.empty.message')}
+      />
+    );
   }
   return (
     <>

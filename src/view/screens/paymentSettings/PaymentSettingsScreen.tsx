@@ -16,11 +16,8 @@ import { PricingPlaceholder } from '../charge/PricingPlaceholder';
 import { ChargeDefaults } from './ChargeDefaults';
 import { MethodSwitches, type SettingsSectionProps } from './MethodSwitches';
 
-function SettingsBanner({ saveError }: { saveError: Error | null }): ReactElement {
+function SaveErrorBanner({ saveError }: { saveError: Error }): ReactElement {
   const { t } = useTranslation();
-  if (!saveError) {
-    return <OfflineBanner />;
-  }
   return (
     <Banner
       tone="error"
@@ -82,7 +79,9 @@ export function PaymentSettingsScreen(): ReactElement {
       header={
         <ScreenHeader title={t('paymentSettings.title')} subtitle={t('paymentSettings.subtitle')} />
       }
-      banner={<SettingsBanner saveError={saveError} />}
+      banner={<OfflineBanner />}
+      // Above the list, the error would move the switch that the user is about to press again.
+      footer={saveError && <SaveErrorBanner saveError={saveError} />}
       onRefresh={pricingQuery.refetch}
     >
       {pricing ? (

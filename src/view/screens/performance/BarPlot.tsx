@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import styled, { useTheme } from 'styled-components/native';
-import { Row, SPACING, TYPOGRAPHY } from '../../../design-system';
+import { getColor, RADIUS, Row, SPACING, TYPOGRAPHY } from '../../../design-system';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { ChartColumn } from './ChartColumn';
 import { getSeriesAxis, type ChartAxis } from './getChartAxis';
@@ -13,12 +14,22 @@ const BAR_GAP = 2;
 const BAR_WIDTH_RATIO = 0.32;
 const MIN_BAR_HEIGHT = 3;
 const MIN_LABELED_COLUMN_WIDTH = 26;
+const AXIS_LABEL_STYLE: ViewStyle = { alignItems: 'flex-end', paddingRight: SPACING.xs };
 
 /** What the chart library adds to `PLOT_HEIGHT`, above the top rule and below the axis. */
 const CHART_MARGIN = 12;
 
 export const BAR_PLOT_HEIGHT =
   SPACING.sm + PLOT_HEIGHT + CHART_MARGIN + TYPOGRAPHY.caption.lineHeight;
+
+const Highlight = styled.View`
+  position: absolute;
+  top: ${TYPOGRAPHY.caption.lineHeight}px;
+  bottom: ${TYPOGRAPHY.caption.lineHeight}px;
+  border-radius: ${RADIUS.badge}px;
+  background-color: ${getColor('chartSecondary')};
+  opacity: 0.14;
+`;
 
 const BarsLayer = styled.View`
   padding: ${SPACING.sm}px 0 ${TYPOGRAPHY.caption.lineHeight}px;
@@ -83,6 +94,7 @@ function Bars({
       noOfSections={sectionCount}
       yAxisLabelTexts={axisLabels}
       yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelContainerStyle={AXIS_LABEL_STYLE}
       yAxisTextStyle={{ ...TYPOGRAPHY.caption, color: colors.textSecondary }}
       yAxisThickness={0}
       xAxisColor={colors.divider}
@@ -108,6 +120,7 @@ export function BarPlot({ summary, width, selectedIndex, onSelect }: BarPlotProp
   const axis = getSeriesAxis(series.map(point => point.grossCents));
   const plotWidth = width - AXIS_WIDTH;
   const columnWidth = plotWidth / series.length;
+  const plotLeft = AXIS_WIDTH - getColumnGap(columnWidth) / 2;
   const labelStep = Math.ceil(MIN_LABELED_COLUMN_WIDTH / columnWidth);
 
   function formatOverflow(grossCents: number): string | undefined {
@@ -117,13 +130,11 @@ export function BarPlot({ summary, width, selectedIndex, onSelect }: BarPlotProp
 
   return (
     <>
+      <Highlight style={{ width: columnWidth, left: plotLeft + selectedIndex * columnWidth }} />
       <BarsLayer aria-hidden>
         <Bars summary={summary} axis={axis} columnWidth={columnWidth} />
       </BarsLayer>
-      <ColumnsLayer
-        align="stretch"
-        style={{ width: plotWidth, left: AXIS_WIDTH - getColumnGap(columnWidth) / 2 }}
-      >
+      <ColumnsLayer align="stretch" style={{ width: plotWidth, left: plotLeft }}>
         {series.map((point, index) => (
           <ChartColumn
             key={point.startDate}

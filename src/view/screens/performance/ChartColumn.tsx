@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { getColor, RADIUS, Text, TYPOGRAPHY } from '../../../design-system';
+import { getColor, Text } from '../../../design-system';
 
 /** Wider than a column, so a label is centered on it without wrapping. */
 const LABEL_WIDTH = 64;
@@ -8,16 +8,6 @@ const LABEL_WIDTH = 64;
 const Container = styled.Pressable`
   flex: 1;
   align-items: center;
-`;
-
-const Highlight = styled.View`
-  position: absolute;
-  top: ${TYPOGRAPHY.caption.lineHeight}px;
-  bottom: ${TYPOGRAPHY.caption.lineHeight}px;
-  width: 100%;
-  border-radius: ${RADIUS.badge}px;
-  background-color: ${getColor('chartSecondary')};
-  opacity: 0.14;
 `;
 
 const Label = styled.View`
@@ -69,7 +59,6 @@ export function ChartColumn({
           <BreakMark />
         </>
       )}
-      {isSelected && <Highlight />}
       <AxisLabel>
         <Text
           variant={isSelected ? 'badge' : 'caption'}

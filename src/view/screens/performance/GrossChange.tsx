@@ -1,7 +1,9 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Badge, Column, Text, type Tone } from '../../../design-system';
+import { Badge, Column, Text, type IconComponent, type Tone } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 
@@ -9,11 +11,13 @@ const Container = styled(Column)`
   max-width: 36%;
 `;
 
-function getChangeStyle(percent: number): { sign: string; tone: Tone } {
+function getChangeStyle(percent: number): { sign: string; tone: Tone; icon?: IconComponent } {
   if (percent === 0) {
     return { sign: '', tone: 'neutral' };
   }
-  return percent > 0 ? { sign: '+', tone: 'success' } : { sign: '\u2212', tone: 'error' };
+  return percent > 0
+    ? { sign: '+', tone: 'success', icon: TrendingUp }
+    : { sign: '\u2212', tone: 'error', icon: TrendingDown };
 }
 
 /** The change against the previous period. Renders nothing when that period had no sales. */
@@ -25,10 +29,10 @@ export function GrossChange({ summary }: { summary: SalesSummary }): ReactElemen
   if (percent === null) {
     return null;
   }
-  const { sign, tone } = getChangeStyle(percent);
+  const { sign, tone, icon } = getChangeStyle(percent);
   return (
     <Container accessible align="flex-end" gap="xs">
-      <Badge label={`${sign}${formatInteger(Math.abs(percent))}%`} tone={tone} />
+      <Badge label={`${sign}${formatInteger(Math.abs(percent))}%`} tone={tone} icon={icon} />
       <Text variant="caption" color="textSecondary" align="right">
         {t(`performance.comparison.${summary.interval}`)}
       </Text>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, Column, Divider, Row, StatPair, Text } from '../../../design-system';
+import { Amount, Card, Column, Row, StatPair, Text } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SalesSummary } from '../../../services/api/schema.generated';
 import { NoSalesState } from '../../elements/NoSalesState';
 import { GrossChange } from './GrossChange';
+import { KeyFiguresCard } from './KeyFiguresCard';
 import { MethodSplitCard } from './MethodSplitCard';
 import { SalesBarChart } from './SalesBarChart';
 
@@ -21,6 +22,7 @@ function EmptyPeriod({ summary }: { summary: SalesSummary }): ReactElement {
         />
       </Card>
       <NoSalesState
+        isBelowContent
         illustration="chart"
         title={t(summary.firstSaleDate ? 'performance.noSalesInPeriod' : 'sales.empty.title')}
         message={t(
@@ -52,23 +54,7 @@ export function PerformanceCards({ summary }: { summary: SalesSummary }): ReactE
         </Row>
         <SalesBarChart key={`${summary.interval} ${summary.startDate}`} summary={summary} />
       </Card>
-      <Card gap="md">
-        <StatPair
-          left={{ label: t('sales.net'), value: formatMoney(summary.netCents) }}
-          right={{
-            label: t('performance.averageTicket'),
-            value: formatMoney(summary.averageTicketCents),
-          }}
-        />
-        <Divider />
-        <StatPair
-          left={{ label: t('performance.feesPaid'), value: formatMoney(summary.merchantFeeCents) }}
-          right={{
-            label: t('performance.feesPassedOn'),
-            value: formatMoney(summary.passedOnFeeCents),
-          }}
-        />
-      </Card>
+      <KeyFiguresCard summary={summary} />
       <MethodSplitCard summary={summary} />
     </>
   );

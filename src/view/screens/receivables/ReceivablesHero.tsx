@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Amount, HeroCard, Skeleton, Text, TYPOGRAPHY } from '../../../design-system';
+import { Amount, HeroCard, Text, TextSkeleton } from '../../../design-system';
 
 interface ReceivablesHeroProps {
   label: string;
@@ -15,7 +15,7 @@ export function ReceivablesHero({ label, amount, caption }: ReceivablesHeroProps
         {label}
       </Text>
       {amount === undefined ? (
-        <Skeleton width="70%" height={TYPOGRAPHY.amount.lineHeight} />
+        <TextSkeleton variant="amount" width="70%" />
       ) : (
         <Amount color="accent">{amount}</Amount>
       )}

@@ -124,7 +124,11 @@ export function ReceivablesScreen(): ReactElement {
       header={<ScreenHeader title={t('receivables.title')} />}
       summary={<ReceivablesSummary query={receivablesQuery} />}
       emptyState={
-        <EmptyState title={t('receivables.empty.title')} message={t('receivables.empty.message')} />
+        <EmptyState
+          isBelowContent
+          title={t('receivables.empty.title')}
+          message={t('receivables.empty.message')}
+        />
       }
       data={settlements}
       keyExtractor={settlement => settlement.id}

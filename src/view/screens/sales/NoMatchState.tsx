@@ -12,6 +12,7 @@ export function NoMatchState({ filter, updateSelection }: SaleFilterState): Reac
 
   return (
     <EmptyState
+      isBelowContent
       illustration="noMatch"
       title={t('sales.noMatch.title')}
       message={t(filter.search ? 'sales.noMatch.searchMessage' : 'sales.noMatch.filterMessage')}

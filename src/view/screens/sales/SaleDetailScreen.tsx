@@ -75,7 +75,7 @@ export function SaleDetailScreen({ route }: StaticScreenProps<{ saleId: string }
       {saleQuery.isPending && (
         <>
           <CardSkeleton label={t('common.loading')} height={102} />
-          <ListSkeleton label={t('common.loading')} />
+          <ListSkeleton label={t('common.loading')} hasSectionLabel />
         </>
       )}
       {saleQuery.isLoadingError && (

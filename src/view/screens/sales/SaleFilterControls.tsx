@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SALE_METHODS } from '../../../../domain/saleMethods';
 import { MAX_SEARCH_LENGTH } from '../../../../domain/saleSearch';
-import { Row, SearchField } from '../../../design-system';
+import { ChipRow, SearchField } from '../../../design-system';
 import type { SaleFilterState } from '../../../hooks/sales/useSaleFilter';
 import type { SaleStatus } from '../../../services/api/schema.generated';
 import { FilterChip } from '../../elements/FilterChip';
@@ -41,7 +41,7 @@ export function SaleFilterChips({ filter, updateSelection }: SaleFilterState): R
   const { t } = useTranslation();
 
   return (
-    <Row wrap gap="sm">
+    <ChipRow>
       <PeriodChip value={filter} onChange={period => updateSelection({ period })} />
       <FilterChip
         title={t('sales.filter.method')}
@@ -57,6 +57,6 @@ export function SaleFilterChips({ filter, updateSelection }: SaleFilterState): R
         value={filter.status}
         onChange={status => updateSelection({ status })}
       />
-    </Row>
+    </ChipRow>
   );
 }

@@ -22,6 +22,8 @@ export function SalesScreen(): ReactElement {
   const isSearchOpen = filterState.searchText !== undefined;
   const hasNoSales = totalsQuery.data?.firstSaleDate === null;
   const hasMatches = Boolean(salesQuery.data?.pages[0]?.items.length);
+  const isNoMatch =
+    !hasNoSales && !hasMatches && salesQuery.isSuccess && totalsQuery.data?.saleCount === 0;
   const emptyState = hasNoSales ? <NoSalesState /> : <NoMatchState {...filterState} />;
 
   function formatDayTotal(date: IsoDate): string | undefined {
@@ -39,7 +41,7 @@ export function SalesScreen(): ReactElement {
         <>
           {isSearchOpen && <SaleSearchField {...filterState} />}
           {!hasNoSales && <SaleFilterChips {...filterState} />}
-          <SalesTotalsCard query={totalsQuery} status={filterState.filter.status} />
+          {!isNoMatch && <SalesTotalsCard query={totalsQuery} status={filterState.filter.status} />}
         </>
       }
       emptyState={!totalsQuery.isPending && emptyState}

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, StatPair, Text } from '../../../design-system';
+import { Card, Column, IconTile, Row, StatPair, Text } from '../../../design-system';
 import { useSaleCountFormatter } from '../../../hooks/sales/useSaleCountFormatter';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
 import type { SaleStatus, SalesTotals } from '../../../services/api/schema.generated';
@@ -20,12 +21,17 @@ export function SalesTotalsCard({ query, status }: SalesTotalsCardProps): ReactE
   if (totals?.grossCents === null || totals?.netCents === null) {
     return (
       <Card>
-        <Text variant="label">
-          {t('sales.tooManyMatches.title', { sales: formatSaleCount(totals.saleCount) })}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {t('sales.tooManyMatches.message')}
-        </Text>
+        <Row gap="md">
+          <IconTile icon={CalendarSearch} />
+          <Column accessible flex gap="xs">
+            <Text variant="rowTitle">
+              {t('sales.tooManyMatches.title', { sales: formatSaleCount(totals.saleCount) })}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('sales.tooManyMatches.message')}
+            </Text>
+          </Column>
+        </Row>
       </Card>
     );
   }

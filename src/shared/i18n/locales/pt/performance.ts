@@ -11,7 +11,7 @@ export const performance: Translation<typeof en.performance> = {
   },
   noSalesInPeriod: 'Nenhuma venda neste período',
   emptyPeriodMessage: 'As vendas aprovadas e pagas aparecem nos gráficos.',
-  emptyMessage: 'Faça uma cobrança para ver seus gráficos aqui.',
+  emptyMessage: 'Faça uma cobrança para ver seus gráficos.',
   grossSales: 'Vendas brutas',
   averageTicket: 'Ticket médio',
   feesPaid: 'Taxas pagas',

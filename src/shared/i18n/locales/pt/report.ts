@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const report: Translation<typeof en.report> = {
   title: 'Relatório mensal',
-  description: 'PDF e CSV para o seu contador',
+  description: 'PDF e CSV para o contador',
   inProgress: 'Em andamento',
   closed: 'Fechado',
   openingReceivables: 'A receber no início',

@@ -11,7 +11,6 @@ import {
   EmptyState,
   Note,
   Row,
-  Spinner,
   Text,
   useAnnouncement,
   useIsCompactHeight,
@@ -20,7 +19,7 @@ import { getPayableCode, type OpenChargeSale } from '../../../../hooks/charge/op
 import { useChargeTexts } from '../../../../hooks/charge/useChargeTexts';
 import { useCopyText } from '../../../../hooks/useCopyText';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { QrCode } from '../../../elements/QrCode';
+import { QrCode, QrCodeSkeleton } from '../../../elements/QrCode';
 import { SALE_STATUS_TONES } from '../../../elements/saleDisplay';
 import { formatBillLine } from '../../bills/billLineInput';
 
@@ -79,10 +78,10 @@ function PaymentDetails({ sale }: SaleProps): ReactElement {
   const code = getPayableCode(sale);
   if (!code) {
     return (
-      <Column gap="md" paddingY="xxl">
-        <Spinner label={t('common.loading')} />
+      <>
+        <QrCodeSkeleton />
         <Note align="center">{t('openCharge.issuing')}</Note>
-      </Column>
+      </>
     );
   }
   return (
@@ -113,6 +112,7 @@ function ClosedNotice({ sale: { method, status } }: SaleProps): ReactElement {
   }
   return (
     <EmptyState
+      illustration={status === 'expired' ? 'expired' : 'canceled'}
       title={t(`openCharge.${method}.closedTitle`)}
       message={t('openCharge.closedMessage')}
     />

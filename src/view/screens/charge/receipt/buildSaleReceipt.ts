@@ -43,6 +43,7 @@ export function buildSaleReceipt(
 ): Receipt {
   const { formatDateTime, formatMoney, formatPublicTaxId } = formatters;
   const { declineReason, refundedAt } = sale;
+  const endToEndId = sale.method === 'pix' ? sale.processorRef : null;
   return {
     status: RESULT_STATUS_BY_SALE_STATUS[sale.status],
     title:
@@ -69,8 +70,8 @@ export function buildSaleReceipt(
         { label: t('charge.receipt.card'), value: formatCard(sale) },
         ...buildTermsRows(sale, t, formatters),
         { label: t('sales.detail.authorization'), value: sale.authorizationCode },
-        { label: t('receipt.endToEndId'), value: sale.method === 'pix' ? sale.processorRef : null },
       ],
     ],
+    footnote: endToEndId && `${t('receipt.endToEndId')}\n${endToEndId}`,
   };
 }
