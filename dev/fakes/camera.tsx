@@ -27,11 +27,8 @@ export async function createFilePhoto(facing: CameraFacing): Promise<Photo> {
   return { uri, formDataPart: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
 }
 
-export function createFakeGallery(
-  settings: FakeDeviceSettings,
-  createPhoto: PhotoFactory,
-): GalleryService {
-  return { pickPhoto: async () => (settings.isGalleryCanceled ? null : createPhoto('back')) };
+export function createFakeGallery(createPhoto: PhotoFactory): GalleryService {
+  return { pickPhoto: async () => createPhoto('back') };
 }
 
 export function createFakeCamera(

@@ -6,7 +6,7 @@ import type { FakeDeviceSettings } from './settings';
 /** Answers a command APDU. Returning null takes the card out of the field. */
 export type FakeNfcCard = (command: Uint8Array) => Uint8Array | null | Promise<Uint8Array | null>;
 
-export type ReaderState = 'released' | 'waiting' | 'connected';
+type ReaderState = 'released' | 'waiting' | 'connected';
 
 export interface FakeNfc extends NfcService {
   /** Holds `card` to the phone until the reader is released. */

@@ -12,12 +12,10 @@ export interface FakeDeviceSettings extends DeviceInfo {
   isNfcEnabled: boolean;
   isBiometryAvailable: boolean;
   isBiometryAccepted: boolean;
-  isGalleryCanceled: boolean;
 }
 
 export const DEFAULT_SETTINGS: FakeDeviceSettings = {
   locale: 'en-US',
-  platform: 'android',
   deviceName: 'Motorola moto g54',
   isOnline: true,
   cameraPermission: 'undetermined',
@@ -27,5 +25,4 @@ export const DEFAULT_SETTINGS: FakeDeviceSettings = {
   isNfcEnabled: true,
   isBiometryAvailable: true,
   isBiometryAccepted: true,
-  isGalleryCanceled: false,
 };

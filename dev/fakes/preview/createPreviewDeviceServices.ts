@@ -63,7 +63,7 @@ export function createPreviewDeviceServices(): PreviewDeviceServices {
     biometricLock: createFakeBiometricLock(browserStorage, settings),
     camera: createFakeCamera(settings, createBrowserPhoto),
     clipboard: browserClipboard,
-    gallery: createFakeGallery(settings, createBrowserPhoto),
+    gallery: createFakeGallery(createBrowserPhoto),
     keychain: createFakeKeychain(browserStorage),
     nfc: { ...nfc, openSettings: () => applySystemSettings(settings, { isNfcEnabled: true }) },
     sharing: createBrowserSharing(sharing, files),

@@ -56,7 +56,6 @@ export interface NetworkService {
 export interface DeviceInfo {
   /** A BCP 47 tag, such as `pt-BR`. */
   locale: string;
-  platform: 'android' | 'ios';
   deviceName: string;
 }
 
@@ -113,7 +112,7 @@ export interface DatePickerDialogProps {
   onCancel(): void;
 }
 
-export interface DatePickerService {
+interface DatePickerService {
   /** Open while mounted: unmount it in `onConfirm` and `onCancel`. */
   Dialog: ComponentType<DatePickerDialogProps>;
 }
@@ -131,7 +130,7 @@ export interface GalleryService {
   pickPhoto(): Promise<Photo | null>;
 }
 
-export interface CameraViewProps {
+interface CameraViewProps {
   /** False stops the camera, for a screen that is mounted but not visible. */
   isActive: boolean;
   onError(error: Error): void;

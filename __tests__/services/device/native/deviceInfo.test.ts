@@ -12,9 +12,9 @@ it.each([
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Manufacturer, Model });
 
-  expect(getDeviceInfo()).toMatchObject({ platform: 'android', deviceName });
+  expect(getDeviceInfo()).toMatchObject({ deviceName });
 });
 
 it('names an iOS phone iPhone', () => {
-  expect(getDeviceInfo()).toMatchObject({ platform: 'ios', deviceName: 'iPhone' });
+  expect(getDeviceInfo()).toMatchObject({ deviceName: 'iPhone' });
 });

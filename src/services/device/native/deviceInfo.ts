@@ -15,8 +15,8 @@ export function getDeviceInfo(): DeviceInfo {
 
   if (Platform.OS === 'android') {
     const { Manufacturer, Model } = Platform.constants;
-    return { locale, platform: 'android', deviceName: formatAndroidName(Manufacturer, Model) };
+    return { locale, deviceName: formatAndroidName(Manufacturer, Model) };
   }
   const isPad = Platform.OS === 'ios' && Platform.isPad;
-  return { locale, platform: 'ios', deviceName: isPad ? 'iPad' : 'iPhone' };
+  return { locale, deviceName: isPad ? 'iPad' : 'iPhone' };
 }
