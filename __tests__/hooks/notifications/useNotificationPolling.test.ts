@@ -22,7 +22,7 @@ it('displays a notification with its amount and label', async () => {
   ]);
 });
 
-it('refreshes the screen and displays nothing when the permission is denied', async () => {
+it('refreshes the screen even when the permission is denied', async () => {
   const device = createFakeDeviceServices({ notificationPermission: 'denied' });
   await renderApp({ device });
   await screen.findByText('R$1,000.00');
@@ -31,6 +31,14 @@ it('refreshes the screen and displays nothing when the permission is denied', as
   await server.sendUpdate([buildNotification()]);
 
   expect(await screen.findByText('R$1,289.90')).toBeOnTheScreen();
+});
+
+it('displays nothing when the permission is denied', async () => {
+  const device = createFakeDeviceServices({ notificationPermission: 'denied' });
+  await renderApp({ device });
+
+  await server.sendUpdate([buildNotification()]);
+
   expect(device.notifications.displayed).toEqual([]);
 });
 
