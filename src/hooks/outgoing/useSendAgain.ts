@@ -7,17 +7,6 @@ import { toTedDraft } from '../ted/toTedDraft';
 import type { OutgoingDraft } from './outgoingPayment';
 import { useLookup, type Lookup } from './useLookup';
 
-/** A bill, a Pix return and a single-use Pix code can be paid only once. */
-export function canSendAgain({ amountCents, destination }: Movement): boolean {
-  if (amountCents > 0 || !destination) {
-    return false;
-  }
-  if (destination.kind === 'pix') {
-    return !destination.isSingleUse;
-  }
-  return destination.kind === 'ted' || destination.kind === 'p2p';
-}
-
 async function buildRepeatDraft(movement: Movement): Promise<OutgoingDraft> {
   const { destination, counterpartyName, counterpartyDoc, counterpartyBank } = movement;
   switch (destination?.kind) {
@@ -42,7 +31,7 @@ async function buildRepeatDraft(movement: Movement): Promise<OutgoingDraft> {
   }
 }
 
-/** Opens the amount screen with the recipient and amount of a movement that `canSendAgain`. */
+/** Opens the amount screen with the recipient and amount of a movement that `isRepeatable`. */
 export function useSendAgain(): Lookup<Movement, OutgoingDraft> {
   const navigation = useNavigation();
   const lookup = useLookup(buildRepeatDraft, (draft, movement) =>

@@ -1,4 +1,4 @@
-import { canSendAgain } from '../../../src/hooks/outgoing/useSendAgain';
+import { isRepeatable } from '../../../src/hooks/account/movementActions';
 import { buildMovement } from '../../support/fixtures';
 
 it.each([
@@ -10,6 +10,6 @@ it.each([
   ['a bill', false, -100, { kind: 'bill' }],
   ['a Pix return', false, -100, { kind: 'pixReturn' }],
   ['a fee', false, -100, null],
-])('canSendAgain for %s is %s', (_name, expectedResult, amountCents, destination) => {
-  expect(canSendAgain(buildMovement({ amountCents, destination }))).toBe(expectedResult);
+])('isRepeatable for %s is %s', (_name, expectedResult, amountCents, destination) => {
+  expect(isRepeatable(buildMovement({ amountCents, destination }))).toBe(expectedResult);
 });
