@@ -103,13 +103,21 @@ describe('a refusal', () => {
     expect(getSentKeys()).toEqual([firstKey, firstKey]);
   });
 
-  it('is shown on the review screen and leaves nothing to resume', async () => {
+  it('is shown on the review screen', async () => {
+    apiMock.onPost('/pix').reply(...buildProblem(422, 'insufficient_balance'));
+    await renderPixReview();
+
+    await confirmPayment();
+
+    expect(screen.getByText('Insufficient balance')).toBeOnTheScreen();
+  });
+
+  it('leaves no attempt to resume', async () => {
     apiMock.onPost('/pix').reply(...buildProblem(422, 'insufficient_balance'));
     const { device } = await renderPixReview();
 
     await confirmPayment();
 
-    expect(screen.getByText('Insufficient balance')).toBeOnTheScreen();
     expect(await getStoredAttempts(device)).toEqual([]);
   });
 });
@@ -119,6 +127,7 @@ it.each([
   ['a network error', handler => handler.networkError()],
   ['a server error', handler => handler.reply(...buildProblem(500, 'internal_error'))],
   ["a proxy's error page", handler => handler.reply(502, '<html>Bad Gateway</html>')],
+  ["a proxy's page with status 200", handler => handler.reply(200, '<html>Maintenance</html>')],
   ["a proxy's 408", handler => handler.reply(408, '<html>Request Timeout</html>')],
   ["a proxy's 408 in JSON", handler => handler.reply(408, { code: 'UPSTREAM_TIMEOUT' })],
   ['a pending result', handler => handler.reply(201, buildMovement({ status: 'pending' }))],

@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, type AxiosResponse } from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../config/timing';
 import { i18n } from '../../shared/i18n/i18n';
 import { getLanguageOfLocale, LOCALE_BY_LANGUAGE } from '../../shared/i18n/language';
@@ -8,7 +8,7 @@ import type { Problem } from './schema.generated';
 
 interface ApiSession {
   token: string;
-  onUnauthorized(): void;
+  onUnauthorized(error: ApiError): void;
 }
 
 let session: ApiSession | null = null;
@@ -45,9 +45,17 @@ export function subscribeToResponses(listener: (error: ApiError | null) => void)
   return () => apiClient.interceptors.response.eject(interceptorId);
 }
 
-function toApiError({ response, code }: AxiosError<Partial<Problem> | null>): ApiError {
+/** React Native on Android reports a timeout as a network error, with OkHttp's message as its text. */
+function isTimeout({ code, config, request }: AxiosError): boolean {
+  // Reading `responseText` throws for a binary response.
+  const isText = config?.responseType !== 'arraybuffer';
+  return code === AxiosError.ETIMEDOUT || (isText && request?.responseText === 'timeout');
+}
+
+function toApiError(error: AxiosError<Partial<Problem> | null>): ApiError {
+  const { response } = error;
   if (!response?.status) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error');
+    return new ApiError(isTimeout(error) ? 'timeout' : 'network_error');
   }
   // A proxy's error has no problem body, though it may be JSON with a `code` of its own.
   const problem = response.data?.status === response.status ? response.data : {};
@@ -67,14 +75,32 @@ apiClient.interceptors.request.use(
   { synchronous: true },
 );
 
-apiClient.interceptors.response.use(null, (error: AxiosError<Partial<Problem> | null>) => {
+function hasCurrentToken({ config }: AxiosResponse): boolean {
+  return config.headers.Authorization === `Bearer ${session?.token}`;
+}
+
+function validateResponse(response: AxiosResponse): AxiosResponse {
+  // Its caller would cache it, or send a follow-up request, as the merchant who is now signed in.
+  if (session && response.config.headers.Authorization && !hasCurrentToken(response)) {
+    throw new Error('response belongs to an earlier session');
+  }
+  // The server answers with JSON, bytes or no body. Text is a proxy's page, not a result.
+  if (typeof response.data === 'string' && response.data !== '') {
+    throw new ApiError('internal_error', { status: response.status });
+  }
+  return response;
+}
+
+function handleError(error: AxiosError<Partial<Problem> | null>): never {
   if (error.code === AxiosError.ERR_CANCELED) {
     throw new Error('request was aborted by its signal');
   }
+  const apiError = toApiError(error);
   // A late 401 for an earlier token must not end the current session.
-  const hasCurrentToken = error.config?.headers.Authorization === `Bearer ${session?.token}`;
-  if (error.response?.status === 401 && hasCurrentToken) {
-    session?.onUnauthorized();
+  if (error.response?.status === 401 && hasCurrentToken(error.response)) {
+    session?.onUnauthorized(apiError);
   }
-  throw toApiError(error);
-});
+  throw apiError;
+}
+
+apiClient.interceptors.response.use(validateResponse, handleError);
