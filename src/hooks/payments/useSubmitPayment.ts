@@ -1,8 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { hasErrorCode, isRefusal } from '../../services/api/ApiError';
 import type { PaymentAttempt } from '../../shared/storage/paymentAttempts';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDeviceServices } from '../useDeviceServices';
+import { useIsMountedRef } from '../useIsMountedRef';
 import { usePreventBack } from '../usePreventBack';
 import { useReplaceFlow, type RootRoute } from '../useReplaceFlow';
 import { assertOnline } from './assertOnline';
@@ -22,15 +23,9 @@ export function useSubmitPayment<Request, Secret, Result extends PaymentResult>(
   const finishAttempt = useFinishAttempt(operation);
   const replaceFlow = useReplaceFlow();
   const idempotencyKeyRef = useRef<string | null>(null);
-  // False once the screen is animating out or unmounted.
-  const isActiveRef = useRef(true);
-
-  useEffect(() => {
-    isActiveRef.current = true;
-    return () => {
-      isActiveRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
+  // A replaced screen stays mounted, and can be pressed, while it animates out.
+  const isReplacedRef = useRef(false);
 
   /** Resolves to null when the outcome is unknown. */
   async function sendAttempt(
@@ -53,7 +48,7 @@ export function useSubmitPayment<Request, Secret, Result extends PaymentResult>(
   }
 
   const submission = useAsyncAction(async (request: Request, secret: Secret) => {
-    if (!isActiveRef.current) {
+    if (isReplacedRef.current || !isMountedRef.current) {
       return;
     }
     assertOnline();
@@ -61,10 +56,10 @@ export function useSubmitPayment<Request, Secret, Result extends PaymentResult>(
     const attempt = { idempotencyKey: idempotencyKeyRef.current, request };
     const result = await sendAttempt(attempt, secret);
     // The session ended during the request. The stored attempt resumes at the next sign-in.
-    if (!isActiveRef.current) {
+    if (!isMountedRef.current) {
       return;
     }
-    isActiveRef.current = false;
+    isReplacedRef.current = true;
     if (result === null || operation.isProcessing(result)) {
       replaceFlow({ name: operation.statusRouteName, params: { attempt } } as RootRoute);
       return;
