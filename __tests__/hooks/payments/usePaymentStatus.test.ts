@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { apiMock, buildProblem } from '../../support/apiMock';
 import { buildMerchant, buildMovement } from '../../support/fixtures';
@@ -107,6 +108,31 @@ describe('an empty lookup', () => {
     await act(async () => navigation.goBack());
 
     expect(navigation.getCurrentRoute().name).toBe('OutgoingStatus');
+  });
+});
+
+describe('an attempt that the user leaves while its lookup fails', () => {
+  async function leaveUnreachableAttempt() {
+    apiMock.onGet('/movements').reply(...buildProblem(500, 'internal_error'));
+    const app = await sendPixWithoutResponse();
+    await pressButton('Back to Home');
+    return app;
+  }
+
+  it('does not reopen at once', async () => {
+    const { navigation } = await leaveUnreachableAttempt();
+
+    expect(navigation.getCurrentRoute().name).toBe('Home');
+  });
+
+  it('resumes on return to the foreground', async () => {
+    await leaveUnreachableAttempt();
+    await act(async () => focusManager.setFocused(false));
+    stubMovementLookup(buildMovement());
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(await findReceipt()).toBeOnTheScreen();
   });
 });
 
