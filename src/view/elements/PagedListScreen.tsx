@@ -57,10 +57,15 @@ export function PagedListScreen<Row>({
 }: PagedListScreenProps<Row>): ReactElement {
   const { t } = useTranslation();
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) {
+      return;
     }
+    // A query runs one fetch at a time, and canceling a refetch would leave the rows out of date.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
