@@ -1,11 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 
-/** Ignores the back button and gesture while `isPrevented`. `useReplaceFlow` still leaves. */
-export function usePreventBack(isPrevented: boolean): void {
+/** Blocks the back button and gesture while `isPrevented`. `useReplaceFlow` still leaves. */
+export function usePreventBack(
+  isPrevented: boolean,
+  onBlocked?: (action: NavigationAction) => void,
+): void {
   const navigation = useNavigation();
   usePreventRemove(isPrevented, ({ data: { action } }) => {
     if (action.type === 'RESET') {
       navigation.dispatch(action);
+    } else {
+      onBlocked?.(action);
     }
   });
 }

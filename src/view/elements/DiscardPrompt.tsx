@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../design-system';
+import { usePreventBack } from '../../hooks/usePreventBack';
 
 interface DiscardPromptProps {
   isEnabled: boolean;
@@ -15,13 +16,7 @@ export function DiscardPrompt({ isEnabled, ...texts }: DiscardPromptProps): Reac
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isEnabled, ({ data: { action } }) => {
-    if (action.type === 'RESET') {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  usePreventBack(isEnabled, setBlockedAction);
 
   function leaveScreen(): void {
     setBlockedAction(null);
