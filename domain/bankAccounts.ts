@@ -1,7 +1,6 @@
 import { normalizePastedText } from './pastedText';
 
 export const ACCOUNT_TYPES = ['checking', 'savings', 'payment'] as const;
-export type AccountType = (typeof ACCOUNT_TYPES)[number];
 
 export const MAX_HOLDER_NAME_LENGTH = 140;
 const BRANCH_LENGTH = 4;

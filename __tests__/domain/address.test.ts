@@ -6,7 +6,7 @@ it.each([
   ['88062-00', false],
   ['00000-000', false],
   ['88O62-000', false],
-])('judges the postal code "%s" as %s', (text, isValid) => {
+])('isValidPostalCode("%s") is %s', (text, isValid) => {
   expect(isValidPostalCode(text)).toBe(isValid);
 });
 
@@ -15,6 +15,6 @@ it.each([
   [' df ', true],
   ['XX', false],
   ['', false],
-])('judges the state code "%s" as %s', (text, isValid) => {
+])('isValidStateCode("%s") is %s', (text, isValid) => {
   expect(isValidStateCode(text)).toBe(isValid);
 });

@@ -19,7 +19,7 @@ it.each([
   ['Studio 21 Ltda.', 'CNPJ', null],
   ['Silva & Filhos S/A', 'CNPJ', null],
   ['Studio 21', 'CNPJ', 'invalid_company_name'],
-])('judges the name "%s" of a %s as %s', (name, taxType, expectedViolation) => {
+])('the name "%s" of a %s has the violation %s', (name, taxType, expectedViolation) => {
   expect(getLegalNameViolation(name, taxType)).toBe(expectedViolation);
 });
 
@@ -31,6 +31,6 @@ it.each([
   ['1899-12-31', 'CPF', '2027-01-08', 'invalid_date'],
   ['2027-01-08', 'CNPJ', '2027-01-08', null],
   ['2027-01-09', 'CNPJ', '2027-01-08', 'future_date'],
-])('judges the date %s of a %s on %s as %s', (date, taxType, today, expectedViolation) => {
+])('the date %s of a %s on %s has the violation %s', (date, taxType, today, expectedViolation) => {
   expect(getBirthOrOpeningDateViolation(date, taxType, today)).toBe(expectedViolation);
 });

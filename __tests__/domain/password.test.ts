@@ -5,7 +5,7 @@ it.each([
   [8, null],
   [128, null],
   [129, 'password_too_long'],
-])('judges a password of %i characters as %s', (length, expectedViolation) => {
+])('a password of %i characters has the violation %s', (length, expectedViolation) => {
   expect(getPasswordViolation('a'.repeat(length))).toBe(expectedViolation);
 });
 

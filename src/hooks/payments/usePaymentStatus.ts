@@ -19,7 +19,7 @@ import { usePaymentAttemptStore } from './usePaymentAttemptStore';
  * - `processing`: the server has the payment, without a final result.
  * - `canceled`: the key is consumed, so the payment can never happen.
  */
-export type PaymentPhase = 'checking' | 'unreachable' | 'notFound' | 'processing' | 'canceled';
+type PaymentPhase = 'checking' | 'unreachable' | 'notFound' | 'processing' | 'canceled';
 
 export interface PaymentStatus<Secret> {
   phase: PaymentPhase;

@@ -5,7 +5,7 @@ import { listDocuments, uploadDocument } from '../../services/api/registration';
 import type { DocumentKind, IdentityDocument } from '../../services/api/schema.generated';
 import type { Photo } from '../../services/device/types';
 
-export type DocumentState =
+type DocumentState =
   | { status: 'missing' | 'uploaded'; photo?: Photo }
   | { status: 'uploading'; photo: Photo; percent: number }
   | { status: 'failed'; photo: Photo; error: unknown };
