@@ -2,12 +2,15 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getSalesTotals, listSales, type SaleFilter } from '../../services/api/sales';
 import type { SalePage, SalesTotals } from '../../services/api/schema.generated';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
+import { DEFAULT_SALES_PERIOD } from './useSaleFilter';
 
 export const SALE_LIST_QUERY_KEY = ['sales', 'list'];
 
-/** Stored searches would evict the lists that the tabs open with from the offline cache. */
-function getPersistence({ search }: SaleFilter): { isPersisted: boolean } {
-  return { isPersisted: search === undefined };
+/** Only what Home and Sales open with is stored: other filters would evict it from the cache. */
+function getPersistence(filter: SaleFilter): { isPersisted: boolean } {
+  const { period, startDate, method, status, search } = filter;
+  const isInitialPeriod = period ? period === DEFAULT_SALES_PERIOD.period : !startDate;
+  return { isPersisted: isInitialPeriod && !method && !status && !search };
 }
 
 export function useSales(filter: SaleFilter = {}): PagedQuery<SalePage> {
