@@ -43,6 +43,14 @@ it('returns the first result after its lookup has expired', async () => {
   expect((await postPix(merchant, pixRequest)).body).toEqual(firstResponse.body);
 });
 
+it('returns the first result while the PIN is locked', async () => {
+  const { merchant, pixRequest } = await prepareAttempt();
+  const firstResponse = await postPix(merchant, pixRequest).expect(201);
+  await runInParallel(3, () => requestAs(merchant).post('/pin/verify').send({ pin: '000000' }));
+
+  expect((await postPix(merchant, pixRequest)).body).toEqual(firstResponse.body);
+});
+
 it('refuses a different amount under a used key', async () => {
   const { merchant, pixRequest } = await prepareAttempt();
   await postPix(merchant, pixRequest);

@@ -14,7 +14,10 @@ interface IdempotentOperation<Result> {
   idempotencyKey: string;
   /** What makes two requests the same. It must not contain a PIN or card data. */
   requestIdentity: object;
-  /** Writes the result in one transaction that starts with `buildKeyInsert(claim, …)`. */
+  /**
+   * Writes the result in one transaction that starts with `buildKeyInsert(claim, …)`. A repeat also
+   * calls it, so it must not call the processor before that transaction commits.
+   */
   createResult(claim: KeyClaim): Promise<Result>;
   /** Reads the current state of the sale or movement that the first request created. */
   loadResult(resultId: string): Promise<Result>;
@@ -48,20 +51,16 @@ export async function runIdempotently<Result>(
   const fingerprint = hash('sha256', JSON.stringify(operation.requestIdentity), 'base64url');
   const claim = { merchantId, key, fingerprint };
 
-  const knownRecord = await findKeyRecord(pool, merchantId, key);
-  if (knownRecord) {
-    return operation.loadResult(getResultId(knownRecord, claim));
-  }
   try {
     return await operation.createResult(claim);
   } catch (error) {
-    // If a concurrent request with this key has committed, its result is the answer: a refusal
-    // would tell the client that nothing was paid.
-    const concurrentRecord = await findKeyRecord(pool, merchantId, key);
-    if (!concurrentRecord) {
+    // A repeat fails on the key insert, or on a check that precedes it. Either way the first result
+    // is the answer: a refusal would tell the client that nothing was paid.
+    const record = await findKeyRecord(pool, merchantId, key);
+    if (!record) {
       throw error;
     }
-    return operation.loadResult(getResultId(concurrentRecord, claim));
+    return operation.loadResult(getResultId(record, claim));
   }
 }
 
