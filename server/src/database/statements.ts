@@ -41,10 +41,11 @@ export async function executeAtomically(pool: Pool, statements: Statement[]): Pr
 }
 
 /**
- * Returns the first row of `statement`. Reads that concurrent requests start in one iteration of
- * the event loop share a round trip, so `statement` must be quick and must take no row lock.
+ * Runs `statement` as its own transaction, and returns its first row. Statements that concurrent
+ * requests start in one iteration of the event loop share a round trip, so each must be quick.
+ * Call it outside any transaction: another statement of the batch could wait for that one's locks.
  */
-export async function readRow<Row>(pool: Pool, statement: Statement): Promise<Row | undefined> {
+export async function queryRow<Row>(pool: Pool, statement: Statement): Promise<Row | undefined> {
   let loader = loaderByPool.get(pool);
   if (!loader) {
     loader = new DataLoader(statements => sendPipeline(pool, statements), {

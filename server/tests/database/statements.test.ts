@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { executeAtomically, readRow } from '../../src/database/statements';
+import { executeAtomically, queryRow } from '../../src/database/statements';
 import { database, dependencies } from '../support/server';
 
 function buildDivision(divisor) {
@@ -24,9 +24,9 @@ it('prepares a statement whose first use was in an aborted transaction', async (
   await expect(executeAtomically(dependencies.pool, [statement])).resolves.toBeUndefined();
 });
 
-it('gives each read of a batch its own row or error', async () => {
+it('gives each statement of a batch its own row or error', async () => {
   const results = await Promise.allSettled(
-    [3, 0, 4].map(divisor => readRow(dependencies.pool, buildDivision(divisor))),
+    [3, 0, 4].map(divisor => queryRow(dependencies.pool, buildDivision(divisor))),
   );
 
   expect(results).toMatchObject([

@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { MerchantStatus, Sessions } from '../../database/schema.generated';
-import { readRow } from '../../database/statements';
+import { queryRow } from '../../database/statements';
 
 /** The caller of an authenticated route. */
 export interface SessionMerchant {
@@ -21,7 +21,7 @@ export function findSessionMerchant(
   tokenHash: string,
   now: Date,
 ): Promise<SessionMerchant | undefined> {
-  return readRow(pool, {
+  return queryRow(pool, {
     name: 'findSessionMerchant',
     text: `
       select merchants.id, users.id as "userId", accounts.id as "accountId",

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
-import { readRow, type Statement } from '../../database/statements';
+import { queryRow, type Statement } from '../../database/statements';
 
 /** What a key produced. Both are null for a canceled key. */
 export interface KeyResult {
@@ -23,7 +23,7 @@ export function findKeyRecord(
   merchantId: string,
   key: string,
 ): Promise<KeyRecord | undefined> {
-  return readRow(pool, {
+  return queryRow(pool, {
     name: 'findKeyRecord',
     text: `
       select fingerprint, sale_id as "saleId", movement_id as "movementId"

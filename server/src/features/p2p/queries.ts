@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
-import { readRow } from '../../database/statements';
+import { queryRow } from '../../database/statements';
 
 /** One owner may register several businesses with the same phone. */
 const MAX_MATCH_COUNT = 10;
@@ -28,7 +28,7 @@ export function searchActiveHolders(
 }
 
 export function findActiveHolder(pool: Pool, accountId: string): Promise<ActiveHolder | undefined> {
-  return readRow(pool, {
+  return queryRow(pool, {
     name: 'findActiveHolder',
     text: `
       select accounts.id as "accountId", legal_name as "legalName", tax_id as "taxId"

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
+import { queryRow } from '../../database/statements';
 
 const MAX_PIN_ATTEMPTS = 3;
 const PIN_LOCK_DURATION = '30 minutes';
@@ -13,7 +14,7 @@ export async function recordPinAttempt(
   pool: Pool,
   attempt: { userId: string; isCorrect: boolean; now: Date },
 ): Promise<number> {
-  const { rows } = await pool.query<{ remainingAttempts: number }>({
+  const user = await queryRow<{ remainingAttempts: number }>(pool, {
     name: 'recordPinAttempt',
     text: `
       update users set
@@ -26,7 +27,7 @@ export async function recordPinAttempt(
         case when $2 then set_config('synchronous_commit', 'off', true) end`,
     values: [attempt.userId, attempt.isCorrect, attempt.now, MAX_PIN_ATTEMPTS, PIN_LOCK_DURATION],
   });
-  return rows[0]?.remainingAttempts ?? 0;
+  return user?.remainingAttempts ?? 0;
 }
 
 export async function findPinLockExpiry(
