@@ -29,7 +29,7 @@ interface OutgoingOperation {
   type: Extract<MovementType, 'pix_out' | 'ted_out' | 'p2p_out' | 'bill' | 'refund'>;
   /** Everything but the PIN identifies the request under its idempotency key. */
   request: Confirmation;
-  /** Called only for a new key, after the PIN is verified. */
+  /** Called after the PIN is verified, also for a repeat, so it only reads. */
   resolvePayment(): Promise<OutgoingPayment>;
 }
 
@@ -51,7 +51,6 @@ export function buildInternalTransfer(
   recipientAccountId: string,
 ): Statement[] {
   const credit = buildMovement({
-    ...describeAccountHolder(sender),
     counterpartyAccountId: sender.accountId,
     accountId: recipientAccountId,
     type: CREDIT_TYPE_BY_DEBIT_TYPE[debit.type] ?? debit.type,
@@ -60,6 +59,7 @@ export function buildInternalTransfer(
     endToEndId: debit.endToEndId,
     destination: debit.type === 'pix_out' ? debit.destination : null,
     createdAt: debit.createdAt,
+    ...describeAccountHolder(sender),
   });
   const notification = buildMovementNotification(credit, 'money_received', credit.createdAt);
   return [...buildTransfer(debit, credit), notification];
@@ -85,14 +85,20 @@ async function executePayment(
   merchant: SessionMerchant,
   { type, claim, payment }: { type: MovementType; claim: KeyClaim; payment: OutgoingPayment },
 ): Promise<Movement> {
-  const internalAccountId = payment.payee.counterpartyAccountId;
+  const { payee } = payment;
+  const internalAccountId = payee.counterpartyAccountId;
   requireOtherAccount(merchant, internalAccountId);
   const debit = buildMovement({
-    ...payment.payee,
     accountId: merchant.accountId,
     type,
     status: internalAccountId ? 'completed' : 'pending',
     amountCents: -payment.amountCents,
+    counterpartyName: payee.counterpartyName,
+    counterpartyDoc: payee.counterpartyDoc,
+    counterpartyBank: payee.counterpartyBank,
+    counterpartyAccountId: internalAccountId ?? null,
+    destination: payee.destination,
+    deduplicationKey: payee.deduplicationKey ?? null,
     description: payment.description || null,
     endToEndId: payment.endToEndId ?? null,
     scheduledFor: payment.scheduledFor ?? null,
@@ -108,7 +114,7 @@ async function executePayment(
   );
 
   if (debit.status === 'completed' || debit.scheduledFor) {
-    return { ...debit, saleCount: null, returnMovementId: null };
+    return { saleCount: null, returnMovementId: null, ...debit };
   }
   await submitPayout(dependencies, { ...debit, merchantId: merchant.id });
   return getMovement(dependencies.database, merchant.accountId, debit.id);

@@ -49,9 +49,9 @@ async function getPayee({ pool }: Dependencies, recipientAccountId: string): Pro
     throw new ApiError('recipient_not_found', `active account ${recipientAccountId} was not found`);
   }
   return {
-    ...describeAccountHolder(holder),
     counterpartyAccountId: holder.accountId,
     destination: { kind: 'p2p', accountId: holder.accountId },
+    ...describeAccountHolder(holder),
   };
 }
 
