@@ -2,10 +2,11 @@ import { beforeAll, expect, it } from 'vitest';
 import testLogins from '../../../dev/testLogins.json';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { getAccount, getResource } from '../support/requests';
-import { database, dependencies, requestAs } from '../support/server';
+import { database, dependencies } from '../support/server';
+import { postSignIn } from '../support/sessions';
 
 async function signIn(loginName) {
-  return (await requestAs().post('/auth/login').send(testLogins[loginName])).body;
+  return (await postSignIn(testLogins[loginName])).body;
 }
 
 beforeAll(() => seedDatabase(dependencies));

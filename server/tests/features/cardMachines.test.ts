@@ -5,8 +5,8 @@ import {
   postOpenCharge,
   reloadSale,
   sendEvent,
-  setMerchantStatus,
 } from '../support/charges';
+import { setMerchantStatus } from '../support/merchants';
 import { getResource, listSales } from '../support/requests';
 import {
   countOutcomes,

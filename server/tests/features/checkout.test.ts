@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createPublicCharge, getBuyerPage, submitCard } from '../support/buyer';
-import { getResource } from '../support/requests';
+import { cancelCharge, postRefund, reloadSale } from '../support/charges';
+import { setMerchantStatus } from '../support/merchants';
 import {
   advanceMinutes,
   database,
   logLines,
   queueFault,
-  requestAs,
   runInParallel,
   runJobs,
 } from '../support/server';
@@ -66,16 +65,8 @@ describe('checkout page', () => {
 
   it.each([
     ['has expired', () => advanceMinutes(7 * 24 * 60)],
-    ['was canceled', ({ merchant, sale }) => requestAs(merchant).post(`/sales/${sale.id}/cancel`)],
-    [
-      'is unavailable',
-      ({ merchant }) =>
-        database
-          .updateTable('merchants')
-          .set({ status: 'blocked' })
-          .where('id', '=', merchant.id)
-          .execute(),
-    ],
+    ['was canceled', ({ merchant, sale }) => cancelCharge(merchant, sale)],
+    ['is unavailable', ({ merchant }) => setMerchantStatus(merchant, 'blocked')],
   ])('charges nothing once the link %s', async (expectedText, closeLink) => {
     const link = await createPublicCharge();
     await closeLink(link);
@@ -90,9 +81,7 @@ describe('checkout page', () => {
     const { merchant, sale, path } = await createPublicCharge();
     await submitCard(path);
 
-    await requestAs(merchant)
-      .post(`/sales/${sale.id}/refund`)
-      .send({ idempotencyKey: randomUUID(), pin: merchant.pin });
+    await postRefund(merchant, sale);
 
     expect((await getBuyerPage(path)).text).toContain('Payment refunded');
   });
@@ -116,7 +105,7 @@ describe('paying a link', () => {
 
     expect(text).toContain('Payment approved');
     expect(text).toContain('Mastercard •••• 4444');
-    expect((await getResource(merchant, `/sales/${sale.id}`)).status).toBe('paid');
+    expect((await reloadSale(merchant, sale)).status).toBe('paid');
   });
 
   it('charges once when the form is sent again', async () => {

@@ -1,12 +1,7 @@
 import { expect, it } from 'vitest';
 import { findChargeByToken, payLink } from '../../src/features/charges/publicService';
-import {
-  cancelCharge,
-  createOpenCharge,
-  payCharge,
-  reloadSale,
-  setMerchantStatus,
-} from '../support/charges';
+import { cancelCharge, createOpenCharge, payCharge, reloadSale } from '../support/charges';
+import { setMerchantStatus } from '../support/merchants';
 import { APPROVED_CARD } from '../support/requests';
 import {
   advanceMinutes,

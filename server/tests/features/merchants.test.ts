@@ -1,17 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createCharge } from '../support/requests';
-import { createMerchant, requestAs } from '../support/server';
+import { createMerchant } from '../support/server';
+import { postPayment, TED_RECIPIENT } from '../support/transfers';
 
 const RESOURCE_ID = '0194a7c0-0000-7000-8000-000000000000';
-const TED_RECIPIENT = {
-  bankCode: '341',
-  branch: '1234',
-  accountNumber: '12345-6',
-  accountType: 'checking',
-  holderName: 'Carla Tavares',
-  holderTaxId: '52998224725',
-};
 
 describe.each(['draft', 'pending_review', 'rejected', 'blocked'])('a %s merchant', status => {
   let merchant;
@@ -33,9 +25,7 @@ describe.each(['draft', 'pending_review', 'rejected', 'blocked'])('a %s merchant
     ['/ted', TED_RECIPIENT],
     [`/sales/${RESOURCE_ID}/refund`, {}],
   ])('is refused by POST %s', async (path, fields) => {
-    const response = await requestAs(merchant)
-      .post(path)
-      .send({ idempotencyKey: randomUUID(), pin: merchant.pin, amountCents: 1_000, ...fields });
+    const response = await postPayment(merchant, path, { amountCents: 1_000, ...fields });
 
     expect(response.body).toMatchObject({ status: 403, code: 'merchant_not_active' });
   });

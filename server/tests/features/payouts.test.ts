@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import {
-  getAccount,
-  getResource,
-  listMovements,
-  postPix,
-  preparePix,
-  sendPix,
-} from '../support/requests';
+import { closeAccount } from '../support/merchants';
+import { getAccount, listMovements, postPix, preparePix, sendPix } from '../support/requests';
 import {
   createMerchant,
   database,
@@ -16,7 +10,7 @@ import {
   runJobs,
   setTime,
 } from '../support/server';
-import { closeAccount } from '../support/transfers';
+import { getMovement } from '../support/transfers';
 
 /** Sends R$80.00 from a balance of R$100.00. */
 async function sendPayout(fault?) {
@@ -60,7 +54,7 @@ it('completes a payout whose recovery job was lost', async () => {
 
   await runJobs();
 
-  expect((await getResource(merchant, `/movements/${movement.id}`)).status).toBe('completed');
+  expect((await getMovement(merchant, movement)).status).toBe('completed');
 });
 
 it('stays pending while the status lookup fails', async () => {
@@ -69,7 +63,7 @@ it('stays pending while the status lookup fails', async () => {
 
   await runJobs();
 
-  expect((await getResource(merchant, `/movements/${movement.id}`)).status).toBe('pending');
+  expect((await getMovement(merchant, movement)).status).toBe('pending');
 });
 
 it.each([

@@ -1,12 +1,7 @@
 import { expect, it } from 'vitest';
-import {
-  getResource,
-  listMovements,
-  lookUpPix,
-  postPix,
-  preparePix,
-  sendPix,
-} from '../support/requests';
+import { createOpenCharge, reloadSale } from '../support/charges';
+import { createFundedMerchant } from '../support/merchants';
+import { listMovements, lookUpPix, postPix, preparePix, sendPix } from '../support/requests';
 import {
   countOutcomes,
   createMerchant,
@@ -14,14 +9,9 @@ import {
   runControl,
   runInParallel,
 } from '../support/server';
-import { createPixSale } from '../support/transfers';
 
 async function createSampleCode(kind) {
   return (await runControl('/pix-codes', { kind })).pixCode;
-}
-
-function createPayer() {
-  return createMerchant({ balanceCents: 100_000 });
 }
 
 it.each([
@@ -49,7 +39,10 @@ it.each([
 it("refuses an amount other than the code's", async () => {
   const pixKeyOrCode = await createSampleCode('fixed');
 
-  const response = await sendPix(await createPayer(), { pixKeyOrCode, amountCents: 4_589 });
+  const response = await sendPix(await createFundedMerchant(), {
+    pixKeyOrCode,
+    amountCents: 4_589,
+  });
 
   expect(response.body.code).toBe('amount_is_fixed');
 });
@@ -57,13 +50,16 @@ it("refuses an amount other than the code's", async () => {
 it("sends the code's txid with the payout", async () => {
   const pixKeyOrCode = await createSampleCode('fixed');
 
-  const { body: pix } = await sendPix(await createPayer(), { pixKeyOrCode, amountCents: 4_590 });
+  const { body: pix } = await sendPix(await createFundedMerchant(), {
+    pixKeyOrCode,
+    amountCents: 4_590,
+  });
 
   expect(processorRecords.payouts.get(pix.id).request.destination.txid).toBe('PEDIDO1042');
 });
 
 it('pays a dynamic code once for parallel requests from separate lookups', async () => {
-  const payer = await createPayer();
+  const payer = await createFundedMerchant();
   const terms = { pixKeyOrCode: await createSampleCode('dynamic'), amountCents: 4_590 };
   const pixRequests = await runInParallel(4, () => preparePix(payer, terms));
 
@@ -74,18 +70,22 @@ it('pays a dynamic code once for parallel requests from separate lookups', async
 
 it('refuses a dynamic code that someone else has paid', async () => {
   const pixKeyOrCode = await createSampleCode('dynamic');
-  await sendPix(await createPayer(), { pixKeyOrCode, amountCents: 4_590 });
+  await sendPix(await createFundedMerchant(), { pixKeyOrCode, amountCents: 4_590 });
 
-  expect((await lookUpPix(await createPayer(), pixKeyOrCode)).body.code).toBe('already_paid');
+  expect((await lookUpPix(await createFundedMerchant(), pixKeyOrCode)).body.code).toBe(
+    'already_paid',
+  );
 });
 
 it('ends the code of a Tilim Pix sale as that sale paid, with no pix_in', async () => {
   const seller = await createMerchant();
-  const sale = await createPixSale(seller);
+  const sale = await createOpenCharge(seller, 'pix', { grossCents: 8_000 });
 
-  const { body: pix } = await sendPix(await createPayer(), { pixKeyOrCode: sale.charge.pixCode });
+  const { body: pix } = await sendPix(await createFundedMerchant(), {
+    pixKeyOrCode: sale.charge.pixCode,
+  });
 
-  expect(await getResource(seller, `/sales/${sale.id}`)).toMatchObject({
+  expect(await reloadSale(seller, sale)).toMatchObject({
     status: 'paid',
     processorRef: pix.endToEndId,
   });
@@ -96,7 +96,7 @@ it('ends the code of a Tilim Pix sale as that sale paid, with no pix_in', async 
 
 it("refuses the code of the merchant's own sale", async () => {
   const seller = await createMerchant();
-  const sale = await createPixSale(seller);
+  const sale = await createOpenCharge(seller, 'pix', { grossCents: 8_000 });
 
   expect((await lookUpPix(seller, sale.charge.pixCode)).body.code).toBe('transfer_to_self');
 });

@@ -1,17 +1,11 @@
 import { expect, it } from 'vitest';
-import { postWebhook } from '../../dev/processor-simulator/Simulator';
 import { removePixKeys } from '../../src/features/pixKeys/queries';
 import { parsePixCode } from '../../src/formats/pixCode';
+import { listProcessorRefunds, sendEvent } from '../support/charges';
+import { closeAccount } from '../support/merchants';
 import { getAccount, getResource, listMovements, sendPix } from '../support/requests';
-import {
-  createMerchant,
-  database,
-  processorRecords,
-  requestAs,
-  runInParallel,
-  server,
-} from '../support/server';
-import { closeAccount, sendIncomingPix } from '../support/transfers';
+import { createMerchant, database, requestAs, runInParallel } from '../support/server';
+import { sendIncomingPix } from '../support/transfers';
 
 async function createCode(merchant, body = {}) {
   return (await requestAs(merchant).post('/pix/codes').send(body)).body;
@@ -22,13 +16,11 @@ async function listCodePayments(merchant, { txid }) {
 }
 
 function postPixEvent(data) {
-  return postWebhook(server.url, { type: 'pix.received', data });
+  return sendEvent({ type: 'pix.received', data });
 }
 
 function listReturnedAmounts({ endToEndId }) {
-  return [...processorRecords.refunds.values()]
-    .filter(({ request }) => request.paymentId === endToEndId)
-    .map(({ request }) => request.amountCents);
+  return listProcessorRefunds(endToEndId).map(refund => refund.amountCents);
 }
 
 it.each([

@@ -1,17 +1,17 @@
 import { expect, it } from 'vitest';
 import { createSession } from '../../src/features/auth/service';
-import { getAccount, getResource, listMovements, sendPix } from '../support/requests';
+import { createOpenCharge, reloadSale, payCharge } from '../support/charges';
+import { getAccount, listMovements, sendPix } from '../support/requests';
 import {
   countOutcomes,
   createMerchant,
   dependencies,
   processorRecords,
   queueFault,
-  runControl,
   runInParallel,
   setTime,
 } from '../support/server';
-import { createPixSale, getMovement, postPayment, sendIncomingPix } from '../support/transfers';
+import { getMovement, postPayment, sendIncomingPix } from '../support/transfers';
 
 function returnPix(merchant, { id }, type = 'movement') {
   return postPayment(merchant, '/pix/returns', { source: { type, id } });
@@ -103,12 +103,12 @@ it('refuses to return a return', async () => {
 
 it('keeps a returned Pix sale paid', async () => {
   const seller = await createMerchant();
-  const sale = await createPixSale(seller);
-  await runControl('/charges/pay', { reference: sale.id });
+  const sale = await createOpenCharge(seller, 'pix', { grossCents: 8_000 });
+  await payCharge(sale);
 
   const { body: pixReturn } = await returnPix(seller, sale, 'sale').expect(201);
 
-  expect(await getResource(seller, `/sales/${sale.id}`)).toMatchObject({
+  expect(await reloadSale(seller, sale)).toMatchObject({
     status: 'paid',
     returnMovementId: pixReturn.id,
   });
@@ -117,7 +117,7 @@ it('keeps a returned Pix sale paid', async () => {
 it('returns a Pix sale to the Tilim account that paid it', async () => {
   const seller = await createMerchant();
   const payer = await createMerchant({ balanceCents: 10_000 });
-  const sale = await createPixSale(seller);
+  const sale = await createOpenCharge(seller, 'pix', { grossCents: 8_000 });
   await sendPix(payer, { pixKeyOrCode: sale.charge.pixCode });
 
   await returnPix(seller, sale, 'sale').expect(201);
@@ -128,7 +128,11 @@ it('returns a Pix sale to the Tilim account that paid it', async () => {
 it('refuses an unpaid Pix sale', async () => {
   const seller = await createMerchant({ balanceCents: 10_000 });
 
-  const response = await returnPix(seller, await createPixSale(seller), 'sale');
+  const response = await returnPix(
+    seller,
+    await createOpenCharge(seller, 'pix', { grossCents: 8_000 }),
+    'sale',
+  );
 
   expect(response.body.code).toBe('pix_not_returnable');
 });

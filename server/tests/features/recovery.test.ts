@@ -11,6 +11,7 @@ import {
   requestAs,
   runInParallel,
 } from '../support/server';
+import { postSignIn } from '../support/sessions';
 
 const LIFETIME_MINUTES = 48 * 60;
 const UNKNOWN_IDENTITY = { email: 'nobody@example.com', taxId: '529.982.247-25' };
@@ -51,10 +52,6 @@ function completeRecovery({ secret }) {
 
 function cancelRecovery({ id }, session = merchant) {
   return requestAs(session).delete(`/recovery-requests/${id}`);
-}
-
-function signIn(password) {
-  return requestAs().post('/auth/login').send({ email: merchant.email, password });
 }
 
 async function listOpenRecoveries() {
@@ -181,8 +178,8 @@ describe('an approved request', () => {
   it('replaces the password', async () => {
     await completeRecovery(await createApprovedRecovery());
 
-    expect((await signIn(merchant.password)).status).toBe(401);
-    expect((await signIn('a new password')).status).toBe(200);
+    expect((await postSignIn(merchant)).status).toBe(401);
+    expect((await postSignIn(merchant, { password: 'a new password' })).status).toBe(200);
   });
 
   it('replaces a locked PIN with one that works at once', async () => {
@@ -202,10 +199,7 @@ describe('an approved request', () => {
   it('leaves no session to a parallel sign-in with the old password', async () => {
     const recovery = await createApprovedRecovery();
 
-    await Promise.all([
-      completeRecovery(recovery),
-      runInParallel(8, () => signIn(merchant.password)),
-    ]);
+    await Promise.all([completeRecovery(recovery), runInParallel(8, () => postSignIn(merchant))]);
 
     const sessions = database
       .selectFrom('sessions')

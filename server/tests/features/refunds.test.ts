@@ -6,8 +6,9 @@ import {
   payCharge,
   postRefund,
   reloadSale,
-  setMerchantStatus,
+  settleSales,
 } from '../support/charges';
+import { setMerchantStatus } from '../support/merchants';
 import { createCharge, getAccount, listMovements } from '../support/requests';
 import {
   countOutcomes,
@@ -23,10 +24,6 @@ async function createApprovedSale(terms = {}) {
   const merchant = await createMerchant();
   const { body: sale } = await createCharge(merchant, terms).expect(201);
   return { merchant, sale };
-}
-
-function settleSales(merchant) {
-  return runControl('/settle', { merchantId: merchant.id });
 }
 
 function finishLatestRefund(status) {

@@ -1,32 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { generateCpf } from '@brazilian-utils/brazilian-utils';
 import { describe, expect, it } from 'vitest';
+import { ADDRESS, buildApplication } from '../support/merchants';
 import { countOutcomes, createMerchant, requestAs, runInParallel } from '../support/server';
 
-const ADDRESS = {
-  postalCode: '88062-000',
-  street: 'Rua das Rendeiras',
-  number: '120',
-  district: 'Lagoa',
-  city: 'Florianópolis',
-  state: 'SC',
-};
-
-function buildApplication(overrides = {}) {
-  return {
-    legalName: 'Marina Souza',
-    taxId: generateCpf(),
-    birthOrOpeningDate: '1991-03-14',
-    phone: '(48) 99123-0001',
-    email: `${randomUUID()}@example.com`,
-    password: 'correct horse',
-    address: ADDRESS,
-    ...overrides,
-  };
-}
-
 function registerMerchant(overrides = {}) {
-  return requestAs().post('/auth/register').send(buildApplication(overrides));
+  return requestAs()
+    .post('/auth/register')
+    .send(buildApplication({ password: 'correct horse', ...overrides }));
 }
 
 async function getProfile(session) {
@@ -109,7 +89,10 @@ describe('PUT /application', () => {
   it.each(['draft', 'rejected'])('edits a %s application', async status => {
     const merchant = await createMerchant({ status });
 
-    await requestAs(merchant).put('/application').send(buildApplication()).expect(200);
+    await requestAs(merchant)
+      .put('/application')
+      .send(buildApplication({ tradeName: undefined }))
+      .expect(200);
 
     expect(await getProfile(merchant)).toMatchObject({
       status,

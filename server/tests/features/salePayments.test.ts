@@ -8,8 +8,8 @@ import {
   postRefund,
   reloadSale,
   sendEvent,
-  setMerchantStatus,
 } from '../support/charges';
+import { setMerchantStatus } from '../support/merchants';
 import { getAccount, listMovements } from '../support/requests';
 import {
   advanceMinutes,

@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { createOpenCharge, payCharge, postRefund } from '../support/charges';
+import { createOpenCharge, payCharge, postRefund, settleSales } from '../support/charges';
 import { createCharge, getResource, listMovements } from '../support/requests';
-import { createMerchant, requestAs, runControl, setTime } from '../support/server';
+import { createMerchant, requestAs, setTime } from '../support/server';
 
 async function createSettlement(merchant) {
   await createCharge(merchant, { grossCents: 10_000 });
   await createCharge(merchant, { grossCents: 5_000 });
-  await runControl('/settle', { merchantId: merchant.id });
+  await settleSales(merchant);
   return (await getResource(merchant, '/settlements')).items[0];
 }
 

@@ -3,7 +3,8 @@ import { scanRGBABuffer } from '@undecaf/zbar-wasm';
 import { describe, expect, it } from 'vitest';
 import { bankSlipLayout } from '../../src/formats/bankSlipCode';
 import { createPublicCharge, getBuyerPage } from '../support/buyer';
-import { createMerchant, queueFault, requestAs, runControl } from '../support/server';
+import { cancelCharge, payCharge } from '../support/charges';
+import { createMerchant, queueFault, requestAs } from '../support/server';
 
 const PIXELS_PER_POINT = 300 / 72;
 const pdfium = await PDFiumLibrary.init();
@@ -72,7 +73,7 @@ describe('slip PDF', () => {
   it('is not found once the slip is canceled', async () => {
     const { merchant, sale, path } = await createSlip();
 
-    await requestAs(merchant).post(`/sales/${sale.id}/cancel`);
+    await cancelCharge(merchant, sale);
 
     expect((await getBuyerPage(`${path}/pdf`)).status).toBe(404);
   });
@@ -104,7 +105,7 @@ describe('slip page', () => {
   it('becomes a receipt once the slip is paid', async () => {
     const { sale, path } = await createSlip();
 
-    await runControl('/charges/pay', { reference: sale.id });
+    await payCharge(sale);
 
     expect((await getBuyerPage(path)).text).toContain('This slip has been paid');
   });

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { dispatchDueTeds } from '../../src/features/ted/service';
+import { setMerchantStatus } from '../support/merchants';
 import { getAccount, getResource } from '../support/requests';
 import {
   createMerchant,
@@ -12,13 +13,7 @@ import {
   runJobs,
   setTime,
 } from '../support/server';
-import {
-  getMovement,
-  MONDAY_OPENING,
-  SATURDAY,
-  sendTed,
-  setMerchantStatus,
-} from '../support/transfers';
+import { getMovement, MONDAY_OPENING, SATURDAY, sendTed } from '../support/transfers';
 
 function createSender() {
   return createMerchant({ balanceCents: 10_000 });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { sendOperation } from '../support/apiOperations';
 import { dumpDatabase } from '../support/databaseDump';
+import { createFundedMerchant } from '../support/merchants';
 import { createCharge, postResource } from '../support/requests';
-import { createFundedMerchant, VALID_REQUESTS } from '../support/validRequests';
+import { VALID_REQUESTS } from '../support/validRequests';
 
 /** Each merchant has its own range of these, so the same value selects that merchant's records. */
 const SCOPED_ID_NAMES = ['idempotencyKey', 'txid', 'settlementDate'];

@@ -4,10 +4,11 @@ import { signInNewReviewer } from '../support/backOffice';
 import { createPublicCharge, submitCard } from '../support/buyer';
 import { dumpDatabase } from '../support/databaseDump';
 import { listInvalidInputs } from '../support/invalidInputs';
+import { createFundedMerchant } from '../support/merchants';
 import { APPROVED_CARD, createCharge, sendPix } from '../support/requests';
 import { logLines, queueFault, runJobs } from '../support/server';
 import { SEARCHABLE_CARD, TAPPED_CARD_NUMBER } from '../support/validMoneyInputs';
-import { createFundedMerchant, VALID_REQUESTS } from '../support/validRequests';
+import { VALID_REQUESTS } from '../support/validRequests';
 
 const SECRET_FIELD_PATH = /(pin|password|secret|token|card\.number|cvv|emvData)$/i;
 

@@ -1,14 +1,14 @@
-import { APPROVED_CARD, createCharge } from './requests';
+import { createOpenCharge } from './charges';
+import { APPROVED_CARD } from './requests';
 import { createMerchant, requestAs } from './server';
 
-/** Returns a new merchant's link of R$100.00, unless `overrides` say otherwise, and its path. */
-export async function createPublicCharge(overrides = {}, merchantOptions = {}) {
+/** Returns a new merchant's charge, by default a link of R$100.00, and the path of its page. */
+export async function createPublicCharge(
+  { method = 'link', ...overrides } = {},
+  merchantOptions = {},
+) {
   const merchant = await createMerchant(merchantOptions);
-  const { body: sale } = await createCharge(merchant, {
-    method: 'link',
-    card: undefined,
-    ...overrides,
-  }).expect(201);
+  const sale = await createOpenCharge(merchant, method, overrides);
   return { merchant, sale, path: new URL(sale.charge.url).pathname };
 }
 

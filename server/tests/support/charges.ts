@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { postWebhook } from '../../dev/processor-simulator/Simulator';
 import { createCharge, getResource } from './requests';
-import { database, processorRecords, requestAs, runControl, server } from './server';
+import { processorRecords, requestAs, runControl, server } from './server';
+import { postPayment } from './transfers';
 
 export const SLIP_TERMS = {
   payerName: 'Carla Tavares',
@@ -28,9 +28,7 @@ export function cancelCharge(merchant, sale) {
 }
 
 export function postRefund(merchant, sale, overrides = {}) {
-  return requestAs(merchant)
-    .post(`/sales/${sale.id}/refund`)
-    .send({ idempotencyKey: randomUUID(), pin: merchant.pin, ...overrides });
+  return postPayment(merchant, `/sales/${sale.id}/refund`, overrides);
 }
 
 /** Pays `sale` at the simulator and returns the event that it sent. */
@@ -42,8 +40,9 @@ export function sendEvent(event) {
   return postWebhook(server.url, event);
 }
 
-export async function setMerchantStatus(merchant, status) {
-  await database.updateTable('merchants').set({ status }).where('id', '=', merchant.id).execute();
+/** Settles the merchant's sales without waiting for their settlement date. */
+export function settleSales(merchant) {
+  return runControl('/settle', { merchantId: merchant.id });
 }
 
 /** Lists what the processor was asked to refund of one payment. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { addDays } from '../../../domain/isoDate';
@@ -7,7 +6,8 @@ import { listFeeRates } from '../../src/features/settings/queries';
 import { settleDueSales } from '../../src/features/settlements/service';
 import { cancelCharge, createOpenCharge, payCharge, postRefund } from './charges';
 import { createCharge, listMovements, listSales, sendPix } from './requests';
-import { database, dependencies, queueFault, requestAs, runControl, setTime } from './server';
+import { database, dependencies, queueFault, runControl, setTime } from './server';
+import { postPayment } from './transfers';
 
 /** Around Christmas, the New Year, month ends that fall on a weekend, and Carnival. */
 const DATES = [
@@ -17,7 +17,7 @@ const DATES = [
 ];
 const TIMES = ['00:00:00', '05:59:59', '06:00:00', '14:00:00', '21:30:00', '23:59:59.999'];
 
-async function pickSale(merchant, { index }, filter) {
+async function selectSale(merchant, { index }, filter) {
   const sales = await listSales(merchant, filter);
   return sales[index % sales.length];
 }
@@ -46,7 +46,7 @@ async function issueSlip(merchant, { grossCents, date }) {
 }
 
 async function paySlipLate(merchant, step) {
-  const sale = await pickSale(merchant, step, { method: 'slip', status: 'pending' });
+  const sale = await selectSale(merchant, step, { method: 'slip', status: 'pending' });
   if (sale) {
     await cancelCharge(merchant, sale).expect(200);
     await payCharge(sale);
@@ -63,15 +63,11 @@ async function refundUnsettledSale(merchant, { index }) {
 }
 
 async function returnPixSale(merchant, step) {
-  const sale = await pickSale(merchant, step, { method: 'pix', status: 'paid' });
+  const sale = await selectSale(merchant, step, { method: 'pix', status: 'paid' });
   if (sale && !sale.returnMovementId) {
-    const { body } = await requestAs(merchant)
-      .post('/pix/returns')
-      .send({
-        idempotencyKey: randomUUID(),
-        pin: merchant.pin,
-        source: { type: 'sale', id: sale.id },
-      });
+    const { body } = await postPayment(merchant, '/pix/returns', {
+      source: { type: 'sale', id: sale.id },
+    });
     expect(body.code).toBeOneOf([undefined, 'insufficient_balance']);
   }
 }
@@ -90,7 +86,7 @@ async function reversePix(merchant) {
   }
 }
 
-function settleSales(merchant) {
+function runSettlementJob(merchant) {
   return settleDueSales(dependencies, merchant.id);
 }
 
@@ -104,7 +100,7 @@ const OPERATIONS = {
   returnPixSale,
   payByPix,
   reversePix,
-  settleSales,
+  runSettlementJob,
 };
 
 export const historyArbitrary = fc.array(

@@ -1,13 +1,11 @@
 // Importing this module gives the test file its own database, server and processor simulator.
-import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeEach, expect } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { startDevServer } from '../../dev/devServer';
 import { listLedgerViolations } from '../../dev/ledgerAudit';
+import { runJobsOnce } from '../../dev/runJobsOnce';
 import { createSampleMerchant } from '../../dev/seed/sampleMerchant';
-import { periodicJobs } from '../../src/jobs/jobs';
-import { createWorkerOptions } from '../../src/jobs/worker';
 import { createLogger } from '../../src/logger';
 
 /** Friday, 14:00 in São Paulo. */
@@ -71,12 +69,8 @@ export function queueFault(fault, path?) {
   server.simulator.queuedFaults.push({ fault, path });
 }
 
-/** Runs what the worker runs in one minute: each periodic job, then the queue. */
-export async function runJobs() {
-  for (const runJob of Object.values(periodicJobs)) {
-    await runJob(dependencies);
-  }
-  await runOnce(createWorkerOptions(dependencies));
+export function runJobs() {
+  return runJobsOnce(dependencies);
 }
 
 export function runInParallel(count, runTask) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getResource } from './requests';
-import { database, requestAs, runControl } from './server';
+import { requestAs, runControl } from './server';
 
 export const SATURDAY = '2027-01-09T10:00:00-03:00';
 export const MONDAY_OPENING = '2027-01-11T06:30:00-03:00';
@@ -41,33 +41,6 @@ export function sendIncomingPix(pixKeyOrCode, overrides = {}) {
   return runControl('/incoming-pix', { pixKeyOrCode, amountCents: 5_000, ...overrides });
 }
 
-/** Creates an unpaid Pix sale of R$80.00. */
-export async function createPixSale(merchant) {
-  const response = await requestAs(merchant).post('/charges').send({
-    idempotencyKey: randomUUID(),
-    method: 'pix',
-    grossCents: 8_000,
-    installments: 1,
-    feePassThrough: false,
-    expectedBuyerTotalCents: 8_000,
-  });
-  return response.body;
-}
-
 export function getMovement(merchant, { id }) {
   return getResource(merchant, `/movements/${id}`);
-}
-
-export async function setMerchantStatus(merchant, status) {
-  await database.updateTable('merchants').set({ status }).where('id', '=', merchant.id).execute();
-}
-
-/** Leaves the Pix keys, as a deletion that has yet to commit does. */
-export async function closeAccount(merchant) {
-  await setMerchantStatus(merchant, 'deleted');
-  await database
-    .updateTable('accounts')
-    .set({ closedAt: new Date() })
-    .where('id', '=', merchant.accountId)
-    .execute();
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createOpenCharge, payCharge, SLIP_TERMS } from './charges';
+import { createOpenCharge, payCharge, settleSales, SLIP_TERMS } from './charges';
 import {
   APPROVED_CARD,
   createCharge,
@@ -59,7 +59,7 @@ async function buildSlipPath(merchant) {
 
 async function buildSettlementPath(merchant) {
   await createSale(merchant);
-  await runControl('/settle', { merchantId: merchant.id });
+  await settleSales(merchant);
   return { path: { settlementId: (await getResource(merchant, '/settlements')).items[0].id } };
 }
 

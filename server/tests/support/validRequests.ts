@@ -1,33 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { generateCpf } from '@brazilian-utils/brazilian-utils';
 import { createSampleRecovery, readSamplePhoto } from '../../dev/seed/sampleDocuments';
 import { approveRecovery } from '../../src/features/recovery/reviewService';
 import { API_OPERATIONS } from './apiOperations';
+import { buildApplication, createFundedMerchant } from './merchants';
 import { MONEY_INPUT_BUILDERS } from './validMoneyInputs';
 import { getResource, postResource } from './requests';
-import { createMerchant, database, dependencies, runControl } from './server';
+import { database, dependencies, runControl } from './server';
 
 const deviceName = 'Moto G84';
-
-function buildApplication() {
-  return {
-    legalName: 'Marina Souza',
-    tradeName: 'Ateliê Maré',
-    taxId: generateCpf(),
-    birthOrOpeningDate: '1991-03-14',
-    phone: '48991230001',
-    email: `${randomUUID()}@example.com`,
-    address: {
-      postalCode: '88062000',
-      street: 'Rua das Rendeiras',
-      number: '120',
-      complement: 'Loja 2',
-      district: 'Lagoa',
-      city: 'Florianópolis',
-      state: 'SC',
-    },
-  };
-}
 
 async function createRecovery(merchant) {
   const { secret } = await createSampleRecovery(dependencies, merchant);
@@ -48,7 +28,7 @@ const INPUT_BUILDERS = {
   ...MONEY_INPUT_BUILDERS,
   signIn: ({ email, password }) => ({ body: { email, password, deviceName } }),
   registerMerchant: () => ({
-    body: { ...buildApplication(), password: 'registered-password', deviceName },
+    body: buildApplication({ password: 'registered-password', deviceName }),
   }),
   updateApplication: () => ({ body: buildApplication() }),
   uploadDocument: async () => ({ body: { kind: 'selfie', file: await readSamplePhoto('selfie') } }),
@@ -73,9 +53,7 @@ const INPUT_BUILDERS = {
   cancelRecovery: async merchant => ({ path: await createRecovery(merchant) }),
   completeRecovery: async merchant => {
     const { secret, recoveryId } = await createRecovery(merchant);
-    await database
-      .transaction()
-      .execute(transaction => approveRecovery(transaction, recoveryId, dependencies.clock.now()));
+    await approveRecovery(database, recoveryId, dependencies.clock.now());
     return { body: { secret, password: 'recovered-password', pin: '039518' } };
   },
   createPixKey: () => ({ body: { type: 'email', value: `${randomUUID()}@example.com` } }),
@@ -108,10 +86,6 @@ const MERCHANT_OPTIONS_BY_OPERATION_ID = {
   updateApplication: { status: 'draft' },
   uploadDocument: { status: 'draft' },
 };
-
-export function createFundedMerchant(options = {}) {
-  return createMerchant({ balanceCents: 100_000, ...options });
-}
 
 /**
  * At least one request that succeeds for each operation of openapi.json. An operation without a
