@@ -9,6 +9,7 @@ import { addMerchantControls } from './merchantControls';
 import type { SimulatedPayments } from './payments';
 import { simulateRefunds, type SimulatedRefund } from './refunds';
 import { Simulator, type SimulatorOptions } from './Simulator';
+import { reverseChargePayout } from './tilimCharges';
 
 /** What the processor has recorded, by reference, for comparison with Tilim's own records. */
 export interface ProcessorRecords extends BankRecords {
@@ -30,12 +31,14 @@ export function createSimulator(
   const payments: SimulatedPayments = new Map();
   addBuyerControls(simulator, dependencies, payments);
   addMachineSaleControls(simulator, dependencies, payments);
-  const processorRecords = {
+  const processorRecords: ProcessorRecords = {
     payments,
     charges: simulateCharges(simulator),
     pairings: simulatePairings(simulator),
     authorizations: simulateCards(simulator),
-    refunds: simulateRefunds(simulator),
+    refunds: simulateRefunds(simulator, paymentId =>
+      reverseChargePayout(simulator, processorRecords.payouts, paymentId),
+    ),
     ...simulateBanks(simulator, dependencies, payments),
   };
   return { simulator, processorRecords };

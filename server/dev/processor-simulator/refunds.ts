@@ -33,19 +33,30 @@ function listForms({ reference, status }: RefundResult): ControlForm[] {
 }
 
 /** Refunds any payment ID under any number of references, so the records expose a double refund. */
-export function simulateRefunds(simulator: Simulator): Map<string, SimulatedRefund> {
+export function simulateRefunds(
+  simulator: Simulator,
+  creditPayer: (paymentId: string) => Promise<void>,
+): Map<string, SimulatedRefund> {
   const refunds = new Map<string, SimulatedRefund>();
 
-  simulator.addCall('/refunds', (request: RefundRequest, fault) => {
+  async function saveRefund(refund: SimulatedRefund): Promise<void> {
+    refunds.set(refund.request.reference, refund);
+    if (refund.result.status === 'completed') {
+      await creditPayer(refund.request.paymentId);
+    }
+  }
+
+  simulator.addCall('/refunds', async (request: RefundRequest, fault) => {
     const { reference } = request;
     if (!refunds.has(reference)) {
-      refunds.set(reference, { request, result: { reference, status: getInitialStatus(fault) } });
+      await saveRefund({ request, result: { reference, status: getInitialStatus(fault) } });
     }
     return refunds.get(reference)?.result;
   });
-  simulator.addControl('/refunds', refundResultSchema, result => {
-    requireFound(refunds.get(result.reference), `refund ${result.reference}`).result = result;
-    return simulator.sendWebhook('refund.updated', result);
+  simulator.addControl('/refunds', refundResultSchema, async result => {
+    const { request } = requireFound(refunds.get(result.reference), `refund ${result.reference}`);
+    await saveRefund({ request, result });
+    await simulator.sendWebhook('refund.updated', result);
   });
   simulator.addSection(() => ({
     title: 'Refunds',

@@ -5,7 +5,8 @@ import type { Dependencies } from '../../src/dependencies';
 import { INSTITUTION } from '../../src/features/accounts/institution';
 import type { AccountHolder } from '../../src/processor/accountHolder';
 import type { PayoutRequest } from '../../src/processor/payouts';
-import { createPayment, reportPayment, type SimulatedPayments } from './payments';
+import { reportPayment, type SimulatedPayments } from './payments';
+import type { SimulatedPayout } from './payouts';
 import type { Simulator } from './Simulator';
 
 /** The txid of a Pix sale is its ID without hyphens, a form that PostgreSQL also reads as a UUID. */
@@ -54,6 +55,10 @@ function getChargeCode({ destination }: PayoutRequest): ChargeCode | null {
   return txid ? { txid } : null;
 }
 
+function getPaymentId({ endToEndId, reference }: PayoutRequest): string {
+  return endToEndId ?? reference;
+}
+
 /** Sends `charge.paid` if the completed payout `request` paid a Tilim charge. */
 export async function reportChargePayout(
   context: { simulator: Simulator; dependencies: Dependencies; payments: SimulatedPayments },
@@ -65,10 +70,27 @@ export async function reportChargePayout(
   if (!charge) {
     return;
   }
-  const { endToEndId, amountCents } = request;
-  const payment = createPayment(endToEndId ? 'pix' : 'slip', amountCents, clock.now());
   await reportPayment(context.simulator, context.payments, {
     type: 'charge.paid',
-    data: { ...payment, paymentId: endToEndId ?? payment.paymentId, reference: charge.saleId },
+    data: {
+      reference: charge.saleId,
+      paymentId: getPaymentId(request),
+      amountCents: request.amountCents,
+      paidAt: clock.now(),
+    },
   });
+}
+
+/** Returns the refunded payment `paymentId` to the Tilim account that made it, if one did. */
+export async function reverseChargePayout(
+  simulator: Simulator,
+  payouts: Map<string, SimulatedPayout>,
+  paymentId: string,
+): Promise<void> {
+  const payout = [...payouts.values()].find(({ request }) => getPaymentId(request) === paymentId);
+  if (payout?.result.status !== 'completed') {
+    return;
+  }
+  payout.result = { ...payout.result, status: 'reversed', failureReason: 'rejected_by_bank' };
+  await simulator.sendWebhook('payout.updated', payout.result);
 }
