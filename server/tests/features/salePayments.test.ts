@@ -10,7 +10,7 @@ import {
   sendEvent,
 } from '../support/charges';
 import { setMerchantStatus } from '../support/merchants';
-import { getAccount, listMovements } from '../support/requests';
+import { getAccount, getResource, listMovements } from '../support/requests';
 import {
   advanceMinutes,
   createMerchant,
@@ -137,6 +137,19 @@ it('dates a sale by its payment, not by the arrival of the event', async () => {
   expect(await reloadSale(merchant, sale)).toMatchObject({
     paidAt: '2027-01-11T23:00:00.000Z',
     settlementDate: '2027-01-12',
+  });
+});
+
+it("dates a sale no later than its event when the processor's clock is ahead", async () => {
+  setTime('2027-01-31T23:59:59-03:00');
+  const merchant = await createMerchant();
+  const sale = await createOpenCharge(merchant, 'pix');
+
+  await sendEvent(buildPaidEvent(sale.id, '2027-02-01T00:00:01-03:00'));
+
+  expect((await getResource(merchant, '/reports/2027-01')).receivables).toMatchObject({
+    buyerTotalCents: 10_000,
+    settledNetCents: 10_000,
   });
 });
 

@@ -86,7 +86,9 @@ async function applyPayment(
   if (amountCents !== sale.buyerTotalCents) {
     return 'wrong_amount';
   }
-  await recordPayment(transaction, sale, { ...details, processorRef: paymentId }, now);
+  // The processor's clock can be ahead, and a sale must not be settled or refunded before it is paid.
+  const paidAt = details.paidAt < now ? details.paidAt : now;
+  await recordPayment(transaction, sale, { ...details, paidAt, processorRef: paymentId }, now);
   return 'handled';
 }
 
