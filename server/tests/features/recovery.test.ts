@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { readSamplePhoto } from '../../dev/seed/sampleDocuments';
 import { approveRecovery, rejectRecovery } from '../../src/features/recovery/reviewService';
 import { purgeUnmatchedRecoveries } from '../../src/features/recovery/service';
+import { interruptAtAccountLock, waitForBlockedQueries } from '../support/locks';
 import {
   advanceMinutes,
   countOutcomes,
@@ -133,6 +134,18 @@ describe('a new request', () => {
     await requestAs().post('/recovery/withdraw').send({ secret }).expect(204);
 
     expect(await listOpenRecoveries()).toEqual([]);
+  });
+
+  it('does not deadlock with the deletion of its account', async () => {
+    const deleteAccount = () => requestAs(merchant).delete('/me').send({ pin: merchant.pin });
+
+    const { work, recovery } = await interruptAtAccountLock(merchant, deleteAccount, async () => {
+      const pendingRecovery = Promise.resolve(requestRecovery(merchant));
+      await waitForBlockedQueries(2);
+      return { recovery: pendingRecovery };
+    });
+
+    expect([(await work).status, (await recovery).status]).toEqual([204, 201]);
   });
 
   it('cannot be canceled by another merchant', async () => {

@@ -11,17 +11,19 @@ export async function insertRecovery(database: Database, recovery: RecoveryRow):
   await database.insertInto('recoveryRequests').values(recovery).execute();
 }
 
-export function findRecoverableAccount(
-  database: Database,
+/** The merchant's lock orders the request with a concurrent deletion of the account. */
+export function lockRecoverableMerchant(
+  transaction: DatabaseTransaction,
   { email, taxId }: { email: string; taxId: string },
 ): Promise<{ merchantId: string; accountId: string } | undefined> {
-  return database
+  return transaction
     .selectFrom('merchants')
     .innerJoin('accounts', 'accounts.merchantId', 'merchants.id')
     .select(['merchantId', 'accounts.id as accountId'])
     .where('email', '=', email)
     .where('taxId', '=', taxId)
     .where('status', '<>', 'deleted')
+    .forNoKeyUpdate('merchants')
     .executeTakeFirst();
 }
 

@@ -13,9 +13,9 @@ import { hashPin } from '../pin/pinHash';
 import {
   cancelOpenRecoveries,
   deleteExpiredUnmatchedRecoveries,
-  findRecoverableAccount,
   findRecovery,
   insertRecovery,
+  lockRecoverableMerchant,
   resetCredentials,
   transitionRecovery,
 } from './queries';
@@ -34,11 +34,11 @@ export async function requestRecovery(
   { email, taxId, deviceName, file }: RecoveryUpload,
 ): Promise<{ secret: string }> {
   await consumeAttempt(pool, IDENTITY_RATE_LIMIT, `${taxId}:${email}`);
-  const account = await findRecoverableAccount(database, { email, taxId });
   const secret = createToken();
   const createdAt = clock.now();
   await storePhoto(documentStore, file, storagePath =>
     database.transaction().execute(async transaction => {
+      const account = await lockRecoverableMerchant(transaction, { email, taxId });
       await insertRecovery(transaction, {
         id: createId(),
         merchantId: account?.merchantId ?? null,
