@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CardFunding } from '../../../domain/saleMethods';
 import type { ProcessorClient } from './client';
+import { identifierSchema } from './identifier';
 
 export const declineReasonSchema = z
   .enum([
@@ -15,21 +16,25 @@ export const declineReasonSchema = z
   .meta({ id: 'DeclineReason' });
 export type DeclineReason = z.infer<typeof declineReasonSchema>;
 
-export const last4Schema = z.string().regex(/^\d{4}$/);
+const last4Schema = z.string().regex(/^\d{4}$/);
 
-export const authorizationResultSchema = z.discriminatedUnion('status', [
+export const cardSummarySchema = z.object({
+  cardBrand: identifierSchema.optional(),
+  last4: last4Schema.optional(),
+});
+
+const authorizationResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('approved'),
-    paymentId: z.string(),
-    authorizationCode: z.string(),
-    cardBrand: z.string(),
+    paymentId: identifierSchema.min(1),
+    authorizationCode: identifierSchema,
+    cardBrand: identifierSchema,
     last4: last4Schema,
   }),
   z.object({
     status: z.literal('declined'),
     declineReason: declineReasonSchema,
-    cardBrand: z.string().optional(),
-    last4: last4Schema.optional(),
+    ...cardSummarySchema.shape,
   }),
 ]);
 export type AuthorizationResult = z.infer<typeof authorizationResultSchema>;

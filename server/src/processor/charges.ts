@@ -1,20 +1,22 @@
 import { z } from 'zod';
 import type { IsoDate } from '../../../domain/isoDate';
 import type { CardFunding, SaleMethod } from '../../../domain/saleMethods';
-import { declineReasonSchema, last4Schema } from './cards';
+import { cardSummarySchema, declineReasonSchema } from './cards';
 import type { ProcessorClient } from './client';
+import { identifierSchema } from './identifier';
 
-const cardSummarySchema = z.object({
-  cardBrand: z.string().optional(),
-  last4: last4Schema.optional(),
-});
+/** Excludes the zero time that some serializers write for a missing value. */
+const EARLIEST_PAYMENT_TIME = new Date('2000-01-01');
 
 export const incomingPaymentSchema = cardSummarySchema.extend({
   /** For a Pix, its end-to-end ID. */
-  paymentId: z.string().min(1),
+  paymentId: identifierSchema.min(1),
   amountCents: z.int32().positive(),
-  paidAt: z.iso.datetime({ offset: true }).transform(timestamp => new Date(timestamp)),
-  authorizationCode: z.string().optional(),
+  paidAt: z.iso
+    .datetime({ offset: true })
+    .transform(timestamp => new Date(timestamp))
+    .pipe(z.date().min(EARLIEST_PAYMENT_TIME)),
+  authorizationCode: identifierSchema.optional(),
 });
 export type IncomingPayment = z.output<typeof incomingPaymentSchema>;
 

@@ -2,6 +2,12 @@ import { z } from 'zod';
 import { pixKeySchema } from '../ledger/destination';
 import { accountHolderSchema, externalTextSchema } from './accountHolder';
 import type { ProcessorClient } from './client';
+import { identifierSchema } from './identifier';
+
+/** The largest amount that a Pix code can hold. */
+const MAX_PIX_CENTS = 999_999_999_999;
+
+const externalPixKeySchema = pixKeySchema.extend({ value: identifierSchema });
 
 const dynamicCodeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.enum(['paid', 'expired']) }),
@@ -10,8 +16,8 @@ const dynamicCodeSchema = z.discriminatedUnion('status', [
     /** Set when the processor issued the code for a Tilim sale. */
     merchantId: z.uuid().nullable(),
     recipient: accountHolderSchema,
-    pixKey: pixKeySchema,
-    txid: z.string(),
+    pixKey: externalPixKeySchema,
+    txid: identifierSchema,
     amountCents: z.int().positive().nullable(),
     description: externalTextSchema.nullable(),
   }),
@@ -26,10 +32,10 @@ export interface DynamicCodeRequest {
 
 /** The data of a `pix.received` event. */
 export const incomingPixSchema = z.object({
-  endToEndId: z.string().length(32),
-  pixKey: pixKeySchema,
+  endToEndId: identifierSchema.length(32),
+  pixKey: externalPixKeySchema,
   txid: externalTextSchema.nullable(),
-  amountCents: z.int().positive(),
+  amountCents: z.int().positive().max(MAX_PIX_CENTS),
   description: externalTextSchema.nullable(),
   payer: accountHolderSchema,
 });

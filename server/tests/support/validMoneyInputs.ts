@@ -38,7 +38,7 @@ async function buildPairing() {
   return { pairingCode, name: 'Counter' };
 }
 
-async function pairMachine(merchant) {
+export async function pairMachine(merchant) {
   const { id } = await postResource(merchant, '/card-machines', await buildPairing());
   return { cardMachineId: id };
 }
