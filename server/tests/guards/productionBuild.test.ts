@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:http';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { startDatabaseProxy } from '../../dev/databaseProxy';
 import { createEmptyDatabase, dropDatabase, getDocumentDirectory } from '../../dev/databases';
 import {
@@ -14,6 +14,7 @@ import {
 import { enqueueJobs } from '../../src/database/jobQueue';
 import { createDocumentStore } from '../../src/documentStore';
 import { resolveServerPath } from '../../src/paths';
+import { interruptAtAccountLock, waitUntil } from '../support/locks';
 import { createCharge, getAccount } from '../support/requests';
 import {
   createMerchant,
@@ -28,11 +29,10 @@ const runFile = promisify(execFile);
 const TEN_DAYS_MS = 10 * 24 * 60 * 60_000;
 
 function runBundle(name, env) {
-  return runFile(process.execPath, [resolveServerPath(`dist/${name}.js`)], { env });
-}
-
-function waitUntil(checkCondition) {
-  return vi.waitUntil(checkCondition, { timeout: 40_000, interval: 50 });
+  return runFile(process.execPath, [resolveServerPath(`dist/${name}.js`)], {
+    env,
+    timeout: 20_000,
+  });
 }
 
 async function startServer(serverDatabaseUrl = databaseUrl) {
@@ -49,24 +49,17 @@ async function startServerBehindProxy() {
   return { proxy, production: await startServer(proxy.databaseUrl) };
 }
 
-/** Starts work, and runs `interruptWork` while that work waits for the lock of `accountId`. */
-function interruptAtAccountLock({ accountId }, startWork, interruptWork) {
-  return database.transaction().execute(async transaction => {
-    await transaction
-      .selectFrom('accounts')
-      .select('id')
-      .where('id', '=', accountId)
-      .forUpdate()
-      .execute();
-    const work = Promise.resolve(startWork());
-    await waitUntil(async () => {
-      const { rowCount } = await dependencies.pool.query(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      );
-      return rowCount > 0;
-    });
-    return { work, ...(await interruptWork()) };
-  });
+function addApplicationName(serverDatabaseUrl) {
+  const url = new URL(serverDatabaseUrl);
+  url.searchParams.set('application_name', 'production');
+  return url.href;
+}
+
+/** Ends the server's connections with SQLSTATE 57P01, as a shutdown of PostgreSQL does. */
+async function terminateConnections() {
+  await dependencies.pool.query(`
+    select pg_terminate_backend(pid, 10000) from pg_stat_activity
+    where datname = current_database() and application_name = 'production'`);
 }
 
 async function beginShutdown(production) {
@@ -120,6 +113,20 @@ describe('the production build', () => {
       'PUBLIC_URL',
     ]);
     expect(failure.stderr).not.toContain('short-secret');
+  });
+
+  it.each([
+    ['TRUSTED_PROXY_COUNT', ''],
+    ['PROCESSOR_WEBHOOK_SECRET', 'whsec_this secret is not in base64!'],
+    ['PIN_KEYS', `v1:${'a'.repeat(32)},v1:${'b'.repeat(32)}`],
+  ])('refuses %s=%s', async (name, value) => {
+    const environment = await createProductionEnvironment(server, databaseUrl);
+
+    const failure = await runBundle('main', { ...environment, [name]: value }).catch(
+      error => error,
+    );
+
+    expect(failure.stderr).toContain(`at ${name}`);
   });
 
   it('migrates an empty database with one command, which is safe to repeat', async () => {
@@ -187,6 +194,18 @@ describe('the production build', () => {
     expect((await work).body.code).toBe('internal_error');
 
     proxy.endOutage();
+
+    expect((await sendTransfer()).body.status).toBe('completed');
+    expect((await getAccount(sender)).balanceCents).toBe(12_000);
+  });
+
+  it('pays once when a transfer is resent after PostgreSQL terminated its connections', async () => {
+    const production = await startServer(addApplicationName(databaseUrl));
+    const { sender, sendTransfer } = await prepareTransfer(production);
+    const { work } = await interruptAtAccountLock(sender, sendTransfer, terminateConnections);
+    expect((await work).body.code).toBe('internal_error');
+
+    await waitUntil(() => isHealthy(production.url));
 
     expect((await sendTransfer()).body.status).toBe('completed');
     expect((await getAccount(sender)).balanceCents).toBe(12_000);
