@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { sendOperation } from '../support/apiOperations';
 import { dumpDatabase } from '../support/databaseDump';
 import { createFundedMerchant } from '../support/merchants';
@@ -31,6 +31,31 @@ function listRequestsWith(matchesField) {
 function listUuids(value) {
   return JSON.stringify(value).match(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g) ?? [];
 }
+
+describe('among the records of other merchants', () => {
+  beforeAll(async () => {
+    for (const { operation, prepareRequest } of VALID_REQUESTS) {
+      const { merchant, input } = await prepareRequest();
+      await sendOperation(merchant, operation, input);
+    }
+  });
+
+  it.each(VALID_REQUESTS)(
+    '$name reveals and changes none',
+    async ({ operation, prepareRequest }) => {
+      const otherRows = await dumpDatabase();
+      const otherIds = new Set(listUuids(otherRows));
+      const { merchant, input } = await prepareRequest();
+
+      const { ok, text = '' } = await sendOperation(merchant, operation, input);
+
+      const currentRows = new Set(await dumpDatabase());
+      expect(ok, text).toBe(true);
+      expect(listUuids(text).filter(id => otherIds.has(id))).toEqual([]);
+      expect(otherRows.filter(row => !currentRows.has(row))).toEqual([]);
+    },
+  );
+});
 
 describe("a request with another merchant's ID", () => {
   it.each(

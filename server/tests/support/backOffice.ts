@@ -8,7 +8,7 @@ export function getHiddenValue(page, name) {
   return page.text.match(new RegExp(`name="${name}" value="([^"]*)"`))?.[1];
 }
 
-function getCookie(response) {
+export function getCookie(response) {
   return response.headers['set-cookie'][0].split(';')[0];
 }
 
