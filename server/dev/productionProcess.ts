@@ -8,6 +8,11 @@ import { getDocumentDirectory } from './databases';
 import type { DevServer } from './devServer';
 import { SIMULATOR_CREDENTIALS } from './processor-simulator/Simulator';
 
+export type ProductionEnvironment = Record<string, string> & {
+  DATABASE_URL: string;
+  PUBLIC_URL: string;
+};
+
 export interface ProductionProcess {
   url: string;
   processId: number | undefined;
@@ -27,7 +32,7 @@ export function getLogPath(databaseUrl: string): string {
 export async function createProductionEnvironment(
   { simulatorUrl, dependencies }: DevServer,
   databaseUrl: string,
-): Promise<Record<string, string> & { DATABASE_URL: string; PUBLIC_URL: string }> {
+): Promise<ProductionEnvironment> {
   const { server, url } = await bindServer('127.0.0.1', 0);
   await closeServer(server);
   const { currentVersion, secretByVersion } = dependencies.pinKeys;
@@ -52,13 +57,15 @@ export function isHealthy(url: string): Promise<boolean> {
   );
 }
 
-/** Starts the output of `npm run build` as a child process, and waits until it is healthy. */
+/** Starts a server process, by default the output of `npm run build`, and waits until it is healthy. */
 export async function startProductionProcess(
-  environment: Awaited<ReturnType<typeof createProductionEnvironment>>,
+  environment: ProductionEnvironment,
+  nodeArguments: string[] = ['dist/main.js'],
 ): Promise<ProductionProcess> {
   const logPath = getLogPath(environment.DATABASE_URL);
   const logFile = await open(logPath, 'a');
-  const child = spawn(process.execPath, [resolveServerPath('dist/main.js')], {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: resolveServerPath(''),
     env: { ...environment, NODE_ENV: 'production' },
     stdio: ['ignore', logFile.fd, logFile.fd],
   });

@@ -1,8 +1,12 @@
 export class Counters {
   private readonly countByName = new Map<string, number>();
 
+  getCount(name: string): number {
+    return this.countByName.get(name) ?? 0;
+  }
+
   incrementCount(name: string): void {
-    this.countByName.set(name, (this.countByName.get(name) ?? 0) + 1);
+    this.countByName.set(name, this.getCount(name) + 1);
   }
 
   formatCounts(): string {

@@ -4,20 +4,22 @@ import type { DevServer } from '../devServer';
 import {
   createProductionEnvironment,
   startProductionProcess,
+  type ProductionEnvironment,
   type ProductionProcess,
 } from '../productionProcess';
 import type { Counters } from './Counters';
 import type { Random } from './Random';
 
 interface ClusterServer {
-  environment: Parameters<typeof startProductionProcess>[0];
+  environment: ProductionEnvironment;
   process: ProductionProcess;
 }
 
+const NODE_ARGUMENTS = ['--import', 'tsx', 'dev/fault-simulation/serverMain.ts'];
 const PROCESSOR_TIMEOUT_MS = 1_500;
 const MAX_OUTAGE_MS = 500;
 
-/** Production processes that reach one database through `proxy`. */
+/** Server processes that reach one database through `proxy`. */
 export class ServerCluster {
   /** The exit codes of the processes that ended by themselves, or failed to stop on SIGTERM. */
   readonly crashExitCodes: (number | null)[] = [];
@@ -37,7 +39,10 @@ export class ServerCluster {
       TRUSTED_PROXY_COUNT: '1',
       LOG_LEVEL: 'warn',
     };
-    this.servers.push({ environment, process: await startProductionProcess(environment) });
+    this.servers.push({
+      environment,
+      process: await startProductionProcess(environment, NODE_ARGUMENTS),
+    });
     return environment.PUBLIC_URL;
   }
 
@@ -48,7 +53,7 @@ export class ServerCluster {
     if (exitCode !== null) {
       this.crashExitCodes.push(exitCode);
     }
-    server.process = await startProductionProcess(server.environment);
+    server.process = await startProductionProcess(server.environment, NODE_ARGUMENTS);
   }
 
   async cutDatabaseConnections(): Promise<void> {

@@ -2,6 +2,7 @@ import type { DevServer } from '../devServer';
 import type { SampleMerchant } from '../seed/sampleMerchant';
 import type { Counters } from './Counters';
 import type { Random } from './Random';
+import type { SharedClock } from './SharedClock';
 
 /** The fields that the simulation reads of a sale or a movement. */
 export interface PaymentResult {
@@ -21,11 +22,17 @@ export interface KeyHistory {
 
 export type SimulatedMerchant = SampleMerchant & { cardMachineId: string };
 
-export interface Simulation {
+export interface MerchantGroups {
+  merchants: SimulatedMerchant[];
+  /** No random operation settles their sales, which therefore wait for the servers' jobs. */
+  businessDayMerchants: SimulatedMerchant[];
+}
+
+export interface Simulation extends MerchantGroups {
   /** Hosts the processor simulator and a connection to the database that is never cut. */
   devServer: DevServer;
+  clock: SharedClock;
   serverUrls: string[];
-  merchants: SimulatedMerchant[];
   keyHistories: KeyHistory[];
   counters: Counters;
 }

@@ -1,8 +1,7 @@
-import { runOnce } from 'graphile-worker';
 import { getTedSchedule } from '../../src/formats/tedSchedule';
-import { periodicJobs } from '../../src/jobs/jobs';
-import { createWorkerOptions } from '../../src/jobs/worker';
 import type { DevServer } from '../devServer';
+import { runJobsOnce } from '../runJobsOnce';
+import type { Simulation } from './context';
 import type { FaultyProcessor } from './FaultyProcessor';
 import { runControl } from './requests';
 import type { ServerCluster } from './ServerCluster';
@@ -10,7 +9,7 @@ import type { ServerCluster } from './ServerCluster';
 const DAY_MS = 24 * 60 * 60_000;
 
 /** Every charge has expired by the first round, and what one round pays is due by the next. */
-const ROUND_OFFSET_DAYS = [90, 100, 110];
+const DAYS_BEFORE_EACH_ROUND = [90, 10, 10];
 
 async function completePendingTransfers(devServer: DevServer): Promise<void> {
   const { payouts, refunds } = devServer.processorRecords;
@@ -23,19 +22,9 @@ async function completePendingTransfers(devServer: DevServer): Promise<void> {
   }
 }
 
-/** Runs each periodic job and then the queue, in the first TED window from `time`. */
-async function runJobs(devServer: DevServer, time: Date): Promise<void> {
-  const now = getTedSchedule(time).scheduledFor ?? time;
-  const dependencies = { ...devServer.dependencies, clock: { now: () => now } };
-  for (const runJob of Object.values(periodicJobs)) {
-    await runJob(dependencies);
-  }
-  await runOnce(createWorkerOptions(dependencies));
-}
-
 /** Ends the faults, and lets the server's own jobs finish the work at an advanced clock. */
 export async function drainWork(
-  devServer: DevServer,
+  { devServer, clock }: Simulation,
   processor: FaultyProcessor,
   cluster: ServerCluster,
 ): Promise<void> {
@@ -44,8 +33,10 @@ export async function drainWork(
   await processor.waitForDeliveries();
   processor.serverUrls = [devServer.url];
   await cluster.stopServers('SIGTERM');
-  for (const offsetDays of ROUND_OFFSET_DAYS) {
-    await runJobs(devServer, new Date(Date.now() + offsetDays * DAY_MS));
+  for (const dayCount of DAYS_BEFORE_EACH_ROUND) {
+    const time = new Date(clock.now().getTime() + dayCount * DAY_MS);
+    clock.setTime(getTedSchedule(time).scheduledFor ?? time);
+    await runJobsOnce(devServer.dependencies);
     await processor.waitForDeliveries();
   }
 }

@@ -8,6 +8,7 @@ const LATER_STATUSES: Record<string, string[]> = {
   paid: ['refunded'],
   // The payment of a charge is accepted even when it arrives after the charge was closed.
   canceled: ['approved', 'paid', 'refunded'],
+  expired: ['approved', 'paid', 'refunded'],
   declined: ['approved', 'paid', 'refunded'],
 };
 

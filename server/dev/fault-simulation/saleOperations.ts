@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays, getBusinessDate } from '../../../domain/isoDate';
 import type { SaleMethod } from '../../../domain/saleMethods';
 import {
@@ -10,20 +11,18 @@ import { submitPayment } from './payments';
 import { REQUEST_TIMEOUT_MS, runControl, sendWithRetries } from './requests';
 import { payBill, payPix } from './transferOperations';
 
+type SaleTerms = { method: SaleMethod } & Record<string, unknown>;
 type SaleAction = (context: OperationContext, sale: PaymentResult) => Promise<unknown>;
 
 const TYPED_CARD = {
   number: '5555555555554444',
-  expiry: `12/${new Date().getFullYear() + 2}`,
+  expiry: '12/30',
   cvv: '737',
   holderName: 'Paulo Nogueira',
 };
+const TYPED_TERMS: SaleTerms = { method: 'typed', card: TYPED_CARD };
 const TAPPED_CARD = { emvData: `5A08${TYPED_CARD.number}` };
-const SLIP_TERMS = {
-  payerName: 'Carla Tavares',
-  payerTaxId: '11177788861',
-  dueDate: addDays(getBusinessDate(new Date()), 7),
-};
+const MAX_SETTLEMENT_DELAY_MS = 300;
 
 function drawSaleTerms({ random }: OperationContext): {
   amountCents: number;
@@ -32,11 +31,23 @@ function drawSaleTerms({ random }: OperationContext): {
   return { amountCents: random.drawInteger(3_000, 40_000), installments: random.drawInteger(1, 6) };
 }
 
-function settleSales({ devServer, merchant }: OperationContext): Promise<unknown> {
-  return runControl(devServer, '/settle', { merchantId: merchant.id });
+function buildSlipTerms({ clock }: OperationContext): SaleTerms {
+  return {
+    method: 'slip',
+    installments: 1,
+    payerName: 'Carla Tavares',
+    payerTaxId: '11177788861',
+    dueDate: addDays(getBusinessDate(clock.now()), 7),
+  };
 }
 
-const refundSale: SaleAction = (context, sale) =>
+/** Without the delay, the settlement would lock its sales before any concurrent refund arrives. */
+async function settleSales({ devServer, merchant, random }: OperationContext): Promise<void> {
+  await sleep(random.drawInteger(0, MAX_SETTLEMENT_DELAY_MS));
+  await runControl(devServer, '/settle', { merchantId: merchant.id });
+}
+
+export const refundSale: SaleAction = (context, sale) =>
   submitPayment(context, `/sales/${sale.id}/refund`, {});
 
 const cancelSale: SaleAction = (context, sale) =>
@@ -74,24 +85,35 @@ const submitCheckout: SaleAction = async ({ serverUrls, random, counters }, { ch
   counters.incrementCount(`response: checkout page ${status}`);
 };
 
-/** Creates a sale and races two of `actions`, then two of a refund, a settlement and a read. */
-async function runSale(
+function createSale(
   context: OperationContext,
-  terms: { method: SaleMethod } & Record<string, unknown>,
-  actions: SaleAction[],
-): Promise<void> {
+  terms: SaleTerms,
+): Promise<PaymentResult | undefined> {
   const { amountCents, installments } = drawSaleTerms(context);
-  const sale = await submitPayment(context, '/charges', {
+  return submitPayment(context, '/charges', {
     grossCents: amountCents,
     expectedBuyerTotalCents: amountCents,
     feePassThrough: false,
     installments,
     ...terms,
   });
+}
+
+export function createTypedSale(context: OperationContext): Promise<PaymentResult | undefined> {
+  return createSale(context, TYPED_TERMS);
+}
+
+/** Creates a sale and races two of `actions`, then two of a refund, a settlement and a read. */
+async function runSale(
+  context: OperationContext,
+  terms: SaleTerms,
+  actions: SaleAction[],
+): Promise<void> {
+  const sale = await createSale(context, terms);
   if (!sale) {
     return;
   }
-  for (const choices of [actions, [refundSale, settleSales, readSale, readSale]]) {
+  for (const choices of [actions, [refundSale, settleSales, readSale]]) {
     const runAction = (): Promise<unknown> => context.random.drawItem(choices)(context, sale);
     await Promise.all([runAction(), runAction()]);
   }
@@ -111,13 +133,12 @@ const CODE_ACTIONS = [
 ];
 
 export const SALE_OPERATIONS: Record<string, Operation> = {
-  'typed sale': context => runSale(context, { method: 'typed', card: TYPED_CARD }, [readSale]),
+  'typed sale': context => runSale(context, TYPED_TERMS, [readSale]),
   'tap sale': context =>
     runSale(context, { method: 'tap', cardFunding: 'credit', card: TAPPED_CARD }, [readSale]),
   'link sale': context =>
     runSale(context, { method: 'link' }, [submitCheckout, submitCheckout, cancelSale]),
-  'slip sale': context =>
-    runSale(context, { method: 'slip', installments: 1, ...SLIP_TERMS }, CODE_ACTIONS),
+  'slip sale': context => runSale(context, buildSlipTerms(context), CODE_ACTIONS),
   'Pix sale': context => runSale(context, { method: 'pix', installments: 1 }, CODE_ACTIONS),
   'sale sent to a machine': context =>
     runSale(

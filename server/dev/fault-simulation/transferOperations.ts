@@ -16,6 +16,8 @@ interface Lookup {
 const EXTERNAL_PIX_KEY = 'carla.tavares@example.com';
 const MAX_TRANSFER_CENTS = 60_000;
 const REVERSAL_PERCENTAGE = 20;
+const TED_CANCELLATION_PERCENTAGE = 40;
+const REGISTERED_KEY_PERCENTAGE = 90;
 
 function drawAmountCents({ random }: OperationContext): number {
   return random.drawInteger(1, MAX_TRANSFER_CENTS);
@@ -76,9 +78,9 @@ function sendP2p(context: OperationContext): Promise<unknown> {
   return submitPayment(context, '/p2p', terms);
 }
 
-async function sendTed(context: OperationContext): Promise<void> {
+export function submitTed(context: OperationContext): Promise<PaymentResult | undefined> {
   const { name, taxId } = OWNER_BY_PIX_KEY[EXTERNAL_PIX_KEY];
-  const movement = await submitPayment(context, '/ted', {
+  return submitPayment(context, '/ted', {
     amountCents: drawAmountCents(context),
     bankCode: '001',
     branch: '3174',
@@ -87,10 +89,16 @@ async function sendTed(context: OperationContext): Promise<void> {
     holderName: name,
     holderTaxId: taxId,
   });
-  if (movement && context.random.drawBoolean(40)) {
-    const cancelTed = (): Promise<unknown> =>
-      sendWithRetries(context, `/movements/${movement.id}/cancel`, {});
-    await Promise.all([cancelTed(), cancelTed()]);
+}
+
+export function cancelTed(context: OperationContext, { id }: PaymentResult): Promise<unknown> {
+  return sendWithRetries(context, `/movements/${id}/cancel`, {});
+}
+
+async function sendTed(context: OperationContext): Promise<void> {
+  const movement = await submitTed(context);
+  if (movement && context.random.drawBoolean(TED_CANCELLATION_PERCENTAGE)) {
+    await Promise.all([cancelTed(context, movement), cancelTed(context, movement)]);
   }
   await updatePayout(context, movement);
 }
@@ -118,7 +126,7 @@ async function returnPixTwice(context: OperationContext): Promise<void> {
 }
 
 function receivePix(context: OperationContext): Promise<unknown> {
-  const pixKeyOrCode = context.random.drawBoolean(90)
+  const pixKeyOrCode = context.random.drawBoolean(REGISTERED_KEY_PERCENTAGE)
     ? context.merchant.email
     : 'unregistered@example.com';
   return runControl(context.devServer, '/incoming-pix', {

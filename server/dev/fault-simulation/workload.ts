@@ -1,10 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { pairCardMachine } from '../../src/features/cardMachines/service';
-import type { DevServer } from '../devServer';
-import { createSampleMerchant } from '../seed/sampleMerchant';
-import type { SimulatedMerchant, Simulation } from './context';
+import { closeBusinessDay, openBusinessDay } from './businessDays';
+import type { OperationContext, SimulatedMerchant, Simulation } from './context';
 import { Random } from './Random';
-import { runControl } from './requests';
 import { SALE_OPERATIONS } from './saleOperations';
 import type { ServerCluster } from './ServerCluster';
 import { TRANSFER_OPERATIONS } from './transferOperations';
@@ -16,43 +13,33 @@ export interface WorkloadOptions {
 
 const OPERATIONS = Object.entries({ ...SALE_OPERATIONS, ...TRANSFER_OPERATIONS });
 const CLIENT_COUNT = 48;
-const INITIAL_BALANCE_CENTS = 200_000;
-/** As few merchants as the lookup rate limit allows, so that operations compete for their rows. */
-const OPERATIONS_PER_MERCHANT = 250;
-const MIN_MERCHANT_COUNT = 6;
+const BUSINESS_DAY_CLIENT_COUNT = 16;
 const OPERATIONS_PER_OUTAGE = 200;
 const MIN_OUTAGE_COUNT = 4;
+const OPERATIONS_PER_DAY = 500;
+const MIN_DAY_COUNT = 2;
+/** The merchants' sessions expire after 90 calendar days. */
+const MAX_DAY_COUNT = 50;
 const PROGRESS_POLL_INTERVAL_MS = 20;
 
-async function createMerchant(devServer: DevServer): Promise<SimulatedMerchant> {
-  const { dependencies } = devServer;
-  const merchant = await createSampleMerchant(dependencies, {
-    balanceCents: INITIAL_BALANCE_CENTS,
-  });
-  const { pairingCode } = await runControl<{ pairingCode: string }>(devServer, '/machines', {});
-  const machine = await pairCardMachine(dependencies, merchant, { pairingCode, name: 'Counter' });
-  return { ...merchant, cardMachineId: machine.id };
+function createContext(
+  simulation: Simulation,
+  merchants: SimulatedMerchant[],
+  seed: string,
+): OperationContext {
+  const random = new Random(seed);
+  const merchant = random.drawItem(merchants);
+  const otherMerchant = random.drawItem(merchants.filter(({ id }) => id !== merchant.id));
+  return { ...simulation, random, merchant, otherMerchant };
 }
 
-export function createMerchants(
-  devServer: DevServer,
-  operationCount: number,
-): Promise<SimulatedMerchant[]> {
-  const length = Math.max(MIN_MERCHANT_COUNT, Math.ceil(operationCount / OPERATIONS_PER_MERCHANT));
-  return Promise.all(Array.from({ length }, () => createMerchant(devServer)));
+async function runRandomOperation(context: OperationContext): Promise<void> {
+  const [name, runOperation] = context.random.drawItem(OPERATIONS);
+  context.counters.incrementCount(`operation: ${name}`);
+  await runOperation(context);
 }
 
-async function runRandomOperation(simulation: Simulation, random: Random): Promise<void> {
-  const [name, runOperation] = random.drawItem(OPERATIONS);
-  const merchant = random.drawItem(simulation.merchants);
-  const otherMerchant = random.drawItem(
-    simulation.merchants.filter(({ id }) => id !== merchant.id),
-  );
-  simulation.counters.incrementCount(`operation: ${name}`);
-  await runOperation({ ...simulation, random, merchant, otherMerchant });
-}
-
-/** Runs the operations, with database outages and killed servers spread evenly among them. */
+/** Runs the operations, with outages and the ends of business days spread evenly among them. */
 export async function runWorkload(
   simulation: Simulation,
   cluster: ServerCluster,
@@ -62,7 +49,15 @@ export async function runWorkload(
 
   async function runClient(): Promise<void> {
     while (startedCount < operationCount) {
-      await runRandomOperation(simulation, new Random(`${seed}:operation:${startedCount++}`));
+      const operationSeed = `${seed}:operation:${startedCount++}`;
+      await runRandomOperation(createContext(simulation, simulation.merchants, operationSeed));
+    }
+  }
+
+  /** Waits for the time of one of `stepCount` evenly spaced steps, which count from 1. */
+  async function waitForStep(stepNumber: number, stepCount: number): Promise<void> {
+    while (startedCount < (operationCount * stepNumber) / (stepCount + 1)) {
+      await sleep(PROGRESS_POLL_INTERVAL_MS);
     }
   }
 
@@ -72,12 +67,30 @@ export async function runWorkload(
       Math.floor(operationCount / OPERATIONS_PER_OUTAGE),
     );
     for (let index = 1; index <= outageCount; index++) {
-      while (startedCount < (operationCount * index) / (outageCount + 1)) {
-        await sleep(PROGRESS_POLL_INTERVAL_MS);
-      }
+      await waitForStep(index, outageCount);
       await (index % 2 === 0 ? cluster.killAndRestartServer() : cluster.cutDatabaseConnections());
     }
   }
 
-  await Promise.all([causeOutages(), ...Array.from({ length: CLIENT_COUNT }, runClient)]);
+  async function advanceBusinessDays(): Promise<void> {
+    const dayCount = Math.min(
+      MAX_DAY_COUNT,
+      Math.max(MIN_DAY_COUNT, Math.floor(operationCount / OPERATIONS_PER_DAY)),
+    );
+    for (let day = 1; day <= dayCount; day++) {
+      const contexts = Array.from({ length: BUSINESS_DAY_CLIENT_COUNT }, (_, index) =>
+        createContext(simulation, simulation.businessDayMerchants, `${seed}:day:${day}:${index}`),
+      );
+      await waitForStep(2 * day - 1, 2 * dayCount);
+      await closeBusinessDay(simulation, contexts);
+      await waitForStep(2 * day, 2 * dayCount);
+      await openBusinessDay(simulation, contexts);
+    }
+  }
+
+  await Promise.all([
+    causeOutages(),
+    advanceBusinessDays(),
+    ...Array.from({ length: CLIENT_COUNT }, runClient),
+  ]);
 }
