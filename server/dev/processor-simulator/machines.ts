@@ -8,7 +8,7 @@ import type { ControlSection } from './controlPage';
 import { createPayment, reportPayment, type SimulatedPayments } from './payments';
 import type { Simulator } from './Simulator';
 
-export interface SimulatedMachine extends MachineDetails {
+interface SimulatedMachine extends MachineDetails {
   pairingCode: string;
 }
 

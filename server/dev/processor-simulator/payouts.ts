@@ -12,7 +12,7 @@ export interface SimulatedPayout {
 }
 
 /** The banks at which payouts arrive. */
-export interface ReceivingBanks {
+interface ReceivingBanks {
   /** Returns why a new payout is refused, or null after reserving what it pays. */
   admitPayout(payout: SimulatedPayout): FailureReason | null;
   /** Called once, when a payout completes. */

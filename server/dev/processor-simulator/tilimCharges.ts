@@ -12,7 +12,7 @@ import type { Simulator } from './Simulator';
 /** The txid of a Pix sale is its ID without hyphens, a form that PostgreSQL also reads as a UUID. */
 type ChargeCode = { txid: string } | { digitableLine: string };
 
-export interface TilimCharge {
+interface TilimCharge {
   saleId: string;
   merchantId: string;
   status: 'payable' | 'paid' | 'expired';

@@ -4,12 +4,12 @@ import type { Dependencies } from '../../src/dependencies';
 import { getAccount } from '../../src/features/accounts/queries';
 import { getMerchant } from '../../src/features/merchants/queries';
 import { describeAccountHolder, type Payee } from '../../src/features/outgoing/payee';
+import { buildInternalTransfer } from '../../src/features/outgoing/service';
 import { searchActiveHolders } from '../../src/features/p2p/queries';
 import { receivePix } from '../../src/features/pixReceive/service';
 import { createEndToEndId } from '../../src/formats/endToEndId';
 import { buildMovement } from '../../src/ledger/movement';
 import { buildCompletion, buildHold, buildRelease, buildReversal } from '../../src/ledger/postings';
-import { buildInternalTransfer } from '../../src/features/outgoing/service';
 import { createIncomingPix } from '../processor-simulator/incomingPix';
 import { createSampleMerchant } from './sampleMerchant';
 

@@ -14,7 +14,7 @@ const FACTOR_CYCLE_DAYS = 9_000;
 const FACTOR_RESTART_DATE = '2025-02-22';
 const MAX_DAYS_UNTIL_DUE = 5_500;
 
-export interface BankSlipInput {
+interface BankSlipInput {
   /** 3 digits. */
   bankCode: string;
   dueDate: IsoDate;

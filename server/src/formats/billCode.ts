@@ -13,7 +13,7 @@ const BLOCK_ERRORS = [
   'wrong_block_4_check_digit',
 ] as const;
 
-export type BillCodeError =
+type BillCodeError =
   | 'invalid_character'
   | 'wrong_length'
   | 'unknown_value_identifier'
@@ -29,7 +29,7 @@ export interface BillCode {
   dueDate: IsoDate | null;
 }
 
-export type BillCodeResult = ({ valid: true } & BillCode) | { valid: false; reason: BillCodeError };
+type BillCodeResult = ({ valid: true } & BillCode) | { valid: false; reason: BillCodeError };
 
 /** Parses the scanned barcode or the digitable line of a bank slip, or of a utility or tax bill. */
 export function parseBillCode(text: string, referenceDate: IsoDate): BillCodeResult {

@@ -9,7 +9,7 @@ import {
 import type { IsoDate } from '../../../domain/isoDate';
 import { removeSeparators } from '../../../domain/pastedText';
 
-export interface CardFields {
+interface CardFields {
   number: string;
   expiry: string;
   cvv: string;
@@ -20,7 +20,7 @@ type CardNumberValidation =
   | { numberValid: false };
 
 /** Holds the normalized card number and CVV, so it must not be logged or stored. */
-export type CardValidation = CardFields &
+type CardValidation = CardFields &
   CardNumberValidation & { expiryValid: boolean; cvvValid: boolean };
 
 export function validateCard(card: CardFields, referenceDate: IsoDate): CardValidation {

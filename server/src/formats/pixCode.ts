@@ -37,7 +37,7 @@ interface DynamicPayment {
   txid: null;
 }
 
-export type PixCode = (StaticPayment | DynamicPayment) & {
+type PixCode = (StaticPayment | DynamicPayment) & {
   /** Written by whoever created the code. The verified name comes from the key directory. */
   merchantName: string;
   merchantCity: string;
@@ -46,9 +46,9 @@ export type PixCode = (StaticPayment | DynamicPayment) & {
 
 export type PixCodeError = EmvQrCodeError | 'not_payable';
 
-export type PixCodeResult = ({ valid: true } & PixCode) | { valid: false; reason: PixCodeError };
+type PixCodeResult = ({ valid: true } & PixCode) | { valid: false; reason: PixCodeError };
 
-export interface PixCodeInput {
+interface PixCodeInput {
   key: string;
   merchantName: string;
   merchantCity: string;

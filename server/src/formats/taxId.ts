@@ -2,7 +2,7 @@ import { formatCnpj, formatCpf, isValidCnpj, isValidCpf } from '@brazilian-utils
 import type { TaxType } from '../../../domain/identity';
 import { normalizeTaxId } from '../../../domain/pastedText';
 
-export type TaxIdResult =
+type TaxIdResult =
   { valid: true; taxType: TaxType; normalized: string; formatted: string } | { valid: false };
 
 const ALPHANUMERIC_CNPJ = { version: 2 } as const;

@@ -5,7 +5,7 @@ import { BUSINESS_TIME_ZONE, getBusinessDate, type IsoDate } from '../../../doma
 const OPENING_TIME = '06:30';
 const CLOSING_TIME = '17:00';
 
-export type TedSchedule =
+type TedSchedule =
   { immediate: true; scheduledFor: null } | { immediate: false; scheduledFor: Date };
 
 /** A TED runs from 06:30 inclusive to 17:00 exclusive on business days, or at the next opening. */

@@ -1,7 +1,7 @@
 import { Webhook } from 'standardwebhooks';
 import type { z } from 'zod';
 
-export interface ProcessorConfig {
+interface ProcessorConfig {
   url: string;
   apiKey: string;
   webhookSecret: string;

@@ -45,13 +45,16 @@ describe('checkout page', () => {
     expect(text).toContain('12 × R$83.33 · last one R$83.37');
   });
 
-  it("shows neither the merchant's net nor the whole CPF", async () => {
+  it("masks the merchant's CPF", async () => {
     const { path } = await createPublicCharge({}, { taxId: '52998224725' });
 
-    const { text } = await getBuyerPage(path);
+    expect((await getBuyerPage(path)).text).toContain('***.982.247-**');
+  });
 
-    expect(text).toContain('***.982.247-**');
-    expect(text).not.toContain('96.51');
+  it("does not show the merchant's net", async () => {
+    const { path } = await createPublicCharge();
+
+    expect((await getBuyerPage(path).expect(200)).text).not.toContain('96.51');
   });
 
   it('shows a description of <script> as text', async () => {

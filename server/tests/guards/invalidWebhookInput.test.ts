@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
 import { describe, expect, it } from 'vitest';
+import { webhookHandlers } from '../../src/webhookHandlers';
 import { createOpenCharge, sendEvent } from '../support/charges';
 import { createMerchant } from '../support/server';
 import { pairMachine } from '../support/validMoneyInputs';
@@ -26,6 +27,9 @@ function buildPayment() {
   };
 }
 
+const EVENT_TYPES = webhookHandlers.map(handler => handler.eventType);
+
+/** By event type. The test fails for a new type until it has a builder. */
 const DATA_BUILDERS = {
   'charge.paid': ({ reference }) => ({ ...buildPayment(), reference }),
   'charge.declined': ({ reference }) => ({ ...CARD, reference, declineReason: 'card_blocked' }),
@@ -53,7 +57,7 @@ const DATA_BUILDERS = {
 };
 
 describe('invalid data in a signed event', () => {
-  it.each(Object.keys(DATA_BUILDERS))('gets a 422 from each field of %s', async type => {
+  it.each(EVENT_TYPES)('gets a 422 from each field of %s', async type => {
     const merchant = await createMerchant();
     const { id: reference } = await createOpenCharge(merchant, 'slip');
     const data = await DATA_BUILDERS[type]({ merchant, reference });

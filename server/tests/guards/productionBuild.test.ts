@@ -187,7 +187,7 @@ describe('the production build', () => {
     expect((await getAccount(merchant)).balanceCents).toBe(9_651);
   });
 
-  it('pays once when a transfer is resent after a database outage cut it off', async () => {
+  it('pays once when a transfer is resent after a database outage interrupted it', async () => {
     const { proxy, production } = await startServerBehindProxy();
     const { sender, sendTransfer } = await prepareTransfer(production);
     const { work } = await interruptAtAccountLock(sender, sendTransfer, proxy.startOutage);
@@ -211,7 +211,7 @@ describe('the production build', () => {
     expect((await getAccount(sender)).balanceCents).toBe(12_000);
   });
 
-  it('runs jobs again after a database outage cut one off', async () => {
+  it('runs jobs again after a database outage interrupted one', async () => {
     const { proxy, production } = await startServerBehindProxy();
     const merchant = await createMerchant();
     await interruptAtAccountLock(merchant, () => queueSettlement(merchant), proxy.startOutage);

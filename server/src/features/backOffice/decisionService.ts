@@ -4,11 +4,10 @@ import { executeStatement } from '../../database/statements';
 import type { Dependencies } from '../../dependencies';
 import { getAccount } from '../accounts/queries';
 import { listDocuments, type DocumentRow } from '../documents/queries';
-import { lockMerchant, type MerchantRow } from '../merchants/queries';
+import { lockMerchant, updateMerchant, type MerchantRow } from '../merchants/queries';
 import { buildNotificationInsert } from '../notifications/queries';
 import { approveRecovery, rejectRecovery } from '../recovery/reviewService';
 import { insertAuditEntry } from './auditQueries';
-import { updateMerchantStatus } from './merchantQueries';
 import {
   reasonSchema,
   type MerchantDecision,
@@ -63,7 +62,7 @@ export function saveMerchantDecision(
     }
     const now = clock.now();
     const rejectReason = toStatus === 'rejected' ? reason : null;
-    await updateMerchantStatus(transaction, merchantId, { status: toStatus, rejectReason });
+    await updateMerchant(transaction, merchantId, { status: toStatus, rejectReason });
     await insertAuditEntry(transaction, {
       reviewerId,
       merchantId,

@@ -1,6 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { normalizePastedText, normalizeTaxId } from '../../../../domain/pastedText';
-import type { Database, DatabaseTransaction } from '../../database/connection';
+import type { Database } from '../../database/connection';
 import { parsePhone } from '../../formats/phone';
 import type { MerchantRow } from '../merchants/queries';
 
@@ -63,12 +63,4 @@ export function findMerchant(
     .selectAll()
     .where('id', '=', merchantId)
     .executeTakeFirst();
-}
-
-export async function updateMerchantStatus(
-  transaction: DatabaseTransaction,
-  merchantId: string,
-  changes: Pick<MerchantRow, 'status' | 'rejectReason'>,
-): Promise<void> {
-  await transaction.updateTable('merchants').set(changes).where('id', '=', merchantId).execute();
 }

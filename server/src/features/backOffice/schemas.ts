@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_PASSWORD_LENGTH } from '../../../../domain/password';
 import { requireFound } from '../../http/ApiError';
 import { createTextSchema } from '../../http/validation';
 import { emailSchema } from '../auth/schemas';
@@ -7,7 +8,10 @@ export const MAX_REASON_LENGTH = 300;
 export const MAX_SEARCH_LENGTH = 254;
 const MIN_REVIEWER_PASSWORD_LENGTH = 12;
 
-export const credentialsSchema = z.object({ email: emailSchema, password: z.string().max(128) });
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().max(MAX_PASSWORD_LENGTH),
+});
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const newReviewerSchema = credentialsSchema.extend({

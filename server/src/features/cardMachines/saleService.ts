@@ -4,7 +4,7 @@ import type { DatabaseTransaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import type { MachineSaleEvent } from '../../processor/machines';
 import { priceSale, type SaleTerms } from '../charges/pricingService';
-import { returnPayment } from '../refunds/returnService';
+import { returnUnmatchedPayment } from '../refunds/returnService';
 import { receivePayment } from '../sales/paymentService';
 import { insertSale, type SaleRow } from '../sales/queries';
 import { listFeeRates } from '../settings/queries';
@@ -33,11 +33,7 @@ export async function receiveMachineSale(
 ): Promise<void> {
   const owner = await findCardMachineOwner(dependencies.database, machineReference);
   if (!owner) {
-    await returnPayment(dependencies, {
-      ...payment,
-      merchantId: null,
-      reason: 'unknown_recipient',
-    });
+    await returnUnmatchedPayment(dependencies, payment);
     return;
   }
   const terms = {

@@ -16,7 +16,7 @@ import type { Sale } from '../sales/schemas';
 import { getSale } from '../sales/service';
 import { findChargeRowByToken, type ChargeRow } from './queries';
 
-export type PublicChargeState =
+type PublicChargeState =
   'open' | 'processing' | 'paid' | 'refunded' | 'expired' | 'canceled' | 'unavailable';
 
 /** A link or slip, for the holder of its URL. A page shows only the fields that a buyer needs. */

@@ -1,21 +1,16 @@
 import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
-import { defineWebhookHandler, type WebhookHandler } from '../../http/webhook';
-import {
+import type {
   chargeDeclinedEventSchema,
   chargeEventSchema,
   chargePaidEventSchema,
 } from '../../processor/charges';
-import { machineSaleEventSchema } from '../../processor/machines';
-import { refundResultSchema } from '../../processor/refunds';
-import { receiveMachineSale } from '../cardMachines/saleService';
-import { returnPayment } from '../refunds/returnService';
-import { applyRefundResult } from '../refunds/submissionService';
+import { returnUnmatchedPayment } from '../refunds/returnService';
 import { receiveSalePayment } from '../sales/paymentService';
 import { findSaleById } from '../sales/queries';
 import { closeUnpaidSale, declineSale } from '../sales/service';
 
-async function handleChargePaid(
+export async function handleChargePaid(
   dependencies: Dependencies,
   { reference, ...payment }: z.output<typeof chargePaidEventSchema>,
 ): Promise<void> {
@@ -23,15 +18,11 @@ async function handleChargePaid(
   if (sale) {
     await receiveSalePayment(dependencies, sale, payment);
   } else {
-    await returnPayment(dependencies, {
-      ...payment,
-      merchantId: null,
-      reason: 'unknown_recipient',
-    });
+    await returnUnmatchedPayment(dependencies, payment);
   }
 }
 
-async function handleChargeDeclined(
+export async function handleChargeDeclined(
   { database }: Dependencies,
   { reference, ...decline }: z.output<typeof chargeDeclinedEventSchema>,
 ): Promise<void> {
@@ -41,7 +32,7 @@ async function handleChargeDeclined(
   }
 }
 
-async function handleChargeCanceled(
+export async function handleChargeCanceled(
   { database }: Dependencies,
   { reference }: z.output<typeof chargeEventSchema>,
 ): Promise<void> {
@@ -49,11 +40,3 @@ async function handleChargeCanceled(
     await closeUnpaidSale(database, reference, { status: 'canceled' });
   }
 }
-
-export const chargeWebhookHandlers: WebhookHandler[] = [
-  defineWebhookHandler('charge.paid', chargePaidEventSchema, handleChargePaid),
-  defineWebhookHandler('charge.declined', chargeDeclinedEventSchema, handleChargeDeclined),
-  defineWebhookHandler('charge.canceled', chargeEventSchema, handleChargeCanceled),
-  defineWebhookHandler('machine.sale_approved', machineSaleEventSchema, receiveMachineSale),
-  defineWebhookHandler('refund.updated', refundResultSchema, applyRefundResult),
-];

@@ -1,11 +1,11 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import { createId } from '../../database/ids';
 import type { Merchants } from '../../database/schema.generated';
 import { insertAccount } from '../accounts/queries';
 
 export type MerchantRow = Selectable<Merchants>;
-export type NewMerchant = Omit<Insertable<Merchants>, 'id' | 'userId'> & { passwordHash: string };
+type NewMerchant = Omit<Insertable<Merchants>, 'id' | 'userId'> & { passwordHash: string };
 
 export interface MerchantIds {
   id: string;
@@ -35,6 +35,14 @@ export function getMerchant(database: Database, merchantId: string): Promise<Mer
     .selectAll()
     .where('id', '=', merchantId)
     .executeTakeFirstOrThrow();
+}
+
+export async function updateMerchant(
+  transaction: DatabaseTransaction,
+  merchantId: string,
+  changes: Updateable<Merchants>,
+): Promise<void> {
+  await transaction.updateTable('merchants').set(changes).where('id', '=', merchantId).execute();
 }
 
 /** Lock the merchant before any of its sales, and those before its account. */

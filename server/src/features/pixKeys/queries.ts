@@ -5,7 +5,7 @@ import type { PixKey } from '../../formats/pixKey';
 
 export type PixKeyRow = Selectable<PixKeys>;
 
-export interface KeyHolder {
+interface KeyHolder {
   merchantId: string;
   accountId: string;
   legalName: string;

@@ -36,12 +36,13 @@ export async function schedulePaymentReturn(
   return id;
 }
 
-/** Schedules the return and sends it. Call it outside any transaction. */
-export async function returnPayment(
+/** Sends back a payment of an unknown charge or machine. Call it outside any transaction. */
+export async function returnUnmatchedPayment(
   dependencies: Dependencies,
-  paymentReturn: PaymentReturn,
+  payment: Pick<PaymentReturn, 'paymentId' | 'amountCents'>,
 ): Promise<void> {
   const { database, clock } = dependencies;
+  const paymentReturn = { ...payment, merchantId: null, reason: 'unknown_recipient' } as const;
   const refundId = await schedulePaymentReturn(database, paymentReturn, clock.now());
   await submitRefund(dependencies, refundId);
 }

@@ -14,8 +14,13 @@ import type { SessionToken } from '../auth/schemas';
 import { hashPassword } from '../auth/secrets';
 import { createSession } from '../auth/service';
 import { listDocuments } from '../documents/queries';
-import { insertMerchant, lockMerchant, type MerchantRow } from '../merchants/queries';
-import { isTaxIdReserved, updateMerchant } from './queries';
+import {
+  insertMerchant,
+  lockMerchant,
+  updateMerchant,
+  type MerchantRow,
+} from '../merchants/queries';
+import { isTaxIdReserved } from './queries';
 import type { ApplicationRequest, RegistrationRequest } from './schemas';
 
 // Editing shares the limit, because it also tells whether an e-mail or a tax ID is taken.

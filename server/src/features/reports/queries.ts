@@ -12,7 +12,7 @@ interface ReceivableSums {
 }
 
 /** An account's balance, and the sums of all its credits and debits, at one instant. */
-export interface RunningTotals {
+interface RunningTotals {
   balanceCents: number;
   moneyInCents: number;
   moneyOutCents: number;

@@ -12,7 +12,7 @@ import { submitRefund } from '../refunds/submissionService';
 import { settleSales } from '../settlements/service';
 import { isPaymentKnown, lockSale, updateSale, type SaleRow } from './queries';
 
-export interface Payment {
+interface Payment {
   processorRef: string;
   paidAt: Date;
   authorizationCode?: string;

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { Sales } from '../../database/schema.generated';
+import { PIX_RETURN_KEY_PREFIX } from '../movements/queries';
 import { adjustDailyTotals } from './dailyTotalsQueries';
 
 export type SaleRow = Selectable<Sales>;
@@ -83,7 +84,11 @@ export function listPixReturns(
     .innerJoin('movements', 'movements.accountId', 'accounts.id')
     .select(['sales.id as saleId', 'movements.id as movementId'])
     .where(({ eb, fn, val }) => eb('sales.id', '=', fn.any(val(saleIds))))
-    .where('movements.deduplicationKey', '=', sql<string>`'pixReturn:' || sales.processor_ref`)
+    .where(
+      'movements.deduplicationKey',
+      '=',
+      sql<string>`${PIX_RETURN_KEY_PREFIX} || sales.processor_ref`,
+    )
     .where('movements.status', 'in', ['pending', 'completed'])
     .execute();
 }

@@ -1,6 +1,6 @@
 import { getBanks } from '@brazilian-utils/brazilian-utils';
 
-export interface Bank {
+interface Bank {
   code: string;
   name: string;
   isPopular: boolean;
