@@ -1,3 +1,4 @@
+import { postPix } from '../flows/account';
 import { BACK_OFFICE_URL, openRow, signInReviewer } from '../flows/backOffice';
 import { createRecoveryRequest } from '../flows/recovery';
 import { expect, test } from '../support/fixtures';
@@ -77,6 +78,25 @@ for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
 
       await page.goto(`${BACK_OFFICE_URL}/recoveries`);
       await captureScreen(`${prefix}-recoveries-empty`, WEB_PAGE);
+    });
+
+    test.describe('with a deleted account', () => {
+      test.use({ merchantOptions: { balanceCents: 48_000 } });
+
+      test('an unclaimed balance', async ({ page, merchant, api, simulator, captureScreen }) => {
+        const { id } = await postPix(api, merchant, 48_000);
+        await api.sendRequest('DELETE', '/me', { pin: merchant.pin });
+        await simulator.runControl('/payouts', { reference: id, status: 'reversed' });
+        await signInReviewer(page);
+        await captureScreen(`${prefix}-unclaimed-banner`, WEB_PAGE);
+
+        await page.getByRole('note').getByRole('link').click();
+        await page.waitForURL(/unclaimed-balances/);
+        await captureScreen(`${prefix}-unclaimed-list`, WEB_PAGE);
+
+        await openRow(page, merchant.email);
+        await captureScreen(`${prefix}-unclaimed-merchant`, WEB_PAGE);
+      });
     });
   });
 }

@@ -117,8 +117,7 @@
 }
 .table-plain .row-link {
   color: var(--accent);
-  font: inherit;
-  text-decoration: underline;
+  font-size: inherit;
 }
 .row-link::after {
   position: absolute;
@@ -219,5 +218,11 @@
   .table:not(.table-plain) td + td {
     padding-left: 56px;
     font-size: 0.8125rem;
+  }
+}
+
+@media (max-width: 479px) {
+  .top-bar form span {
+    display: none;
   }
 }

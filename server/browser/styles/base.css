@@ -21,6 +21,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
 }
 

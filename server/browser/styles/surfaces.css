@@ -51,9 +51,20 @@
 .banner .icon {
   margin-top: 1px;
 }
-.banner .icon,
-.banner strong {
+.banner :is(.icon, strong, a) {
   color: var(--tone);
+}
+.banner.tone-neutral strong {
+  color: var(--text);
+}
+.banner a {
+  display: flex;
+  align-items: center;
+  width: fit-content;
+  min-height: 48px;
+  margin-block: -6px -12px;
+  font-weight: 700;
+  text-decoration: none;
 }
 
 .details {

@@ -11,15 +11,12 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+55(\d{2})(\d{5})(\d{4})$/, '($1) $2-$3');
 }
 
-export function formatAddress(address: Address): string {
-  const { street, number, complement, district, city, state, postalCode } = address;
-  return [street, number, complement, district, `${city}/${state}`, formatCep(postalCode)]
-    .filter(Boolean)
-    .join(', ');
+/** Returns the address without its postal code. */
+export function formatStreetAddress(address: Address): string {
+  const { street, number, complement, district, city, state } = address;
+  return [street, number, complement, district, `${city}/${state}`].filter(Boolean).join(', ');
 }
 
-/** Returns the first letters of the first and the last word. */
-export function getInitials(name: string): string {
-  const [firstLetter = '', ...otherLetters] = name.match(/(?<=^|\s)[\p{L}\d]/gu) ?? [];
-  return `${firstLetter}${otherLetters.at(-1) ?? ''}`.toUpperCase();
+export function formatAddress(address: Address): string {
+  return `${formatStreetAddress(address)}, ${formatCep(address.postalCode)}`;
 }

@@ -1,10 +1,11 @@
 import { Eta } from 'eta';
 import type { Response } from 'express';
+import { getInitials } from '../../../domain/initials';
 import type { IsoDate } from '../../../domain/isoDate';
 import type { Language } from '../http/language';
 import { resolveServerPath } from '../paths';
 import { formatDate, formatDateTime, formatMoney, LOCALE_BY_LANGUAGE } from './formatting';
-import { formatTaxId, getInitials } from './identityFormatting';
+import { formatTaxId } from './identityFormatting';
 import { getPageLanguage } from './pageLanguage';
 import { COMMON_TEXTS } from './texts';
 

@@ -72,7 +72,7 @@ describe('reviewer session', () => {
     expect((await reviewer.getPage('/back-office')).headers.location).toBe(SIGN_IN_PATH);
   });
 
-  it.each(['', '/merchants', '/recoveries', '/audit-log'])(
+  it.each(['', '/merchants', '/recoveries', '/unclaimed-balances', '/audit-log'])(
     'is required at /back-office%s',
     async path => {
       const response = await requestAs().get(`/back-office${path}`);

@@ -1,8 +1,10 @@
+import { formatCep } from '@brazilian-utils/brazilian-utils';
 import { Router, type Response } from 'express';
 import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../http/ApiError';
 import { parseInput } from '../../http/validation';
-import { formatAddress, formatPhone } from '../../web/identityFormatting';
+import { formatPhone, formatStreetAddress } from '../../web/identityFormatting';
+import { getAccount } from '../accounts/queries';
 import { listDocuments } from '../documents/queries';
 import type { MerchantRow } from '../merchants/queries';
 import { addressSchema } from '../merchants/schemas';
@@ -24,6 +26,7 @@ import {
   type MerchantDecisionForm,
 } from './schemas';
 import { getReviewer } from './session';
+import { listUnclaimedBalances } from './unclaimedQueries';
 
 async function requireMerchant({ database }: Dependencies, pathId: string): Promise<MerchantRow> {
   return requireFound(await findMerchant(database, parsePathId(pathId)), 'the merchant');
@@ -38,11 +41,15 @@ async function renderMerchantPage(
   const { database } = dependencies;
   const merchant = await requireMerchant(dependencies, merchantId);
   const documents = await listDocuments(database, merchantId);
+  const address = addressSchema.parse(merchant.address);
+  const { unclaimedCents } = await getAccount(database, merchantId);
   await renderReviewerPage(dependencies, response, 'merchant', {
     merchant,
     documents,
+    unclaimedCents,
     phone: formatPhone(merchant.phone),
-    address: formatAddress(addressSchema.parse(merchant.address)),
+    address: formatStreetAddress(address),
+    postalCode: formatCep(address.postalCode),
     version: getApplicationVersion(merchant, documents),
     decisions: listAvailableDecisions(merchant.status),
     history: await listAuditEntries(database, { merchantId, limit: MAX_ROW_COUNT }),
@@ -63,6 +70,7 @@ export function createMerchantRouter(dependencies: Dependencies): Router {
       maxSearchLength: MAX_SEARCH_LENGTH,
       merchants: merchants.slice(0, MAX_ROW_COUNT),
       hasMore: merchants.length > MAX_ROW_COUNT,
+      unclaimedBalances: await listUnclaimedBalances(database),
     });
   });
 

@@ -10,6 +10,7 @@ import { createRecoveryRouter } from './recoveryRoutes';
 import { MAX_ROW_COUNT, renderReviewerPage } from './renderReviewerPage';
 import { createReviewerGuard, requireCsrfToken } from './session';
 import { createSignInRouter } from './signInRoutes';
+import { listUnclaimedBalances } from './unclaimedQueries';
 
 export function createBackOfficeRouter(dependencies: Dependencies): Router {
   const { database } = dependencies;
@@ -23,8 +24,16 @@ export function createBackOfficeRouter(dependencies: Dependencies): Router {
   router.use(createRecoveryRouter(dependencies));
 
   router.get('/back-office', async (_request, response) => {
-    const applications = await listPendingApplications(database, MAX_ROW_COUNT);
-    await renderReviewerPage(dependencies, response, 'applications', { applications });
+    await renderReviewerPage(dependencies, response, 'applications', {
+      applications: await listPendingApplications(database, MAX_ROW_COUNT),
+      unclaimedBalances: await listUnclaimedBalances(database),
+    });
+  });
+
+  router.get('/back-office/unclaimed-balances', async (_request, response) => {
+    await renderReviewerPage(dependencies, response, 'unclaimedBalances', {
+      unclaimedBalances: await listUnclaimedBalances(database),
+    });
   });
 
   router.get('/back-office/audit-log', async (request, response) => {

@@ -33,6 +33,7 @@ export const en = {
     email: 'E-mail',
     phone: 'Mobile',
     address: 'Address',
+    postalCode: 'Postal code',
     status: 'Status',
     createdAt: 'Registered',
     submittedAt: 'Submitted',
@@ -42,6 +43,8 @@ export const en = {
     action: 'Action',
     reviewer: 'Reviewer',
     occurredAt: 'When',
+    amountOwed: 'Amount owed',
+    reversedAt: 'Came back',
   },
   statuses: {
     draft: 'Incomplete',
@@ -82,6 +85,25 @@ export const en = {
       message: 'Try part of the name or e-mail, or the whole CPF, CNPJ or mobile number.',
     },
   },
+  unclaimed: {
+    title: 'Money to return',
+    openList: 'See who is owed',
+    formatAccountCount: (accountCount: number) =>
+      accountCount === 1
+        ? 'Money to return to 1 former merchant'
+        : `Money to return to ${accountCount} former merchants`,
+    formatLastReversal: (dateTime: string) => `The latest payment came back on ${dateTime}.`,
+    formatAmountOwed: (amount: string) => `${amount} to return to this merchant`,
+    guidance: {
+      title: 'These payments came back after the account was deleted',
+      message:
+        'Contact the merchant and have the finance team pay them outside Tilim. That payment is not recorded here, so check first that it has not been made.',
+    },
+    empty: {
+      title: 'Nothing to return',
+      message: 'A deleted account appears here when another bank sends one of its payments back.',
+    },
+  },
   auditLog: {
     description: 'Who did what, newest first, in Brasília time.',
     newest: 'Newest',
@@ -117,7 +139,7 @@ export const en = {
     title: 'Access recovery',
     comparison: 'Compare the photos',
     data: 'Request',
-    openAccount: 'Open the account',
+    openAccount: 'View the account',
     guidance:
       'Approve only if the face and the ID are those of the registration. The device that asked can then set a new password and PIN.',
     closed: 'This request no longer needs a decision.',

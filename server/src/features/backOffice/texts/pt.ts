@@ -26,6 +26,7 @@ export const pt: typeof en = {
     email: 'E-mail',
     phone: 'Celular',
     address: 'Endereço',
+    postalCode: 'CEP',
     status: 'Situação',
     createdAt: 'Cadastrado em',
     submittedAt: 'Enviado em',
@@ -35,6 +36,8 @@ export const pt: typeof en = {
     action: 'Ação',
     reviewer: 'Analista',
     occurredAt: 'Quando',
+    amountOwed: 'Valor a devolver',
+    reversedAt: 'Voltou em',
   },
   statuses: {
     draft: 'Incompleto',
@@ -73,6 +76,25 @@ export const pt: typeof en = {
     empty: {
       title: 'Nenhum lojista encontrado',
       message: 'Tente parte do nome ou do e-mail, ou o CPF, CNPJ ou celular completo.',
+    },
+  },
+  unclaimed: {
+    title: 'Valores a devolver',
+    openList: 'Ver quem tem a receber',
+    formatAccountCount: accountCount =>
+      accountCount === 1
+        ? 'Há valores a devolver a 1 ex-cliente'
+        : `Há valores a devolver a ${accountCount} ex-clientes`,
+    formatLastReversal: dateTime => `O último pagamento voltou em ${dateTime}.`,
+    formatAmountOwed: amount => `${amount} a devolver a este lojista`,
+    guidance: {
+      title: 'Estes pagamentos voltaram depois da exclusão da conta',
+      message:
+        'Fale com o lojista e peça ao financeiro que faça a devolução fora do Tilim. Ela não fica registrada aqui, então confira antes se já foi feita.',
+    },
+    empty: {
+      title: 'Nada a devolver',
+      message: 'Uma conta excluída aparece aqui quando outro banco devolve um pagamento dela.',
     },
   },
   auditLog: {
