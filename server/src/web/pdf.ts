@@ -28,6 +28,7 @@ export const PDF_COLORS = {
 export const PDF_MARGIN = 40;
 
 const MARK_GRID_SIZE = 48;
+const MIN_FONT_SIZE = 5.5;
 
 /** Returns an A4 document with what `drawContent` draws. Its units are points. */
 export function renderPdf(
@@ -71,4 +72,26 @@ export function removeEmoji(text: string): string {
     .replace(/(?![©®™])\p{Extended_Pictographic}|(?![\d#*])\p{Emoji_Component}/gu, '')
     .replace(/ {2,}/g, ' ')
     .trim();
+}
+
+export interface TextBox {
+  x: number;
+  y: number;
+  width: number;
+  fontSize: number;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Draws one line, shrunk to fit its box. Below the minimum size it ends in an ellipsis. */
+export function drawFittedText(document: PdfDocument, text: string, box: TextBox): void {
+  const { x, y, width, fontSize, align } = box;
+  const printableText = removeEmoji(text);
+  const scale = (width - 1) / document.fontSize(fontSize).widthOfString(printableText);
+  document.fontSize(Math.max(MIN_FONT_SIZE, fontSize * Math.min(1, scale)));
+  document.text(printableText, x, y, {
+    width,
+    height: document.currentLineHeight(),
+    align,
+    ellipsis: true,
+  });
 }

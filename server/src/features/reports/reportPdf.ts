@@ -1,12 +1,13 @@
-import { parseTaxId } from '../../formats/taxId';
+import { getTaxType } from '../../../../domain/identity';
 import type { Language } from '../../http/language';
-import { formatDateTime, formatMonth } from '../../web/formatting';
+import { formatDateTime, formatMoney, formatMonth } from '../../web/formatting';
+import { formatTaxId } from '../../web/identityFormatting';
 import {
+  drawFittedText,
   drawLogo,
   PDF_COLORS,
   PDF_FONTS,
   PDF_MARGIN,
-  removeEmoji,
   renderPdf,
   type PdfDocument,
 } from '../../web/pdf';
@@ -24,6 +25,8 @@ interface ReportDocument {
 const LOGO_HEIGHT = 30;
 const CELL_PADDING = 10;
 const SECTION_GAP = 16;
+const SUMMARY_HEIGHT = 104;
+const SUMMARY_PADDING = 20;
 
 const TERM_STYLE = {
   sign: '',
@@ -50,19 +53,48 @@ function getContentWidth(document: PdfDocument): number {
   return document.page.width - 2 * PDF_MARGIN;
 }
 
-function drawHeader(document: PdfDocument, { report, merchant, language }: ReportDocument): void {
+function drawHeader(document: PdfDocument, { report, language }: ReportDocument): void {
   const texts = REPORT_TEXTS[language];
-  const month = formatMonth(report.startDate, language);
-  const taxId = parseTaxId(merchant.taxId);
+  const month = formatMonth(report.startDate, language).replace(/^./, letter =>
+    letter.toUpperCase(),
+  );
   drawLogo(document, PDF_MARGIN, PDF_MARGIN, LOGO_HEIGHT);
   document.font(PDF_FONTS.extraBold).fontSize(16);
   document.text(texts.title, PDF_MARGIN, PDF_MARGIN, { align: 'right' });
   document.font(PDF_FONTS.regular).fontSize(11);
   document.text(report.isClosed ? month : `${month} (${texts.inProgress})`, { align: 'right' });
-  document.font(PDF_FONTS.bold).fontSize(12).moveDown(0.5).text(removeEmoji(merchant.legalName));
-  if (taxId.valid) {
-    document.font(PDF_FONTS.regular).fontSize(10).text(`${taxId.taxType} ${taxId.formatted}`);
+}
+
+/** Draws the merchant and the total of each section on a navy card. */
+function drawSummary(document: PdfDocument, { report, merchant, language }: ReportDocument): void {
+  const texts = REPORT_TEXTS[language];
+  const totals = [
+    { label: texts.netSales, amountCents: report.sales.netCents },
+    { label: texts.receivables.closing, amountCents: report.receivables.closingCents },
+    { label: texts.balance.closing, amountCents: report.balance.closingCents },
+  ];
+  const top = document.y + SECTION_GAP;
+  const x = PDF_MARGIN + SUMMARY_PADDING;
+  const width = getContentWidth(document) - 2 * SUMMARY_PADDING;
+  const taxId = `${getTaxType(merchant.taxId)} ${formatTaxId(merchant.taxId)}`;
+
+  document
+    .roundedRect(PDF_MARGIN, top, getContentWidth(document), SUMMARY_HEIGHT, 14)
+    .fill(PDF_COLORS.navy);
+  document.font(PDF_FONTS.bold).fillColor(PDF_COLORS.white);
+  drawFittedText(document, merchant.legalName, { x, y: top + 14, width, fontSize: 13 });
+  document
+    .font(PDF_FONTS.regular)
+    .fontSize(9)
+    .text(taxId, x, top + 32);
+  for (const [index, { label, amountCents }] of totals.entries()) {
+    const columnX = x + (index * width) / totals.length;
+    document.font(PDF_FONTS.regular).fontSize(9).fillColor(PDF_COLORS.white);
+    document.text(label, columnX, top + 56);
+    document.font(PDF_FONTS.extraBold).fontSize(16).fillColor(PDF_COLORS.gold);
+    document.text(formatMoney(amountCents, language), columnX, top + 68);
   }
+  document.y = top + SUMMARY_HEIGHT;
 }
 
 function drawLine(document: PdfDocument, { label, value, role }: ReportLine): void {
@@ -109,6 +141,7 @@ export function renderReportPdf(reportDocument: ReportDocument): Promise<Buffer>
   const title = `${texts.title}, ${formatMonth(report.startDate, language)}`;
   return renderPdf({ title, language }, document => {
     drawHeader(document, reportDocument);
+    drawSummary(document, reportDocument);
     for (const section of buildReportSections(report, language)) {
       drawSection(document, section);
     }

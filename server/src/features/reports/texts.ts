@@ -6,9 +6,10 @@ const en = {
   inProgress: 'month in progress',
   issuedAt: 'Issued',
   timeZone: 'Brasília time',
+  netSales: 'Net sales',
   sales: {
     title: 'Sales',
-    note: 'Approved and paid sales, on the day of payment.',
+    note: 'Approved and paid sales, by payment date.',
     saleCount: 'Number of sales',
     averageTicket: 'Average ticket',
     gross: 'Gross',
@@ -17,7 +18,7 @@ const en = {
   },
   receivables: {
     title: 'Receivables',
-    note: 'A refunded sale counts as paid in its month, and as a refund in the month of the refund.',
+    note: 'A refunded sale counts in the month it was paid; its refund, in the month it was made.',
     opening: 'Opening receivables',
     buyerTotal: 'Paid by customers',
     fee: 'Fees',
@@ -30,7 +31,7 @@ const en = {
   },
   balance: {
     title: 'Account',
-    note: "A deposit comes in at the customers' total, and its fees go out.",
+    note: 'Money in includes the full amount that customers paid. Fees are part of money out.',
     opening: 'Opening balance',
     moneyIn: 'Money in',
     moneyOut: 'Money out',
@@ -44,9 +45,10 @@ const pt: typeof en = {
   inProgress: 'mês em andamento',
   issuedAt: 'Emitido em',
   timeZone: 'horário de Brasília',
+  netSales: 'Vendas líquidas',
   sales: {
     title: 'Vendas',
-    note: 'Vendas aprovadas e pagas, no dia do pagamento.',
+    note: 'Vendas aprovadas e pagas, por data de pagamento.',
     saleCount: 'Número de vendas',
     averageTicket: 'Ticket médio',
     gross: 'Bruto',
@@ -55,7 +57,7 @@ const pt: typeof en = {
   },
   receivables: {
     title: 'A receber',
-    note: 'Uma venda estornada conta como paga no seu mês, e como estorno no mês do estorno.',
+    note: 'A venda estornada entra no mês em que foi paga; o estorno, no mês em que foi feito.',
     opening: 'A receber no início',
     buyerTotal: 'Pago pelos clientes',
     fee: 'Taxas',
@@ -68,7 +70,7 @@ const pt: typeof en = {
   },
   balance: {
     title: 'Conta',
-    note: 'Um depósito entra pelo total dos clientes, e suas taxas saem.',
+    note: 'As entradas incluem o total pago pelos clientes. As taxas fazem parte das saídas.',
     opening: 'Saldo inicial',
     moneyIn: 'Entradas',
     moneyOut: 'Saídas',

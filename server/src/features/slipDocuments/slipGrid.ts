@@ -1,4 +1,11 @@
-import { PDF_COLORS, PDF_FONTS, PDF_MARGIN, removeEmoji, type PdfDocument } from '../../web/pdf';
+import {
+  drawFittedText,
+  PDF_COLORS,
+  PDF_FONTS,
+  PDF_MARGIN,
+  removeEmoji,
+  type PdfDocument,
+} from '../../web/pdf';
 
 export const GRID_WIDTH = 515;
 const ROW_HEIGHT = 24;
@@ -7,7 +14,6 @@ const LINE_HEIGHT = 11;
 const CELL_PADDING = 4;
 const LABEL_FONT_SIZE = 6;
 const VALUE_FONT_SIZE = 8.5;
-const MIN_FONT_SIZE = 5.5;
 
 export interface Cell {
   label: string;
@@ -15,28 +21,6 @@ export interface Cell {
   width: number;
   align?: 'left' | 'right';
   isHighlighted?: boolean;
-}
-
-interface TextBox {
-  x: number;
-  y: number;
-  width: number;
-  fontSize: number;
-  align?: 'left' | 'center' | 'right';
-}
-
-/** Draws one line, shrunk to fit its box. Below the minimum size it ends in an ellipsis. */
-export function drawFittedText(document: PdfDocument, text: string, box: TextBox): void {
-  const { x, y, width, fontSize, align } = box;
-  const printableText = removeEmoji(text);
-  const scale = (width - 1) / document.fontSize(fontSize).widthOfString(printableText);
-  document.fontSize(Math.max(MIN_FONT_SIZE, fontSize * Math.min(1, scale)));
-  document.text(printableText, x, y, {
-    width,
-    height: document.currentLineHeight(),
-    align,
-    ellipsis: true,
-  });
 }
 
 function drawCell(

@@ -1,15 +1,18 @@
 // The FEBRABAN layout: the payer's receipt, a cut line, and the "ficha de compensação".
 import {
+  drawFittedText,
   drawLogo,
   PDF_COLORS,
   PDF_FONTS,
   PDF_MARGIN,
+  removeEmoji,
   renderPdf,
   type PdfDocument,
+  type TextBox,
 } from '../../web/pdf';
 import { encodeBarcode } from './barcode';
 import type { SlipFields } from './slipFields';
-import { drawFittedText, drawParagraphCell, drawRows, GRID_WIDTH, type Cell } from './slipGrid';
+import { drawParagraphCell, drawRows, GRID_WIDTH, type Cell } from './slipGrid';
 
 const POINTS_PER_MM = 72 / 25.4;
 const BARCODE_WIDTH = 103 * POINTS_PER_MM;
@@ -20,6 +23,7 @@ const RIGHT = LEFT + GRID_WIDTH;
 const VALUE_COLUMN_WIDTH = 145;
 const MAIN_COLUMN_WIDTH = GRID_WIDTH - VALUE_COLUMN_WIDTH;
 const BANK_HEADER_HEIGHT = 26;
+const WRAPPED_FONT_SIZE = 10.5;
 const SUMMARY_TOP = 84;
 const RECEIPT_TOP = 220;
 const RECEIPT_BOTTOM = 412;
@@ -37,6 +41,18 @@ function buildValueCell(label: string, value = '', isHighlighted = false): Cell 
 function drawCaption(document: PdfDocument, text: string, y: number): void {
   document.font(PDF_FONTS.regular).fillColor(PDF_COLORS.textSecondary);
   drawFittedText(document, text, { x: LEFT, y, width: GRID_WIDTH, fontSize: 7, align: 'right' });
+}
+
+/** A text that is too wide for `box`, such as a long shop name, takes two smaller lines. */
+function drawSummaryValue(document: PdfDocument, text: string, box: TextBox): void {
+  const { x, y, width } = box;
+  const printableText = removeEmoji(text);
+  if (document.fontSize(WRAPPED_FONT_SIZE).widthOfString(printableText) <= width) {
+    drawFittedText(document, printableText, box);
+    return;
+  }
+  const height = 2 * document.currentLineHeight() + 1;
+  document.text(printableText, x, y, { width, height, ellipsis: true });
 }
 
 function drawSummary(document: PdfDocument, fields: SlipFields): void {
@@ -59,7 +75,7 @@ function drawSummary(document: PdfDocument, fields: SlipFields): void {
     document.font(PDF_FONTS.regular).fillColor(PDF_COLORS.textSecondary);
     drawFittedText(document, label, { ...box, fontSize: 9 });
     document.font(PDF_FONTS.bold).fillColor(PDF_COLORS.accent);
-    drawFittedText(document, value, { ...box, y: box.y + 14, fontSize: 15 });
+    drawSummaryValue(document, value, { ...box, y: box.y + 14, fontSize: 15 });
   }
 }
 

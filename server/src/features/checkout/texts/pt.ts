@@ -78,7 +78,7 @@ export const pt: typeof en = {
     },
     duplicateNote: {
       title: 'Nenhuma nova cobrança foi feita',
-      message: 'Este link aceita um só pagamento, que é o que aparece abaixo.',
+      message: 'Este link só pode ser pago uma vez. Veja o comprovante abaixo.',
     },
     print: 'Salvar ou imprimir',
   },
