@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
@@ -20,12 +20,16 @@ function ThemedRoot({ children }: PropsWithChildren): ReactElement | null {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useAppSelector(state => state.preferences.theme);
   const isRestoring = useAppSelector(state => state.session.status === 'restoring');
+  const queryClient = useQueryClient();
   if (isRestoring) {
     return null;
   }
   return (
     <DesignSystemProvider colorScheme={theme === 'system' ? systemScheme : theme}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+      {/* A cached response that caused the crash would cause it again before any refetch. */}
+      <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.removeQueries()}>
+        {children}
+      </ErrorBoundary>
     </DesignSystemProvider>
   );
 }

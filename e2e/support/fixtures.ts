@@ -16,6 +16,8 @@ import { SimulatorClient } from './SimulatorClient';
 interface Options {
   merchantOptions: SampleMerchantOptions;
   deviceSettings: Partial<FakeDeviceSettings>;
+  /** Matches the browser errors that the test causes on purpose. */
+  expectedErrorPattern: RegExp | null;
 }
 
 interface Fixtures {
@@ -38,14 +40,16 @@ interface Fixtures {
 export const test = baseTest.extend<Options & Fixtures>({
   merchantOptions: [{}, { option: true }],
   deviceSettings: [{}, { option: true }],
+  expectedErrorPattern: [null, { option: true }],
 
-  context: async ({ context, deviceSettings }, provide) => {
+  context: async ({ context, deviceSettings, expectedErrorPattern }, provide) => {
     await context.addInitScript(settings => {
       window.fakeDeviceSettings = settings;
     }, deviceSettings);
     const browserErrors = recordBrowserErrors(context);
     await provide(context);
-    expect(browserErrors, 'errors and warnings in the browser').toEqual([]);
+    const unexpectedErrors = browserErrors.filter(error => !expectedErrorPattern?.test(error));
+    expect(unexpectedErrors, 'errors and warnings in the browser').toEqual([]);
   },
 
   merchant: async ({ simulator, merchantOptions }, provide) => {
