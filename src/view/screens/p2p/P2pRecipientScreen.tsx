@@ -1,22 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
-import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard, PageTitle, Screen, SectionLabel, TextField } from '../../../design-system';
+import { Card, PageTitle, Screen, TextField } from '../../../design-system';
 import { useLookupField } from '../../../hooks/outgoing/useLookupField';
-import { useStartOutgoingFlow } from '../../../hooks/outgoing/useStartOutgoingFlow';
-import { toP2pDraft, useP2pLookup } from '../../../hooks/p2p/useP2pLookup';
+import { useP2pLookup } from '../../../hooks/p2p/useP2pLookup';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { PasteButton } from '../../elements/PasteButton';
-import { RecipientRow } from '../../elements/RecipientRow';
 import { ScreenHeader } from '../../elements/ScreenHeader';
+import { P2pRecipientSheet } from './P2pRecipientSheet';
 
 export function P2pRecipientScreen(): ReactElement {
   const { t } = useTranslation();
   const p2pLookup = useP2pLookup();
-  const startOutgoingFlow = useStartOutgoingFlow();
   const field = useLookupField(p2pLookup, t('p2p.missingSearchText'));
-  const recipients = p2pLookup.result ?? [];
 
   return (
     <Screen
@@ -44,24 +40,7 @@ export function P2pRecipientScreen(): ReactElement {
           autoCapitalize="characters"
         />
       </Card>
-      {recipients.length > 1 && (
-        <>
-          <SectionLabel label={t('p2p.chooseAccount')} />
-          <ListCard>
-            {recipients.map(recipient => {
-              const draft = toP2pDraft(recipient);
-              return (
-                <RecipientRow
-                  key={recipient.accountId}
-                  recipient={draft.recipient}
-                  icon={Store}
-                  onPress={() => startOutgoingFlow(draft)}
-                />
-              );
-            })}
-          </ListCard>
-        </>
-      )}
+      <P2pRecipientSheet p2pLookup={p2pLookup} />
     </Screen>
   );
 }

@@ -6,7 +6,8 @@ export const p2p = {
   searchHint: 'For a phone, include the area code',
   missingSearchText: "Enter the recipient's phone, CPF or CNPJ.",
   search: 'Find account',
-  chooseAccount: 'Choose the account',
+  chooseTitle: 'Choose the account',
+  chooseMessage: 'More than one account has this number.',
   tradeName: 'Business',
   reviewTitle: 'Confirm transfer',
 } as const;

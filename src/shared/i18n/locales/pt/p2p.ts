@@ -9,7 +9,8 @@ export const p2p: Translation<typeof en.p2p> = {
   searchHint: 'Se for celular, inclua o DDD',
   missingSearchText: 'Digite o celular, CPF ou CNPJ de quem vai receber.',
   search: 'Buscar conta',
-  chooseAccount: 'Escolha a conta',
+  chooseTitle: 'Escolha a conta',
+  chooseMessage: 'Há mais de uma conta com esse número.',
   tradeName: 'Loja',
   reviewTitle: 'Confirmar transferência',
 };
