@@ -1,4 +1,5 @@
 import { openAccountTab } from '../flows/account';
+import { createLink } from '../flows/checkout';
 import { selectFilter } from '../flows/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
@@ -57,4 +58,24 @@ test('Account loading, failed and empty', async ({ page, t, device, merchant, ca
     .click();
   await page.getByText(t('account.empty.statement.title')).waitFor();
   await captureScreen('account-empty');
+});
+
+test('Account without transfers', async ({
+  page,
+  t,
+  api,
+  device,
+  merchant,
+  simulator,
+  captureScreen,
+}) => {
+  await simulator.runControl('/charges/pay', { reference: (await createLink(api)).id });
+  await simulator.settleSales(merchant.id);
+  await device.launchSignedIn(merchant);
+  await openAccountTab(page, t);
+  await page.getByRole('radio', { name: t('account.views.transfers') }).click();
+  await page
+    .getByRole('button', { name: t('account.empty.transfers.action') })
+    .click({ trial: true });
+  await captureScreen('account-transfers-empty');
 });

@@ -30,6 +30,27 @@ test('Typed bill', async ({ signedInPage: page, t, merchant, simulator, captureS
   await captureScreen('bill-receipt');
 });
 
+test('Utility bill', async ({ signedInPage: page, t, merchant, simulator, captureScreen }) => {
+  await openPayBill(page, t);
+  await getBillLineField(page, t).fill((await createBill(simulator, 'utility')).digitableLine);
+  await page.getByText(t('bills.reviewAmount')).waitFor();
+  await captureScreen('bill-review-utility');
+  await confirmPayment(page, t, merchant.pin);
+  await page.getByText(t('receipt.reference')).scrollIntoViewIfNeeded();
+  await captureScreen('bill-receipt-utility');
+});
+
+test.describe('with a low balance', () => {
+  test.use({ merchantOptions: { balanceCents: 100 } });
+
+  test('Bill review', async ({ signedInPage: page, t, simulator, captureScreen }) => {
+    await openPayBill(page, t);
+    await getBillLineField(page, t).fill((await createBill(simulator, 'due')).digitableLine);
+    await page.getByText(t('errors.insufficient_balance')).waitFor();
+    await captureScreen('bill-review-insufficient');
+  });
+});
+
 test('Scanned bill', async ({ signedInPage: page, t, device, simulator, captureScreen }) => {
   await openBillScanner(page, t);
   await page.getByText(t('bills.scan.hint')).waitFor();

@@ -10,6 +10,9 @@ test.use({ merchantOptions: { balanceCents: 248_035 } });
 test('Pix from key to PIN lock', async ({ signedInPage: page, t, keypad, captureScreen }) => {
   await page.getByRole('button', { name: 'Pix', exact: true }).click();
   await captureScreen('pix-key');
+  await submitPixKey(page, t, 'nobody@example.com');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('pix-key-not-found');
   await submitPixKey(page, t, AMBIGUOUS_PIX_KEY);
   await page.getByRole('dialog').waitFor();
   await captureScreen('pix-choose-recipient');

@@ -7,6 +7,7 @@ test.use({ merchantOptions: { pin: null } });
 test('sign in, PIN creation and Profile', async ({ page, t, merchant, keypad, captureScreen }) => {
   await page.goto('/');
   await page.getByRole('button', { name: t('welcome.signIn') }).click();
+  await captureScreen('sign-in');
   await submitSignIn(page, t, { email: 'marina@', password: '' });
   await captureScreen('sign-in-invalid');
   await submitSignIn(page, t, { email: 'marina@example.com', password: 'wrong-password' });
@@ -17,6 +18,10 @@ test('sign in, PIN creation and Profile', async ({ page, t, merchant, keypad, ca
   await keypad.enterPin('135');
   await captureScreen('pin-create');
   await keypad.pressDigits('790');
+  await captureScreen('pin-confirm');
+  await keypad.enterPin('135799');
+  await captureScreen('pin-mismatch');
+  await keypad.enterPin('135790');
   await keypad.enterPin('135790');
 
   await page.getByRole('button', { name: t('profile.title') }).click();
@@ -40,4 +45,10 @@ test('a session that cannot load, then its status', async ({
   await page.unrouteAll();
   await page.getByRole('heading', { name: t('status.underReview.title') }).waitFor();
   await captureScreen('status-under-review');
+});
+
+test('a revoked session', async ({ page, t, device, captureScreen }) => {
+  await device.launchSignedIn({ token: 'revoked-token' });
+  await page.getByText(t('errors.unauthorized')).waitFor();
+  await captureScreen('sign-in-session-ended');
 });

@@ -19,6 +19,7 @@ export interface OutgoingDetails {
   amountLabel: string;
   recipientIcon: IconComponent;
   reviewTitle: string;
+  reviewSubtitle: string;
   reviewAmountLabel: string;
   /** Shown on the review screen, under the recipient. A row without a value is omitted. */
   reviewRows: { label: string; value: string | null | undefined }[];
@@ -69,6 +70,7 @@ function getBillDetails(
     amountLabel: t('bills.amount'),
     recipientIcon: Barcode,
     reviewTitle: t('bills.reviewTitle'),
+    reviewSubtitle: t('bills.reviewSubtitle'),
     reviewAmountLabel: t('bills.reviewAmount'),
     reviewRows: [
       { label: t('bills.dueDate'), value: dueDate && formatDate(dueDate, 'long') },
@@ -101,6 +103,7 @@ export function useOutgoingDetails(target: OutgoingTarget): OutgoingDetails {
   const defaults = {
     amountLabel: t('outgoing.amount'),
     recipientIcon: User,
+    reviewSubtitle: t('outgoing.reviewSubtitle'),
     reviewAmountLabel: t('outgoing.reviewAmount'),
     reviewRows: [immediateRow],
     acceptsDescription: true,

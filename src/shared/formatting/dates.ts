@@ -43,7 +43,8 @@ export function formatDate(date: IsoDate, style: DateStyle, language: Language):
 /** `timestamp` is an ISO 8601 instant or milliseconds since the epoch. */
 export function formatTime(timestamp: string | number, language: Language): string {
   const formatName = language === 'pt' ? 'time24Hour' : 'time12Hour';
-  return getFormatter(formatName, language).format(new Date(timestamp));
+  // A non-breaking space keeps `PM` on the line of its time.
+  return getFormatter(formatName, language).format(new Date(timestamp)).replace(/\s/, '\u00a0');
 }
 
 /** Formats a duration as `mm:ss`. */

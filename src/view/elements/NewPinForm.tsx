@@ -11,8 +11,14 @@ import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 import { PinPad } from './PinPad';
 
+interface NewPinFormProps {
+  /** The title of the first entry. */
+  title: string;
+  savePin: AsyncAction<[pin: string]>;
+}
+
 /** Asks for a new PIN twice, and runs `savePin` when both entries match. */
-export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> }): ReactElement {
+export function NewPinForm({ title, savePin }: NewPinFormProps): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
@@ -38,7 +44,7 @@ export function NewPinForm({ savePin }: { savePin: AsyncAction<[pin: string]> })
         </Column>
       )}
       <PageTitle
-        title={t(`pin.${step}.title`)}
+        title={step === 'create' ? title : t('pin.confirm.title')}
         description={t(`pin.${step}.description`)}
         align="center"
       />

@@ -7,6 +7,7 @@ import { Badge, ListCard, ListRow, type IconComponent } from '../../design-syste
 interface ReviewTimelineProps {
   isApproved?: boolean;
   sentTitle: string;
+  sentSubtitle?: string;
   nextTitle: string;
   nextIcon: IconComponent;
 }
@@ -15,6 +16,7 @@ interface ReviewTimelineProps {
 export function ReviewTimeline({
   isApproved = false,
   sentTitle,
+  sentSubtitle,
   nextTitle,
   nextIcon,
 }: ReviewTimelineProps): ReactElement {
@@ -24,7 +26,7 @@ export function ReviewTimeline({
   );
   return (
     <ListCard>
-      <ListRow icon={Check} tone="success" title={sentTitle} />
+      <ListRow icon={Check} tone="success" title={sentTitle} subtitle={sentSubtitle} />
       <ListRow
         icon={isApproved ? Check : Clock}
         tone={isApproved ? 'success' : 'warning'}

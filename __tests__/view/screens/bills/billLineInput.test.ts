@@ -1,6 +1,7 @@
 import {
   formatBillLine,
   isBillLineComplete,
+  wrapBillLine,
 } from '../../../../src/view/screens/bills/billLineInput';
 
 const BANK_LINE = '00190.50095 40144.816069 06809.350314 3 37370000000100';
@@ -23,6 +24,21 @@ describe('formatBillLine', () => {
 
   it('drops a trailing separator, so that backspace always deletes a digit', () => {
     expect(formatBillLine('00190.')).toBe('00190');
+  });
+});
+
+describe('wrapBillLine', () => {
+  it.each([
+    [1, '83640000001-1\n33120138000-2\n81288462711-6\n08013618155-1'],
+    [2, '83640000001-1 33120138000-2\n81288462711-6 08013618155-1'],
+  ])('breaks a utility line after every %i blocks', (blocksPerRow, expectedText) => {
+    expect(wrapBillLine(UTILITY_LINE, blocksPerRow)).toBe(expectedText);
+  });
+
+  it('keeps the general check digit of a bank slip in the last block', () => {
+    expect(wrapBillLine(BANK_LINE, 1)).toBe(
+      '00190.50095\n40144.816069\n06809.350314\n3 37370000000100',
+    );
   });
 });
 

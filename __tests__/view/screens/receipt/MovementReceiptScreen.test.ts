@@ -44,7 +44,7 @@ it("shares the receipt as text, with the merchant's CPF masked", async () => {
 
   expect(device.sharing.sharedTexts[0].split('\n\n')).toEqual([
     expect.stringMatching(/^Pix sent\nR\$80\.00\nJanuary 8, 2027, 2:28\sPM$/),
-    'To: Carla Tavares\nCPF/CNPJ: ***.777.888-**\nBank: Banco do Brasil',
+    'To: Carla Tavares\nCPF: ***.777.888-**\nBank: Banco do Brasil',
     "From: Marina D'Ávila\nCPF: ***.982.247-**",
     'Type: Pix',
     'Transaction ID\nmovement-1',

@@ -10,6 +10,7 @@ export function PhoneField<Values extends FieldValues, Output>(
   return (
     <FormField
       icon={Smartphone}
+      placeholder="(00) 00000-0000"
       inputMode="tel"
       autoComplete="tel"
       formatText={formatPhoneInput}

@@ -5,6 +5,8 @@ import type { TaxType } from '../../../../domain/identity';
 import { FormField, type FormFieldProps } from '../FormField';
 import { formatTaxIdInput } from './fieldInput';
 
+const PLACEHOLDERS: Record<TaxType, string> = { CPF: '000.000.000-00', CNPJ: '00.000.000/0000-00' };
+
 /** Takes a CPF or a CNPJ unless `taxType` names one. A CNPJ may contain letters. */
 export function TaxIdField<Values extends FieldValues, Output>({
   taxType,
@@ -13,6 +15,7 @@ export function TaxIdField<Values extends FieldValues, Output>({
   return (
     <FormField
       icon={IdCard}
+      placeholder={taxType && PLACEHOLDERS[taxType]}
       inputMode={taxType === 'CPF' ? 'numeric' : 'text'}
       autoCapitalize="characters"
       autoComplete="off"

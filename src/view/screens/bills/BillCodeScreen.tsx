@@ -7,8 +7,15 @@ import { useLookupField } from '../../../hooks/outgoing/useLookupField';
 import { OnlineButton } from '../../elements/OnlineButton';
 import { PasteButton } from '../../elements/PasteButton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
-import { countBillLineDigits, formatBillLine, isBillLineComplete } from './billLineInput';
+import {
+  countBillLineDigits,
+  formatBillLine,
+  isBillLineComplete,
+  wrapBillLine,
+} from './billLineInput';
 import { ScanBarcodeCard } from './ScanBarcodeCard';
+
+const BILL_BLOCKS_PER_ROW = 1;
 
 export function BillCodeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +51,7 @@ export function BillCodeScreen(): ReactElement {
       <Card>
         <TextField
           {...inputProps}
+          value={wrapBillLine(inputProps.value, BILL_BLOCKS_PER_ROW)}
           onChangeText={changeLine}
           label={t('bills.line')}
           placeholder={t('bills.linePlaceholder')}

@@ -28,6 +28,19 @@ export function formatBillLine(text: string): string {
   return formatWithMask({ text: digits, mask }).masked;
 }
 
+/**
+ * Breaks a formatted line after every `blocksPerRow` of its four blocks. Automatic wrapping would
+ * break at a hyphen, before a block's check digit, and DM Sans has no non-breaking hyphen.
+ */
+export function wrapBillLine(line: string, blocksPerRow: number): string {
+  let blockCount = 0;
+  // A bank slip's lone check digit belongs to the last block.
+  return line.replace(/(\S{2,}) /g, (_match, block: string) => {
+    blockCount += 1;
+    return block + (blockCount % blocksPerRow === 0 ? '\n' : ' ');
+  });
+}
+
 export function countBillLineDigits(text: string): { digitCount: number; expectedCount: number } {
   return {
     digitCount: getDigits(text).length,

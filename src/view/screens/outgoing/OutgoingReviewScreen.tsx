@@ -64,7 +64,7 @@ export function OutgoingReviewScreen({
   const { payment } = route.params;
   const { t } = useTranslation();
   const details = useOutgoingDetails(payment.target);
-  const { reviewTitle, notice, acceptsDescription } = details;
+  const { reviewTitle, reviewSubtitle, notice, acceptsDescription } = details;
   const summary = useOutgoingSummary(payment);
   const { isInsufficient } = useBalanceCheck(payment.amountCents);
   const submission = useSubmitPayment(outgoingOperation);
@@ -78,7 +78,7 @@ export function OutgoingReviewScreen({
   return (
     <Screen
       width="form"
-      header={<ScreenHeader title={reviewTitle} subtitle={t('outgoing.reviewSubtitle')} />}
+      header={<ScreenHeader title={reviewTitle} subtitle={reviewSubtitle} />}
       footer={
         <OnlineButton
           label={t('outgoing.confirm')}

@@ -19,7 +19,7 @@ export function CreatePinScreen(): ReactElement {
         </Note>
       }
     >
-      <NewPinForm savePin={createPin} />
+      <NewPinForm title={t('pin.create.title')} savePin={createPin} />
     </Screen>
   );
 }

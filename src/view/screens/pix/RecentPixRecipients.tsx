@@ -57,7 +57,11 @@ export function RecentPixRecipients(): ReactElement {
               key={pixKey.value}
               icon={User}
               title={recipient.name}
-              subtitle={formatPixKey(pixKey)}
+              subtitle={
+                pixKey.type === 'random'
+                  ? (recipient.bankName ?? t('pix.keyTypes.random'))
+                  : formatPixKey(pixKey)
+              }
               numberOfLines={1}
               trailing={isLoading && <Spinner label={t('common.loading')} />}
               hasChevron={!isLoading}

@@ -57,7 +57,7 @@ export function MerchantDetailsScreen(): ReactElement {
         <DetailField label={taxType} value={formatTaxId(merchant.taxId)} />
         <DetailField
           label={t(`profile.details.date.${taxType}`)}
-          value={formatDate(merchant.birthOrOpeningDate, 'numeric')}
+          value={formatDate(merchant.birthOrOpeningDate, 'long')}
         />
       </Card>
       <SectionLabel label={t('profile.details.contact')} />
@@ -67,7 +67,9 @@ export function MerchantDetailsScreen(): ReactElement {
       </Card>
       <SectionLabel label={t('profile.details.address')} />
       <AddressCard address={merchant.address} />
-      <Note icon={ShieldCheck}>{t('profile.details.verifiedNote')}</Note>
+      <Note icon={ShieldCheck} align="center">
+        {t('profile.details.verifiedNote')}
+      </Note>
     </Screen>
   );
 }

@@ -60,7 +60,11 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
             cardRef={cardRef}
             variant={state === 'completed' ? 'primary' : 'outline'}
           />
-          {isNewPayment ? <BackToHomeButton /> : <MovementAction movement={movement} />}
+          {isNewPayment ? (
+            <BackToHomeButton variant={state === 'completed' ? 'text' : 'primary'} />
+          ) : (
+            <MovementAction movement={movement} />
+          )}
         </>
       }
     >

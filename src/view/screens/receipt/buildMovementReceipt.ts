@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
+import { getTaxType } from '../../../../domain/identity';
 import type { ResultStatus } from '../../../design-system';
 import { getMovementState, type MovementState } from '../../../hooks/account/getMovementState';
 import type { Merchant, Movement } from '../../../services/api/schema.generated';
 import type { Formatters } from '../../../shared/formatting/createFormatters';
 import type { Receipt, ReceiptRow } from '../../elements/ReceiptCard';
-import { formatBillLine } from '../bills/billLineInput';
+import { formatBillLine, wrapBillLine } from '../bills/billLineInput';
 import { listDestinationRows } from './listDestinationRows';
+
+const BILL_BLOCKS_PER_ROW = 2;
 
 const RESULT_STATUS_BY_STATE: Record<MovementState, ResultStatus> = {
   completed: 'success',
@@ -27,14 +30,20 @@ function getTitle(movement: Movement, t: TFunction): string {
     : t(`receipt.completedTitles.${movement.type}`);
 }
 
+function buildTaxIdRow(publicTaxId: string): ReceiptRow {
+  return { label: getTaxType(publicTaxId.replace(/[./-]/g, '')), value: publicTaxId };
+}
+
 function getFootnote({ id, endToEndId, destination }: Movement, t: TFunction): string {
   if (endToEndId) {
     return `${t('receipt.endToEndId')}\n${endToEndId}`;
   }
   const reference = `${t('receipt.reference')}\n${id}`;
-  return destination?.kind === 'bill'
-    ? `${t('bills.line')}\n${formatBillLine(destination.digitableLine)}\n\n${reference}`
-    : reference;
+  if (destination?.kind !== 'bill') {
+    return reference;
+  }
+  const line = wrapBillLine(formatBillLine(destination.digitableLine), BILL_BLOCKS_PER_ROW);
+  return `${t('bills.line')}\n${line}\n\n${reference}`;
 }
 
 export function buildMovementReceipt(
@@ -48,7 +57,7 @@ export function buildMovementReceipt(
   const isOutgoing = amountCents < 0;
   const counterpartyRows: ReceiptRow[] = [
     { label: t(isOutgoing ? 'receipt.to' : 'receipt.from'), value: movement.counterpartyName },
-    { label: t('receipt.taxId'), value: movement.counterpartyDoc },
+    buildTaxIdRow(movement.counterpartyDoc ?? ''),
     { label: t('receipt.bank'), value: movement.counterpartyBank },
     ...(isOutgoing ? listDestinationRows(movement.destination, t, formatters) : []),
   ];
@@ -70,7 +79,7 @@ export function buildMovementReceipt(
       counterpartyRows,
       [
         { label: t(isOutgoing ? 'receipt.from' : 'receipt.to'), value: merchant.legalName },
-        { label: merchant.taxType, value: formatPublicTaxId(merchant.taxId) },
+        buildTaxIdRow(formatPublicTaxId(merchant.taxId)),
       ],
       [
         { label: t('receipt.type'), value: t(`receipt.types.${movement.type}`) },

@@ -32,7 +32,7 @@ export function NewCredentialsView(): ReactElement {
   if (isPinStep) {
     return (
       <Screen width="form" header={header}>
-        <NewPinForm savePin={completeRecovery} />
+        <NewPinForm title={t('pin.replaceTitle')} savePin={completeRecovery} />
       </Screen>
     );
   }

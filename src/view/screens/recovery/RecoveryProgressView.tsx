@@ -51,12 +51,13 @@ export function RecoveryProgressView({ recovery }: { recovery: RecoveryProgress 
           <EmptyState
             illustration="underReview"
             title={t('recovery.pending.title')}
-            message={t('recovery.pending.message', {
-              deadline: formatRelativeDateTime(recovery.expiresAt),
-            })}
+            message={t('recovery.pending.message')}
           />
           <ReviewTimeline
             sentTitle={t('recovery.pending.sent')}
+            sentSubtitle={t('recovery.pending.deadline', {
+              time: formatRelativeDateTime(recovery.expiresAt),
+            })}
             nextTitle={t('recovery.pending.next')}
             nextIcon={KeyRound}
           />

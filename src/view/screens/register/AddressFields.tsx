@@ -24,6 +24,7 @@ export function AddressFields({ form, onSubmit }: SectionFieldsProps): ReactElem
         control={control}
         name="address.postalCode"
         label={t('register.address.postalCode')}
+        placeholder="00000-000"
         icon={MapPin}
         inputMode="numeric"
         autoComplete="postal-code"

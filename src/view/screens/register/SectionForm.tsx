@@ -44,6 +44,7 @@ export function SectionForm({ form, mode, request, onSubmit }: SectionFormProps)
       <Button
         label={mode === 'edit' ? t('register.save') : t('common.continue')}
         isDisabled={fields.some(field => form.getFieldState(field, formState).invalid)}
+        disabledReason={t('register.invalidFields')}
         isLoading={request.isPending}
         onPress={submitSection}
       />

@@ -59,7 +59,9 @@ export function ChangePasswordScreen(): ReactElement {
           onSubmitEditing={() => submitForm()}
         />
       </Card>
-      <Note icon={Smartphone}>{t('security.password.signOutNote')}</Note>
+      <Note icon={Smartphone} align="center">
+        {t('security.password.signOutNote')}
+      </Note>
       <ForgotPasswordButton />
     </Screen>
   );

@@ -49,7 +49,7 @@ export function ChangePinScreen(): ReactElement {
   }
   return (
     <Screen width="form" header={<ScreenHeader title={t('security.pin.title')} />}>
-      <NewPinForm savePin={saveNewPin} />
+      <NewPinForm title={t('pin.replaceTitle')} savePin={saveNewPin} />
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ import { SignOutHeader } from '../../elements/SignOutHeader';
 const VIEW_BY_STATUS = {
   draft: { name: 'draft', illustration: 'empty', nextRoute: 'ApplicationPhotos' },
   pending_review: { name: 'underReview', illustration: 'underReview', nextRoute: null },
-  rejected: { name: 'rejected', illustration: 'error', nextRoute: 'ApplicationReview' },
+  rejected: { name: 'rejected', illustration: 'rejected', nextRoute: 'ApplicationReview' },
   active: { name: 'approved', illustration: null, nextRoute: 'CreatePin' },
   blocked: { name: 'blocked', illustration: 'locked', nextRoute: null },
   deleted: { name: 'blocked', illustration: 'locked', nextRoute: null },

@@ -1,6 +1,6 @@
 export const account = {
   branchAndNumber: 'Branch {{branch}} · Account {{number}}',
-  available: 'Available balance',
+  available: 'Available',
   blocked: 'Blocked',
   closingBalance: 'Balance {{amount}}',
   payBill: 'Pay bill',
@@ -26,10 +26,12 @@ export const account = {
     statement: {
       title: 'Your statement is empty',
       message: 'Make a sale or receive a Pix, and the money will show up here.',
+      action: 'Receive a Pix',
     },
     transfers: {
       title: 'No transfers yet',
-      message: 'Tap Pix or Transfer to send your first one.',
+      message: 'Every Pix, TED and Tilim transfer will be listed here.',
+      action: 'Make a transfer',
     },
   },
   noMatch: {

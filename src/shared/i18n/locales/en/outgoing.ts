@@ -21,7 +21,7 @@ export const outgoing = {
     descriptions: {
       pix: 'To any bank, in seconds',
       p2p: 'By phone, CPF or CNPJ',
-      ted: 'By branch and account number, on business days',
+      ted: 'By bank details, on business days',
     },
   },
 } as const;

@@ -7,6 +7,7 @@ export const pin = {
   forgot: 'Forgot PIN',
   mismatch: "The PINs don't match. Start again.",
   privacyNote: 'Tilim never asks for your PIN by message.',
+  replaceTitle: 'Create a new PIN',
   create: {
     title: 'Create your PIN',
     description: 'Choose 6 digits. They approve every payment that leaves your account.',

@@ -1,8 +1,8 @@
 export const pixKeys = {
   title: 'My keys',
   emptyTitle: 'No Pix keys yet',
-  emptyMessage: 'With a key, anyone can pay you from any bank.',
-  registered: 'Your keys',
+  emptyMessage: 'A key lets you get paid from any bank.',
+  registered: 'Registered keys',
   keyCount: '{{keyCount}} of {{maxKeyCount}}',
   copy: 'Copy {{value}}',
   copied: 'Key copied',

@@ -17,7 +17,7 @@ export const profile = {
     postalCode: 'Postal code',
     verifiedNote: 'Reviewed when you opened the account.',
   },
-  paymentSettingsSubtitle: 'Fees, installments and card machines',
+  paymentSettingsSubtitle: 'Fees, installments and machines',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   language: 'Language',

@@ -12,8 +12,8 @@ export const recovery = {
   },
   pending: {
     title: 'Recovery under review',
-    message:
-      'If the details and the selfie match an account, the approval appears here. Deadline: {{deadline}}.',
+    message: 'If the details and the selfie match an account, the approval appears here.',
+    deadline: 'Expires: {{time}}',
     sent: 'Selfie sent',
     next: 'Create a new password and PIN',
   },
@@ -42,7 +42,7 @@ export const recovery = {
     review: 'Review',
     heading: 'Was this you?',
     description:
-      "If the request is approved, that phone sets a new password and PIN, and you're signed out here.",
+      "If we approve it, that phone sets a new password and PIN, and you're signed out here.",
     unknownDevice: 'Unknown phone',
     cancel: "It wasn't me: cancel",
     note: "If it was you, there's nothing to do here.",

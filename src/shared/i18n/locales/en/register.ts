@@ -4,6 +4,7 @@ export const register = {
   privacyNote: 'We use your details only to open the account.',
   required: 'Fill in this field.',
   tooLong: 'Use at most {{maxLength}} characters.',
+  invalidFields: 'Correct the marked fields.',
   save: 'Save',
   date: {
     placeholder: 'MM/DD/YYYY',

@@ -3,8 +3,8 @@ export const security = {
   pin: {
     title: 'Change PIN',
     heading: "First, confirm it's you",
-    description: 'Enter your current PIN, then choose the 6 new digits.',
-    currentPin: 'The one you use now',
+    description: 'Enter your current PIN, then choose a\u00a0new\u00a0one.',
+    currentPin: 'Your current one, to confirm the change',
     changed: 'PIN changed',
   },
   password: {
@@ -44,7 +44,7 @@ export const security = {
   },
   lockScreen: {
     title: 'Tilim is locked',
-    message: 'Use your fingerprint or face to open your account.',
+    message: 'Use your fingerprint or face to unlock it.',
     unlock: 'Unlock',
   },
 } as const;

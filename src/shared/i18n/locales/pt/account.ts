@@ -11,7 +11,7 @@ export const account: Translation<typeof en.account> = {
   fileNames: { statement: 'extrato-tilim-{{date}}', transfers: 'transferencias-tilim-{{date}}' },
   view: 'Lista',
   views: { statement: 'Extrato', transfers: 'Transferências' },
-  direction: 'Fluxo',
+  direction: 'Entrada/saída',
   allDirections: 'Entradas e saídas',
   directions: { in: 'Entradas', out: 'Saídas' },
   category: 'Tipo',
@@ -20,7 +20,7 @@ export const account: Translation<typeof en.account> = {
     pix: 'Pix',
     ted: 'TED',
     p2p: 'Entre contas Tilim',
-    bill: 'Contas',
+    bill: 'Contas pagas',
     sales: 'Vendas',
     fee: 'Taxas',
     pixReturn: 'Devoluções de Pix',
@@ -29,10 +29,12 @@ export const account: Translation<typeof en.account> = {
     statement: {
       title: 'Seu extrato está vazio',
       message: 'Faça uma venda ou receba um Pix para ver o valor aqui.',
+      action: 'Receber um Pix',
     },
     transfers: {
       title: 'Nenhuma transferência ainda',
-      message: 'Toque em Pix ou Transferir para fazer a primeira.',
+      message: 'Seus Pix, TEDs e transferências Tilim aparecem aqui.',
+      action: 'Fazer uma transferência',
     },
   },
   noMatch: {

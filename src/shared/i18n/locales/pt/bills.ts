@@ -20,6 +20,7 @@ export const bills: Translation<typeof en.bills> = {
   },
   amount: 'Valor a pagar',
   reviewTitle: 'Confirmar pagamento',
+  reviewSubtitle: 'Confira antes de pagar',
   reviewAmount: 'Você vai pagar',
   dueDate: 'Vencimento',
   faceAmount: 'Valor original',

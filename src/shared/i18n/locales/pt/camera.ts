@@ -29,7 +29,7 @@ export const camera: Translation<typeof en.camera> = {
     },
     selfie_with_id: {
       title: 'Selfie com documento',
-      hint: 'Segure o documento abaixo do rosto, com a foto à mostra.',
+      hint: 'Segure o documento abaixo do rosto, com a foto virada para a câmera.',
     },
   },
 };

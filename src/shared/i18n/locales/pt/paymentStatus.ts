@@ -13,7 +13,7 @@ export const paymentStatus: Translation<typeof en.paymentStatus> = {
     unreachable:
       'Ainda não conseguimos confirmar este pagamento. Não faça outro: vamos verificar quando a conexão voltar.',
     notFound:
-      'Este pagamento ainda não chegou até nós. Você pode enviar de novo, sem risco de duplicar, ou cancelar.',
+      'Ainda não localizamos este pagamento. Cancele ou envie de novo, sem risco de duplicar.',
     canceled: 'Este pagamento não será processado. Nenhum valor foi movimentado.',
   },
 };

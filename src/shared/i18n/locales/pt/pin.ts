@@ -10,6 +10,7 @@ export const pin: Translation<typeof en.pin> = {
   forgot: 'Esqueci minha senha',
   mismatch: 'As senhas não são iguais. Comece de novo.',
   privacyNote: 'O Tilim nunca pede sua senha por mensagem.',
+  replaceTitle: 'Crie a nova senha',
   create: {
     title: 'Crie sua senha',
     description: 'Escolha 6 dígitos. Eles autorizam todo pagamento que sai da sua conta.',

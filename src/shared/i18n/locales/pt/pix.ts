@@ -16,7 +16,7 @@ export const pix: Translation<typeof en.pix> = {
   recentsFailed: 'Não foi possível carregar os recentes',
   confirmationNote: 'Você confere quem recebe antes de enviar.',
   chooseTitle: 'Escolha quem vai receber',
-  chooseMessage: 'Esse número está cadastrado como CPF e como celular.',
+  chooseMessage: 'Esse número é chave de CPF e de celular.',
   keyTypes: {
     cpf: 'CPF',
     cnpj: 'CNPJ',

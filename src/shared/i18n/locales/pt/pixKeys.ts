@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const pixKeys: Translation<typeof en.pixKeys> = {
   title: 'Chaves Pix',
   emptyTitle: 'Crie sua primeira chave',
-  emptyMessage: 'Com uma chave Pix, você recebe de qualquer banco.',
+  emptyMessage: 'Com ela, você recebe de qualquer banco.',
   registered: 'Suas chaves',
   keyCount: '{{keyCount}} de {{maxKeyCount}}',
   copy: 'Copiar {{value}}',
@@ -44,7 +44,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   delete: {
     label: 'Excluir {{value}}',
     title: 'Excluir esta chave?',
-    message: 'Você deixa de receber por esta chave e pelos QR Codes dela.',
+    message: 'A chave e os QR Codes criados com ela deixam de funcionar.',
     confirm: 'Excluir chave',
   },
 };

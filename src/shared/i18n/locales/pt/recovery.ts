@@ -15,8 +15,8 @@ export const recovery: Translation<typeof en.recovery> = {
   },
   pending: {
     title: 'Recuperação em análise',
-    message:
-      'Se os dados e a selfie conferirem com uma conta, a aprovação aparece aqui. Prazo: {{deadline}}.',
+    message: 'Se os dados e a selfie conferirem com uma conta, a aprovação aparece aqui.',
+    deadline: 'Validade: {{time}}',
     sent: 'Selfie enviada',
     next: 'Crie suas novas senhas',
   },

@@ -7,6 +7,7 @@ export const register: Translation<typeof en.register> = {
   privacyNote: 'Usamos seus dados só para abrir a conta.',
   required: 'Preencha este campo.',
   tooLong: 'Use no máximo {{maxLength}} caracteres.',
+  invalidFields: 'Corrija os campos marcados.',
   save: 'Salvar',
   date: {
     placeholder: 'DD/MM/AAAA',

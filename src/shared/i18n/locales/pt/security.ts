@@ -7,7 +7,7 @@ export const security: Translation<typeof en.security> = {
     title: 'Alterar senha de 6\u00a0dígitos',
     heading: 'Primeiro, confirme que é você',
     description: 'Digite sua senha atual e depois escolha os 6 novos dígitos.',
-    currentPin: 'A que você usa hoje',
+    currentPin: 'Use a atual para confirmar a troca',
     changed: 'Senha de 6 dígitos alterada',
   },
   password: {

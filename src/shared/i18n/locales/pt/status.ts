@@ -11,7 +11,7 @@ export const status: Translation<typeof en.status> = {
   },
   underReview: {
     title: 'Em análise',
-    message: 'Estamos conferindo seus dados. Você poderá vender assim que forem aprovados.',
+    message: 'Estamos conferindo seus dados. Após a aprovação, você já pode vender.',
   },
   rejected: {
     title: 'Cadastro não aprovado',
