@@ -190,15 +190,18 @@
     gap: 2px;
     min-height: 54px;
     padding: 0 4px;
-    font-size: 0.6875rem;
+    /* The four labels fill a phone's width, so they cannot follow the text size. */
+    font-size: 11px;
   }
   .tabs .icon {
-    font-size: 1rem;
+    font-size: 16px;
   }
   .tab-count {
     position: absolute;
     top: 3px;
-    left: calc(50% + 12px);
+    left: calc(50% + 9px);
+    padding-inline: 4px;
+    font-size: 11px;
   }
 
   .table thead {

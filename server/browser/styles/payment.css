@@ -65,6 +65,19 @@
   grid-template-columns: 1fr 1fr;
   gap: 12px;
 }
+@media (max-width: 20em) {
+  .field-pair {
+    grid-template-columns: 1fr;
+    gap: 16px;
+  }
+  .input #number {
+    padding-right: 16px;
+  }
+  .detected-brand {
+    top: -31px;
+    right: 0;
+  }
+}
 .footnote {
   text-wrap: balance;
   text-align: center;

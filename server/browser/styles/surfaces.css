@@ -26,6 +26,7 @@
   border-radius: 50%;
   background: var(--accent-soft);
   color: var(--accent);
+  font-size: 15px;
   font-weight: 700;
 }
 
@@ -89,6 +90,17 @@
 .details + .details {
   padding-top: 16px;
   border-top: 1px dashed var(--artwork-line);
+}
+
+/* A breakpoint in em also matches a wider phone with large text. */
+@media (max-width: 20em) {
+  .details > div {
+    flex-wrap: wrap;
+    row-gap: 0;
+  }
+  .details dd {
+    flex-grow: 1;
+  }
 }
 
 .notice {

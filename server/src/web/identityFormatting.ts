@@ -14,7 +14,8 @@ export function formatPhone(phone: string): string {
 /** Returns the address without its postal code. */
 export function formatStreetAddress(address: Address): string {
   const { street, number, complement, district, city, state } = address;
-  return [street, number, complement, district, `${city}/${state}`].filter(Boolean).join(', ');
+  const locality = [city, state].filter(Boolean).join('/');
+  return [street, number, complement, district, locality].filter(Boolean).join(', ');
 }
 
 export function formatAddress(address: Address): string {
