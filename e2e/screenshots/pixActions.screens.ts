@@ -78,6 +78,15 @@ test('Pix receive', async ({
   await captureScreen('pix-return-review');
 });
 
+test('Pix receive with several keys', async ({ signedInPage: page, t, api, captureScreen }) => {
+  await api.post('/pix/keys', { type: 'taxId' });
+  await api.post('/pix/keys', { type: 'random' });
+  await openPixAction(page, t('pix.receive'));
+  const keyTypes = (['cpf', 'email', 'random'] as const).map(type => t(`pix.keyTypes.${type}`));
+  await page.getByRole('button', { name: new RegExp(keyTypes.join('|')) }).click();
+  await captureScreen('pix-receive-choose-key');
+});
+
 test('Pix keys', async ({ signedInPage: page, t, api, captureScreen }) => {
   const backButton = page.getByRole('button', { name: t('common.back'), exact: true });
   await deleteAllPixKeys(api);

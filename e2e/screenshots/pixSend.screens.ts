@@ -72,6 +72,7 @@ test('Pix that fails or stays pending', async ({
   keypad,
   merchant,
   simulator,
+  device,
   captureScreen,
 }) => {
   const homeButton = page.getByRole('button', { name: t('common.backToHome') });
@@ -87,6 +88,9 @@ test('Pix that fails or stays pending', async ({
   await keypad.enterPin(merchant.pin);
   await homeButton.waitFor();
   await captureScreen('payment-status-processing');
+  await device.setOffline(true);
+  await captureScreen('payment-status-offline');
+  await device.setOffline(false);
   await homeButton.click();
 
   await page.getByRole('tab', { name: t('tabs.account') }).click();

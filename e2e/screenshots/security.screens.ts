@@ -131,6 +131,11 @@ test('a full inbox and every deletion blocker', async ({
   await device.setOffline(true);
   await captureScreen('inbox-offline');
   await device.setOffline(false);
+  await page.route(`${API_URL}/movements/*`, () => undefined);
+  await page.getByRole('button', { name: 'Paulo Nogueira' }).click();
+  await captureScreen('movement-receipt-loading', { isLoading: true });
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 
   await openProfileItem(page, t, t('deletion.title'));

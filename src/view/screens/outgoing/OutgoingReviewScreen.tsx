@@ -63,10 +63,11 @@ export function OutgoingReviewScreen({
 }: StaticScreenProps<{ payment: OutgoingPayment }>): ReactElement {
   const { payment } = route.params;
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const details = useOutgoingDetails(payment.target);
   const { reviewTitle, reviewSubtitle, notice, acceptsDescription } = details;
   const summary = useOutgoingSummary(payment);
-  const { isInsufficient } = useBalanceCheck(payment.amountCents);
+  const { availableCents = 0, isInsufficient } = useBalanceCheck(payment.amountCents);
   const submission = useSubmitPayment(outgoingOperation);
   const pinPrompt = usePinPrompt(submission);
   const [description, setDescription] = useState(payment.description ?? '');
@@ -89,7 +90,12 @@ export function OutgoingReviewScreen({
       }
     >
       {isInsufficient ? (
-        <Banner tone="error" icon={CircleAlert} title={t('errors.insufficient_balance')} />
+        <Banner
+          tone="error"
+          icon={CircleAlert}
+          title={t('errors.insufficient_balance')}
+          message={t('outgoing.available', { amount: formatMoney(availableCents) })}
+        />
       ) : (
         <ErrorBanner error={pinPrompt.requestError ?? details.error} />
       )}

@@ -3,7 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { Banner, CardSkeleton, Screen } from '../../../design-system';
+import { Banner, Screen } from '../../../design-system';
 import { getMovementState } from '../../../hooks/account/getMovementState';
 import { useMovement } from '../../../hooks/account/useMovement';
 import { useMerchant } from '../../../hooks/session/useMerchant';
@@ -13,13 +13,12 @@ import { BackToHomeButton } from '../../elements/BackToHomeButton';
 import { OfflineBanner } from '../../elements/OfflineBanner';
 import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ReceiptCard } from '../../elements/ReceiptCard';
+import { ReceiptSkeleton } from '../../elements/ReceiptSkeleton';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { ShareReceiptButton } from '../../elements/ShareReceiptButton';
 import { buildMovementReceipt } from './buildMovementReceipt';
 import { CancelTedButton } from './CancelTedButton';
 import { MovementAction } from './MovementAction';
-
-const SKELETON_HEIGHT = 440;
 
 type MovementReceiptScreenProps = StaticScreenProps<{
   movementId: string;
@@ -42,7 +41,7 @@ export function MovementReceiptScreen({ route }: MovementReceiptScreenProps): Re
   if (!movement || !receipt) {
     return (
       <PlaceholderScreen header={header} query={query}>
-        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+        <ReceiptSkeleton />
       </PlaceholderScreen>
     );
   }

@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListCard, ListRow } from '../../../design-system';
+import { Icon, ListCard, ListRow, useIsLargeText } from '../../../design-system';
 import { useMerchant } from '../../../hooks/session/useMerchant';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getApplicationValues, SECTIONS } from './applicationSchema';
@@ -15,6 +15,7 @@ const SECTION_ICONS = { identity: User, contact: Smartphone, address: MapPin };
 /** One row for each section of the application. A row opens its section for editing. */
 export function ApplicationSummary(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { address, ...values } = getApplicationValues(useMerchant());
@@ -42,7 +43,8 @@ export function ApplicationSummary(): ReactElement {
           <ListRow
             key={section}
             aria-label={[t(`register.${section}.edit`), title, ...details].join(', ')}
-            icon={SECTION_ICONS[section]}
+            // With large text, an e-mail address needs the icon's width.
+            icon={isLargeText ? undefined : SECTION_ICONS[section]}
             title={title}
             subtitle={details.join('\n')}
             trailing={<Icon icon={Pencil} size={18} color="accent" />}

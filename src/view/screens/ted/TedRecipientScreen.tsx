@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardSkeleton, Screen } from '../../../design-system';
+import { Screen } from '../../../design-system';
 import type { BankAccount } from '../../../hooks/outgoing/outgoingPayment';
 import { useStartOutgoingFlow } from '../../../hooks/outgoing/useStartOutgoingFlow';
 import { toTedDraft } from '../../../hooks/ted/toTedDraft';
@@ -12,9 +12,8 @@ import { OnlineButton } from '../../elements/OnlineButton';
 import { PlaceholderScreen } from '../../elements/PlaceholderScreen';
 import { ScreenHeader } from '../../elements/ScreenHeader';
 import { AccountFields, HolderFields } from './TedFields';
+import { TedFormSkeleton } from './TedFormSkeleton';
 import { createTedSchema } from './tedSchema';
-
-const SKELETON_HEIGHT = 480;
 
 const EMPTY_BANK_ACCOUNT: BankAccount = {
   bankCode: '',
@@ -41,7 +40,7 @@ export function TedRecipientScreen(): ReactElement {
   if (!banks) {
     return (
       <PlaceholderScreen header={header} query={query}>
-        <CardSkeleton label={t('common.loading')} height={SKELETON_HEIGHT} />
+        <TedFormSkeleton />
       </PlaceholderScreen>
     );
   }

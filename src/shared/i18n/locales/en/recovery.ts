@@ -27,7 +27,7 @@ export const recovery = {
   expired: {
     title: 'Request expired',
     message:
-      "It wasn't approved or used in time. Check the e-mail and the CPF or CNPJ, and send a clear selfie.",
+      "It wasn't approved or used in time. Check the e-mail and the CPF or CNPJ, and send a clear selfie.\n\nIf you have just set a new password, sign in with it.",
     restart: 'Send a new request',
   },
   approved: {

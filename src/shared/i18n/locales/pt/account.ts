@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const account: Translation<typeof en.account> = {
   branchAndNumber: 'Ag. {{branch}} · Conta {{number}}',
-  available: 'Saldo disponível',
+  available: 'Disponível',
   blocked: 'Bloqueado',
   closingBalance: 'Saldo {{amount}}',
   payBill: 'Pagar',
@@ -20,7 +20,7 @@ export const account: Translation<typeof en.account> = {
     pix: 'Pix',
     ted: 'TED',
     p2p: 'Entre contas Tilim',
-    bill: 'Contas pagas',
+    bill: 'Contas',
     sales: 'Vendas',
     fee: 'Taxas',
     pixReturn: 'Devoluções de Pix',

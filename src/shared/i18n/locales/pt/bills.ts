@@ -15,7 +15,7 @@ export const bills: Translation<typeof en.bills> = {
     description: 'Com a câmera do celular',
     hint: 'Vire o celular de lado e encaixe o código de barras inteiro na moldura.',
     permissionMessage:
-      'O Tilim usa a câmera para ler o código de barras. Você também pode digitar os números da conta.',
+      'O Tilim usa a câmera para ler o código de barras. Você também pode digitar o código.',
     manualEntry: 'Digitar o código',
   },
   amount: 'Valor a pagar',

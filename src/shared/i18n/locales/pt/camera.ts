@@ -6,7 +6,7 @@ export const camera: Translation<typeof en.camera> = {
   deniedMessage: 'Permita o uso da câmera ou escolha uma foto da galeria.',
   allow: 'Permitir câmera',
   openSettings: 'Abrir ajustes',
-  failedTitle: 'Não foi possível usar a câmera',
+  failedTitle: 'A câmera não funcionou',
   failedMessage: 'Tente de novo ou escolha uma foto da galeria.',
   takePhoto: 'Tirar foto',
   pickPhoto: 'Escolher da galeria',
@@ -29,7 +29,7 @@ export const camera: Translation<typeof en.camera> = {
     },
     selfie_with_id: {
       title: 'Selfie com documento',
-      hint: 'Segure o documento abaixo do rosto, com a foto virada para a câmera.',
+      hint: 'Segure o documento abaixo do rosto, com a foto\u00a0à\u00a0mostra.',
     },
   },
 };

@@ -15,7 +15,7 @@ export const movements: Translation<typeof en.movements> = {
   },
   reversal: 'Estorno',
   returned: 'Devolvido',
-  sendAgain: 'Enviar de novo',
+  sendAgain: 'Transferir de novo',
   status: {
     pending: 'Pendente',
     scheduled: 'Agendada',

@@ -8,8 +8,7 @@ export const paymentStatus: Translation<typeof en.paymentStatus> = {
   cancel: 'Cancelar esta tentativa',
   messages: {
     checking: 'Estamos confirmando este pagamento. Não faça outro.',
-    processing:
-      'Está demorando mais que o normal. Não repita o pagamento: o resultado vai aparecer aqui.',
+    processing: 'Está demorando mais que o normal. Não repita o pagamento: o resultado sai aqui.',
     unreachable:
       'Ainda não conseguimos confirmar este pagamento. Não faça outro: vamos verificar quando a conexão voltar.',
     notFound:

@@ -30,13 +30,13 @@ export const recovery: Translation<typeof en.recovery> = {
   expired: {
     title: 'Pedido expirado',
     message:
-      'Ele não foi aprovado ou usado no prazo. Confira o e-mail e o CPF ou CNPJ, e envie uma selfie nítida.',
+      'Ele não foi aprovado ou usado no prazo. Confira o e-mail e o CPF ou CNPJ, e envie uma selfie nítida.\n\nSe você acabou de criar uma senha nova, entre com ela.',
     restart: 'Enviar novo pedido',
   },
   approved: {
     title: 'Recuperação aprovada',
     heading: 'Crie a senha de acesso',
-    description: 'Depois, você cria a de 6 dígitos. Os outros aparelhos serão desconectados.',
+    description: 'A de 6 dígitos vem em seguida. Os outros aparelhos serão desconectados.',
     password: 'Nova senha de acesso',
   },
   alert: {

@@ -61,7 +61,7 @@ export const register: Translation<typeof en.register> = {
   },
   photos: {
     heading: 'Agora, três fotos',
-    description: 'Use seu RG, CIN ou CNH. Se for empresa, use o do responsável.',
+    description: 'Vale RG, CIN ou CNH. Se for empresa, use o documento do responsável.',
     tip: 'Tire o documento do plástico e evite reflexos.',
     resend: 'Reenviar',
     missing: 'Toque para fotografar',
