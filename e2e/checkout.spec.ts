@@ -121,19 +121,22 @@ test.describe('axe finds no violation on', () => {
     await submitCheckout(page, DECLINED_CARD_NUMBER);
     await page.waitForURL(/attempt=/);
     await page.getByRole('button').click();
+    await expect(page.getByLabel('Card number')).toHaveAttribute('aria-invalid', 'true');
 
     expect(await listAccessibilityViolations(page)).toEqual([]);
   });
 
-  test('the processing page', async ({ page, api, simulator, merchant }) => {
+  test('the processing page', async ({ page, context, api, simulator, merchant }) => {
     const { charge } = await createLink(api);
     await page.goto(charge.url);
     await simulator.queueFault(merchant.id, 'error_before', '/authorizations');
     await submitCheckout(page, APPROVED_CARD_NUMBER);
     await expect(page.getByRole('heading')).toHaveText('Confirming the payment');
-    await openWithoutRefresh(page, charge.url);
+    // A new tab, because the refresh that `page` has scheduled would interrupt a navigation.
+    const staticPage = await context.newPage();
+    await openWithoutRefresh(staticPage, charge.url);
 
-    expect(await listAccessibilityViolations(page)).toEqual([]);
+    expect(await listAccessibilityViolations(staticPage)).toEqual([]);
   });
 
   test('the receipt', async ({ page, api, simulator }) => {

@@ -1,3 +1,4 @@
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './flows/signIn';
 
@@ -56,13 +57,15 @@ test('sign out revokes the token and clears the cache', async ({
 
   await page.getByRole('button', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
+  const revocation = page.waitForResponse(`${API_URL}/auth/logout`);
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: t('welcome.signIn') })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await device.getStoredText()).not.toContain(merchant.accountId);
   expect(await device.getStoredText()).not.toContain(merchant.token);
-  await expect(() => expect(api.get('/me')).rejects.toThrow('unauthorized')).toPass();
+  await revocation;
+  await expect(api.get('/me')).rejects.toThrow('unauthorized');
 });
 
 test('the language and the theme survive a restart', async ({ signedInPage: page, device }) => {

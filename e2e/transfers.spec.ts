@@ -99,14 +99,9 @@ test.describe('P2P', () => {
 });
 
 test.describe('TED', () => {
-  test('inside the window it is sent at once', async ({
-    signedInPage: page,
-    t,
-    api,
-    device,
-    merchant,
-  }) => {
+  test('inside the window it is sent at once', async ({ page, t, api, device, merchant }) => {
     await device.setTime(getBusinessNoon(MONDAY));
+    await device.launchSignedIn(merchant);
 
     await openTedReview(page, t, 30_000);
     await expect(page.getByText('Now', { exact: true })).toBeVisible();
@@ -128,13 +123,14 @@ test.describe('TED', () => {
   });
 
   test('acceptance check 11: TED outside banking hours', async ({
-    signedInPage: page,
+    page,
     t,
     api,
     device,
     merchant,
   }) => {
     await device.setTime(getBusinessNoon(SATURDAY));
+    await device.launchSignedIn(merchant);
 
     await openTedReview(page, t, 30_000);
     await expect(page.getByText('It goes out on Monday')).toBeVisible();
@@ -148,13 +144,14 @@ test.describe('TED', () => {
   });
 
   test('canceling a scheduled TED releases its amount', async ({
-    signedInPage: page,
+    page,
     t,
     api,
     device,
     merchant,
   }) => {
     await device.setTime(getBusinessNoon(SATURDAY));
+    await device.launchSignedIn(merchant);
     await openTedReview(page, t, 30_000);
     await confirmPayment(page, t, merchant.pin);
     await openStatement(page, t);
@@ -167,14 +164,9 @@ test.describe('TED', () => {
     expect(await api.get('/account')).toMatchObject({ availableCents: 50_000, blockedCents: 0 });
   });
 
-  test('it is sent again to the same account', async ({
-    signedInPage: page,
-    t,
-    api,
-    device,
-    merchant,
-  }) => {
+  test('it is sent again to the same account', async ({ page, t, api, device, merchant }) => {
     await device.setTime(getBusinessNoon(MONDAY));
+    await device.launchSignedIn(merchant);
     await openTedReview(page, t, 2_000);
     await confirmPayment(page, t, merchant.pin);
     await pressButton(page, 'Back to Home');

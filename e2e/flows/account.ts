@@ -6,6 +6,13 @@ import type { Movement, PixLookup } from '../../src/services/api/schema.generate
 import type { ApiClient } from '../support/ApiClient';
 import { EXTERNAL_PIX_KEY } from './pixSend';
 
+const TAB_QUERY_KEYS = [
+  ['account'],
+  ['sales', 'list', {}],
+  ['sales', 'list', { period: 'last7Days' }],
+  ['movements', 'list', {}],
+];
+
 export async function openAccountTab(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('tabs.account') }).click();
 }
@@ -15,6 +22,13 @@ export async function waitUntilCached(page: Page, text: string): Promise<void> {
   await expect
     .poll(() => page.evaluate(() => window.fakeDevice.storage.getItem('queryCache')))
     .toContain(text);
+}
+
+/** Waits until the phone's storage holds every query that Home, Sales and Account open with. */
+export async function waitUntilTabsCached(page: Page): Promise<void> {
+  for (const queryKey of TAB_QUERY_KEYS) {
+    await waitUntilCached(page, JSON.stringify(queryKey));
+  }
 }
 
 export function postPayment(

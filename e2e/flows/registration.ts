@@ -63,8 +63,12 @@ export async function submitDetails(page: Page, t: TFunction, applicant: Applica
   await pressButton(page, t('common.continue'));
 }
 
+function getDocumentRow(page: Page, t: TFunction, kind: DocumentKind): Locator {
+  return page.getByRole('button', { name: t(`camera.subjects.${kind}.title`) });
+}
+
 export async function openCamera(page: Page, t: TFunction, kind: DocumentKind): Promise<void> {
-  await page.getByRole('button', { name: t(`camera.subjects.${kind}.title`) }).click();
+  await getDocumentRow(page, t, kind).click();
 }
 
 export async function takePhoto(page: Page, t: TFunction): Promise<void> {
@@ -80,5 +84,7 @@ export async function takeDocumentPhotos(
   for (const kind of kinds) {
     await openCamera(page, t, kind);
     await takePhoto(page, t);
+    // The row is a button again when its upload ends, which moves the rows under it.
+    await getDocumentRow(page, t, kind).waitFor();
   }
 }

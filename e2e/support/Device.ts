@@ -10,6 +10,8 @@ export class Device {
 
   /** Opens a fresh install whose keychain holds `token`. */
   async launchSignedIn({ token }: { token: string }): Promise<void> {
+    // A running app would write its cache into the new storage.
+    await this.page.goto('about:blank');
     await this.page.context().setStorageState({
       cookies: [],
       origins: [{ origin: PREVIEW_URL, localStorage: [{ name: TOKEN_KEY, value: token }] }],
@@ -70,7 +72,10 @@ export class Device {
     return this.page.evaluate(() => window.fakeDevice.notifications.displayed);
   }
 
-  /** Moves the clocks of the phone and of its requests. Jobs keep the real time, so use a future one. */
+  /**
+   * Moves the clocks of the phone and of its requests. Jobs keep the real time, so use a future one.
+   * The first call replaces the page's timers, so it precedes a launch or a restart.
+   */
   async setTime(time: Date): Promise<void> {
     await this.page.setExtraHTTPHeaders({ 'Clock-Offset-Ms': String(time.getTime() - Date.now()) });
     await this.page.clock.setSystemTime(time);

@@ -9,6 +9,8 @@ export async function listAccessibilityViolations(
   const descriptions = [];
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The app receives the change at the next frame, which must not fall inside the scan.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     // The default mode opens a second tab to merge frames, and our pages have none.
     const scanner = new AxeBuilder({ page }).setLegacyMode().disableRules(disabledRules);
     const { violations } = await scanner.analyze();
