@@ -2,7 +2,9 @@ import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceSer
 import { getAccount } from '../../../src/services/api/account';
 import { createAppRuntime, startAppRuntime } from '../../../src/shared/appRuntime';
 import { endSession, signOut } from '../../../src/shared/redux/sessionThunks';
+import { createPaymentAttemptStore } from '../../../src/shared/storage/paymentAttempts';
 import { apiMock, buildProblem } from '../../support/apiMock';
+import { buildMerchant } from '../../support/fixtures';
 
 const accountQuery = { queryKey: ['account'], queryFn: getAccount, meta: { isPersisted: true } };
 
@@ -84,4 +86,17 @@ describe.each([
     expect(files.contentByUri.size).toBe(0);
     expect(notifications.displayed).toEqual([]);
   });
+});
+
+it('removes the unresolved payments of a deleted account', async () => {
+  const attemptStore = createPaymentAttemptStore(
+    runtime.deviceServices.storage,
+    buildMerchant().id,
+  );
+  const attempt = { idempotencyKey: 'key-1', request: {} };
+  await attemptStore.saveAttempt({ attempt, statusRouteName: 'OutgoingStatus' });
+
+  await runtime.store.dispatch(endSession('deleted'));
+
+  expect(await attemptStore.listAttempts()).toEqual([]);
 });

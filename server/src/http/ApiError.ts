@@ -9,6 +9,7 @@ const problemDetailsSchema = z.object({
   lockedUntil: z.date().optional(),
   retryAfterSeconds: z.int().optional(),
   blockers: z.array(z.string()).optional().describe('Everything that prevents a deletion.'),
+  isAccountDeleted: z.boolean().optional().describe('True when a deletion ended the session.'),
 });
 
 export const problemSchema = problemDetailsSchema

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createSampleRecovery } from '../../dev/seed/sampleDocuments';
+import { getMerchant } from '../../src/features/merchants/queries';
+import { signInNewReviewer } from '../support/backOffice';
 import { createOpenCharge, postOpenCharge } from '../support/charges';
 import {
   createCharge,
@@ -10,6 +12,7 @@ import {
   sendPix,
 } from '../support/requests';
 import {
+  advanceMinutes,
   createMerchant,
   database,
   dependencies,
@@ -80,6 +83,35 @@ describe('a deleted account', () => {
 
     expect(await isSignedIn(merchant)).toBe(false);
     expect(await isSignedIn(otherDevice)).toBe(false);
+  });
+
+  it('is named as the cause of the 401 that answers a repeated deletion', async () => {
+    const merchant = await createMerchant();
+    await deleteAccount(merchant);
+
+    const response = await deleteAccount(merchant);
+
+    expect(response.body).toMatchObject({ code: 'unauthorized', isAccountDeleted: true });
+  });
+
+  it('is not revealed to a device that was signed out earlier', async () => {
+    const merchant = await createMerchant();
+    const otherDevice = await signInOtherDevice(merchant);
+    await requestAs(otherDevice).post('/auth/logout');
+    await deleteAccount(merchant);
+
+    const response = await requestAs(otherDevice).get('/me').expect(401);
+
+    expect(response.body).not.toHaveProperty('isAccountDeleted');
+  });
+
+  it('leaves no token hash once its sessions would have expired', async () => {
+    await deleteAccount(await createMerchant());
+    advanceMinutes(90 * 24 * 60);
+
+    await runJobs();
+
+    expect(await database.selectFrom('deletedAccountTokens').selectAll().execute()).toEqual([]);
   });
 
   it('cannot sign in', async () => {
@@ -232,6 +264,25 @@ describe('the deletion of an application', () => {
       phone: '',
       email: '',
     });
+  });
+
+  it('erases the address', async () => {
+    const applicant = await createMerchant({ status: 'pending_review' });
+
+    await deleteApplication(applicant);
+
+    const { address } = await getMerchant(database, applicant.id);
+    expect(Object.values(address).join('')).toBe('');
+  });
+
+  it('leaves a back-office page without an address', async () => {
+    const applicant = await createMerchant({ status: 'pending_review' });
+    const reviewer = await signInNewReviewer();
+
+    await deleteApplication(applicant);
+
+    const page = await reviewer.getPage(`/back-office/merchants/${applicant.id}`).expect(200);
+    expect(page.text).not.toContain('Rendeiras');
   });
 
   it('is not revealed to the sender of a recovery request', async () => {

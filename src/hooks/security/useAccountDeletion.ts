@@ -5,9 +5,9 @@ import {
   deleteApplication,
   listDeletionBlockers,
 } from '../../services/api/security';
+import { merchantQuery } from '../../shared/query/merchantQuery';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { endSession } from '../../shared/redux/sessionThunks';
-import { usePaymentAttemptStore } from '../payments/usePaymentAttemptStore';
 import { useMerchantQuery } from '../session/useMerchant';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 
@@ -21,21 +21,17 @@ export function useDeletionBlockers(): UseQueryResult<DeletionBlockerList> {
 export function useDeleteAccount(): AsyncAction<[pin: string]> {
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
-  const attemptStore = usePaymentAttemptStore();
 
   return useAsyncAction(async pin => {
     try {
       await deleteAccount({ pin });
     } catch (error) {
-      // Money may have arrived since the blockers were listed.
+      // Money may have arrived since the blockers were listed. After a lost response, the 401
+      // that answers this refetch reports the deletion.
       queryClient.invalidateQueries({ queryKey: BLOCKERS_QUERY_KEY });
       throw error;
     }
     await dispatch(endSession('deleted'));
-    // Attempts outlive a sign out for the merchant's next sign-in, which will not happen.
-    for (const { attempt } of await attemptStore.listAttempts()) {
-      await attemptStore.removeAttempt(attempt.idempotencyKey);
-    }
   });
 }
 
@@ -46,9 +42,16 @@ export function useIsApplicationDeletable(): boolean {
 
 export function useDeleteApplication(): AsyncAction<[password: string]> {
   const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
 
   return useAsyncAction(async password => {
-    await deleteApplication({ password });
+    try {
+      await deleteApplication({ password });
+    } catch (error) {
+      // The application may have been approved, or deleted with the response lost.
+      queryClient.invalidateQueries({ queryKey: merchantQuery.queryKey });
+      throw error;
+    }
     await dispatch(endSession('deleted'));
   });
 }

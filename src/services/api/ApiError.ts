@@ -1,7 +1,7 @@
 import type { ErrorCode, Problem } from './schema.generated';
 
-/** The server's codes, and two for a request that received no response. */
-export type ApiErrorCode = ErrorCode | 'network_error' | 'timeout';
+/** The server's codes, and three for a request that received no response. */
+export type ApiErrorCode = ErrorCode | 'network_error' | 'timeout' | 'change_unconfirmed';
 
 type ApiErrorDetails = Partial<Omit<Problem, 'code'>>;
 
@@ -13,6 +13,7 @@ export class ApiError extends Error {
   readonly fieldErrors: NonNullable<Problem['fieldErrors']>;
   readonly remainingAttempts: number | undefined;
   readonly lockedUntil: string | undefined;
+  readonly isAccountDeleted: boolean;
 
   constructor(code: ApiErrorCode, details: ApiErrorDetails = {}) {
     super(`request failed with code ${code}`);
@@ -22,6 +23,7 @@ export class ApiError extends Error {
     this.fieldErrors = details.fieldErrors ?? [];
     this.remainingAttempts = details.remainingAttempts;
     this.lockedUntil = details.lockedUntil;
+    this.isAccountDeleted = details.isAccountDeleted ?? false;
   }
 }
 

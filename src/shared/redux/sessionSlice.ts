@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `expired`: the server answered 401. `deleted`: the account was deleted from this phone. */
+/** `deleted`: the account was deleted, from any phone. `expired`: any other 401. */
 export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {

@@ -1,11 +1,16 @@
 import { revokeToken } from '../../services/api/auth';
 import { setApiSession } from '../../services/api/client';
+import type { StorageService } from '../../services/device/types';
 import { merchantQuery } from '../query/merchantQuery';
+import { createPaymentAttemptStore } from '../storage/paymentAttempts';
 import { sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
 import type { AppDispatch, AppThunk } from './store';
 
 function authorizeRequests(token: string, dispatch: AppDispatch): void {
-  setApiSession({ token, onUnauthorized: () => dispatch(endSession('expired')) });
+  setApiSession({
+    token,
+    onUnauthorized: error => dispatch(endSession(error.isAccountDeleted ? 'deleted' : 'expired')),
+  });
 }
 
 /** Continues the session of an earlier launch from the cache, without waiting for a request. */
@@ -27,9 +32,17 @@ export function startSession(token: string): AppThunk<Promise<void>> {
   };
 }
 
+async function removePaymentAttempts(storage: StorageService, merchantId: string): Promise<void> {
+  const attemptStore = createPaymentAttemptStore(storage, merchantId);
+  for (const { attempt } of await attemptStore.listAttempts()) {
+    await attemptStore.removeAttempt(attempt.idempotencyKey);
+  }
+}
+
 /** Removes the token and every cached figure from the phone. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { deviceServices, queryClient, queryPersister }) => {
+    const merchant = queryClient.getQueryData(merchantQuery.queryKey);
     setApiSession(null);
     dispatch(sessionEnded(reason));
     queryClient.clear();
@@ -40,6 +53,10 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
       deviceServices.notifications.dismissAll(),
       queryPersister.removeClient(),
     ]);
+    // Attempts outlive a session for the merchant's next sign-in, which a deletion rules out.
+    if (reason === 'deleted' && merchant) {
+      await removePaymentAttempts(deviceServices.storage, merchant.id);
+    }
   };
 }
 

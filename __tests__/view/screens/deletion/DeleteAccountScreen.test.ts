@@ -40,3 +40,28 @@ it('shows a blocker that appeared while the PIN was typed', async () => {
 
   expect(await screen.findByText('Balance of R$50.00')).toBeOnTheScreen();
 });
+
+describe('without a response to the deletion', () => {
+  beforeEach(async () => {
+    mockBlockers();
+    await renderScreen('DeleteAccount');
+    await pressButton('Delete my account');
+    apiMock.onDelete('/me').networkError();
+  });
+
+  it('confirms a deletion that happened', async () => {
+    apiMock
+      .onGet('/me/deletion-blockers')
+      .reply(...buildProblem(401, 'unauthorized', { isAccountDeleted: true }));
+
+    await pressDigits('482913');
+
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  });
+
+  it('reports the failure while the account exists', async () => {
+    await pressDigits('482913');
+
+    expect(await screen.findByText(/^We couldn't reach Tilim/)).toBeOnTheScreen();
+  });
+});

@@ -19,6 +19,17 @@ it('deletes the application with the typed password', async () => {
   expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
 });
 
+it('confirms a deletion whose response was lost', async () => {
+  apiMock.onDelete('/application').reply(() => {
+    apiMock.onGet('/me').reply(...buildProblem(401, 'unauthorized', { isAccountDeleted: true }));
+    return [504];
+  });
+
+  await submitDeletion();
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+});
+
 it.each([
   [403, 'wrong_password', 'Wrong password.'],
   [429, 'rate_limited', 'Too many attempts. Wait a few minutes and try again.'],

@@ -36,6 +36,18 @@ export function findSessionMerchant(
   });
 }
 
+export async function isDeletedAccountToken(
+  database: Database,
+  tokenHash: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('deletedAccountTokens')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export function findCredentials(
   database: Database,
   email: string,
@@ -77,4 +89,5 @@ export async function deleteSession(database: Database, sessionId: string): Prom
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
   await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+  await database.deleteFrom('deletedAccountTokens').where('expiresAt', '<=', now).execute();
 }

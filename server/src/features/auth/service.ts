@@ -6,6 +6,7 @@ import {
   findCredentials,
   findSessionMerchant,
   insertSession,
+  isDeletedAccountToken,
   lockCredentials,
   type SessionMerchant,
 } from './queries';
@@ -66,12 +67,15 @@ export async function signIn(
 }
 
 export async function authenticateMerchant(
-  { pool, clock }: Dependencies,
+  { pool, database, clock }: Dependencies,
   authorizationHeader: string | undefined,
 ): Promise<SessionMerchant> {
   const token = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   const merchant = token && (await findSessionMerchant(pool, hashToken(token), clock.now()));
   if (!merchant) {
+    if (token && (await isDeletedAccountToken(database, hashToken(token)))) {
+      throw new ApiError('unauthorized', 'the account was deleted', { isAccountDeleted: true });
+    }
     throw new ApiError('unauthorized', 'the bearer token is missing, expired or revoked');
   }
   return merchant;

@@ -1,7 +1,17 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import type { MerchantIds } from '../merchants/queries';
+import type { Address } from '../merchants/schemas';
 import type { DeletionBlocker } from './schemas';
+
+const EMPTY_ADDRESS: Address = {
+  postalCode: '',
+  street: '',
+  number: '',
+  district: '',
+  city: '',
+  state: '',
+};
 
 /** One statement has one snapshot, so money that moves between two blockers is seen in one. */
 export async function listDeletionBlockers(
@@ -51,17 +61,27 @@ export async function closeMerchant(
     .set({ status: 'deleted' })
     .where('id', '=', id)
     .execute();
+  await transaction
+    .insertInto('deletedAccountTokens')
+    .columns(['tokenHash', 'expiresAt'])
+    .expression(
+      transaction
+        .selectFrom('sessions')
+        .select(['tokenHash', 'expiresAt'])
+        .where('userId', '=', userId),
+    )
+    .execute();
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
 }
 
-/** Keeps the identity and the address, which the audit log's decisions refer to. */
+/** Keeps the identity, which the audit log's decisions refer to. */
 export async function eraseContactDetails(
   transaction: DatabaseTransaction,
   merchantId: string,
 ): Promise<void> {
   await transaction
     .updateTable('merchants')
-    .set({ tradeName: null, phone: '', email: '' })
+    .set({ tradeName: null, phone: '', email: '', address: EMPTY_ADDRESS })
     .where('id', '=', merchantId)
     .execute();
 }

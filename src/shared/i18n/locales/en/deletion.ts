@@ -43,8 +43,11 @@ export const deletion = {
       title: 'Records are kept',
       message: 'We keep your registration and transactions, as the law requires.',
     },
-    photos: { title: 'Your photos are erased', message: 'So are your phone and e-mail.' },
-    identity: { title: 'A record is kept', message: 'Your identity, address and any review.' },
+    photos: {
+      title: 'We erase the photos you sent',
+      message: 'And your e-mail, address and phone number.',
+    },
+    identity: { title: 'A record is kept', message: 'Your identity and any review.' },
   },
   done: {
     title: 'Account deleted',

@@ -46,8 +46,11 @@ export const deletion: Translation<typeof en.deletion> = {
       title: 'Os registros ficam guardados',
       message: 'Guardamos seu cadastro e suas transações, como a lei exige.',
     },
-    photos: { title: 'Suas fotos são apagadas', message: 'Seu celular e seu e-mail também.' },
-    identity: { title: 'Fica só um registro', message: 'Identificação, endereço e análises.' },
+    photos: {
+      title: 'Apagamos as fotos enviadas',
+      message: 'E também seu e-mail, endereço e número de celular.',
+    },
+    identity: { title: 'Fica só um registro', message: 'Sua identificação e as análises.' },
   },
   done: {
     title: 'Conta excluída',

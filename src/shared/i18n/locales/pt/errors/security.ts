@@ -6,5 +6,6 @@ export const securityErrors = {
   pin_locked:
     'Três senhas incorretas. Pagamentos e transferências ficam bloqueados por 30 minutos.',
   wrong_password: 'Senha incorreta.',
+  change_unconfirmed: 'Sem resposta. A senha nova pode já estar valendo. Tente de novo.',
   deletion_refused: 'A situação da conta mudou, e ela não foi excluída.',
 };
