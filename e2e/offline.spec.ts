@@ -8,8 +8,8 @@ import { expect, test } from './support/fixtures';
 import { suspendResponses } from './support/network';
 
 const THREE_DAYS_MS = 3 * 24 * 60 * 60_000;
-/** Longer than a request's timeout and the health check that follows it. */
-const DETECTION_TIMEOUT_MS = 40_000;
+/** A request's timeout, which the detection of a silent server does not wait for. */
+const DETECTION_TIMEOUT_MS = 20_000;
 const SALE_DESCRIPTION = 'Linen dress';
 const UPDATE_TIME = /^Updated .*\d:\d\d/;
 const UPDATE_DATE = /^Updated \d+\/\d+/;

@@ -96,7 +96,9 @@ export function startAppRuntime(runtime: AppRuntime, apiUrl: string): Unsubscrib
   const { store, deviceServices, queryClient, queryPersister } = runtime;
   setApiUrl(apiUrl);
   focusManager.setEventListener(monitorForeground);
-  onlineManager.setEventListener(listener => monitorConnectivity(deviceServices.network, listener));
+  onlineManager.setEventListener(listener =>
+    monitorConnectivity(deviceServices.network, queryClient.getQueryCache(), listener),
+  );
 
   const [stopQueryPersistence, queryRestoration] = persistQueries(queryClient, queryPersister);
   const subscriptions = [
