@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { changePin, verifyPin } from '../../services/api/security';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useCredentialChange } from './useCredentialChange';
 
 interface PinChange {
   isVerified: boolean;
@@ -10,14 +11,15 @@ interface PinChange {
 
 /** Verifies the current PIN first, so that a wrong one is reported before the new one is typed. */
 export function usePinChange(onChanged: () => void): PinChange {
-  const [currentPin, setCurrentPin] = useState('');
+  const [verifiedPin, setVerifiedPin] = useState('');
+  const sendChange = useCredentialChange((currentPin, newPin) => changePin({ currentPin, newPin }));
   const verifyCurrentPin = useAsyncAction(async (pin: string) => {
     await verifyPin({ pin });
-    setCurrentPin(pin);
+    setVerifiedPin(pin);
   });
   const saveNewPin = useAsyncAction(async (newPin: string) => {
-    await changePin({ currentPin, newPin });
+    await sendChange(verifiedPin, newPin);
     onChanged();
   });
-  return { isVerified: currentPin !== '', verifyCurrentPin, saveNewPin };
+  return { isVerified: verifiedPin !== '', verifyCurrentPin, saveNewPin };
 }
