@@ -1,10 +1,13 @@
 // Soft hyphen, zero-width characters, bidirectional marks and the byte order mark. Contact lists,
 // chat apps and PDF viewers add them to copied text.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Before a pictograph, a zero-width joiner is part of an emoji.
+const STRAY_JOINERS = /\u200d(?![\u2190-\u2bff\ud83c-\ud83e])/g;
+const TAX_ID_LABEL = /^(cpf\/cnpj|cpf|cnpj)[: ]+/i;
 const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
 
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(STRAY_JOINERS, '');
 }
 
 /** Returns `text` as it would have been typed: trimmed, with plain hyphens and single spaces. */
@@ -23,9 +26,9 @@ export function removeSeparators(text: string): string {
   return normalizePastedText(text).replace(/[ ./-]/g, '');
 }
 
-/** Returns an unvalidated CPF or CNPJ without its mask and in upper case. */
+/** Returns an unvalidated CPF or CNPJ in upper case, without its mask or a label like `CPF: `. */
 export function normalizeTaxId(text: string): string {
-  return removeSeparators(text).toUpperCase();
+  return removeSeparators(normalizePastedText(text).replace(TAX_ID_LABEL, '')).toUpperCase();
 }
 
 /**

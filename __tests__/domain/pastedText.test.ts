@@ -10,6 +10,8 @@ describe('normalizePastedText', () => {
     ['trims', '\t Rua A \r\n', 'Rua A'],
     ['collapses whitespace', 'Rua\u00a0\n A', 'Rua A'],
     ['removes invisible characters', '\ufeff\u2066Ru\u200ba\u2069', 'Rua'],
+    ['removes a joiner between letters', 'Ru\u200da', 'Rua'],
+    ['keeps the joiner of an emoji', 'Doces 👩\u200d🍳', 'Doces 👩\u200d🍳'],
     ['replaces typographic dashes', '1\u20112\u20133', '1-2-3'],
   ])('%s', (_description, text, expectedText) => {
     expect(normalizePastedText(text)).toBe(expectedText);
@@ -29,6 +31,18 @@ describe('removeSeparators', () => {
 describe('normalizeTaxId', () => {
   it('removes the mask and converts letters to upper case', () => {
     expect(normalizeTaxId('uk.vdk.9ft/y4a7-17')).toBe('UKVDK9FTY4A717');
+  });
+
+  it.each([
+    ['CPF: 529.982.247-25', '52998224725'],
+    ['cnpj\u00a011.222.333/0001-81', '11222333000181'],
+    ['CPF/CNPJ:\n529.982.247-25', '52998224725'],
+  ])('removes the label of %j', (text, expectedTaxId) => {
+    expect(normalizeTaxId(text)).toBe(expectedTaxId);
+  });
+
+  it('keeps the letters of a CNPJ that starts like a label', () => {
+    expect(normalizeTaxId('CPF12345000190')).toBe('CPF12345000190');
   });
 });
 

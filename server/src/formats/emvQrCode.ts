@@ -11,20 +11,18 @@ export type EmvQrCodeResult =
 /** A payload has at most 512 characters; the rest is room for a message around it. */
 const MAX_TEXT_LENGTH = 2_000;
 const PAYLOAD_START = /\b000201/;
-/** From the format indicator (field 00) through the checksum (field 63). */
-const PAYLOAD = /\b000201.*6304[\da-f]{4}\b/i;
+const FORMAT_INDICATOR_FIELD = '000201';
+const CHECKSUM_HEADER = /6304(?=[\da-f]{4})/gi;
 const FIELD_HEADER_LENGTH = 4;
 const CHECKSUM_LENGTH = 4;
 
 /** Finds an EMV merchant-presented QR payload in pasted `text`, and verifies its checksum. */
 export function parseEmvQrCode(text: string): EmvQrCodeResult {
   const variants = text.length <= MAX_TEXT_LENGTH ? getWhitespaceVariants(text) : [];
-  if (!variants.some(variant => PAYLOAD_START.test(variant))) {
-    return { valid: false, reason: 'unknown_format' };
-  }
-  const candidates = variants.flatMap(variant => PAYLOAD.exec(variant)?.[0] ?? []);
+  const candidates = variants.flatMap(listPayloadCandidates);
   if (candidates.length === 0) {
-    return { valid: false, reason: 'incomplete' };
+    const hasStart = variants.some(variant => PAYLOAD_START.test(variant));
+    return { valid: false, reason: hasStart ? 'incomplete' : 'unknown_format' };
   }
   const payload = candidates.find(hasValidChecksum);
   if (!payload) {
@@ -56,12 +54,21 @@ export function parseEmvFields(text: string): EmvFields | null {
 /**
  * Spaces are part of a payload, and copying changes them: a space becomes a non-breaking one, and
  * line wrapping either inserts a break or replaces a space with one. The checksum tells which
- * variant is the original.
+ * variant is the original. Each line is also a variant, for a payload inside a message.
  */
 function getWhitespaceVariants(text: string): string[] {
   const visibleText = removeInvisibleCharacters(text);
   const lines = visibleText.split(/[\r\n]+/).map(line => line.replace(/\s/g, ' '));
-  return [text, lines.join(''), lines.join(' '), lines.map(line => line.trim()).join('')];
+  return [text, lines.join(''), lines.join(' '), lines.map(line => line.trim()).join(''), ...lines];
+}
+
+/** A field's value or the text after the payload can also look like the checksum field. */
+function listPayloadCandidates(text: string): string[] {
+  const startIndex = text.indexOf(FORMAT_INDICATOR_FIELD);
+  const remainingText = startIndex === -1 ? '' : text.slice(startIndex);
+  return [...remainingText.matchAll(CHECKSUM_HEADER)].map(({ index }) =>
+    remainingText.slice(0, index + FIELD_HEADER_LENGTH + CHECKSUM_LENGTH),
+  );
 }
 
 function hasValidChecksum(payload: string): boolean {

@@ -19,18 +19,21 @@ const CPF_GROUPING = /^(\d{3}\D\d{3}|\d{9})\D/;
 /** Matches `21 998765432` and `2199876-5432`. */
 const PHONE_GROUPING = /^\d{2}\D|\D\d{4}$/;
 const UUID_GROUPS = /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})$/;
-/** Matches `Chave Pix: ` and `CPF `, which a key copied from a message starts with. */
+/** Matches `Minha chave Pix é `, `Chave (e-mail): ` and `CPF - `, which start a copied message. */
 const KEY_LABEL =
-  /^((chave|pix|cpf|cnpj|e-?mail|mailto|celular|telefone|tel|aleat[oó]ria)[\s:]+)+/i;
+  /^(\(?(minha|meu|é|chave|pix|cpf\/cnpj|cpf|cnpj|e-?mail|mailto|celular|cel|telefone|tel|whatsapp|aleat[oó]ria)\)?( -|[ :])+)+/i;
+/** A chat app's `*bold*` and `_italic_`. An unpaired mark can be part of an e-mail address. */
+const CHAT_FORMATTING = /(?<!\S)([*_])(\S.*?)\1(?=[.!]?( |$))/g;
+const QUOTES_AND_EMOJI = /["“”<>]|\p{Extended_Pictographic}|\p{Emoji_Modifier}|\ufe0f/gu;
 
 /**
  * Returns every key that `text` can mean. Eleven bare digits can be both a CPF and a mobile number.
  * Grouped or labeled digits mean only one, so a mistyped CPF is never read as someone's phone.
  */
 export function parsePixKey(text: string): PixKeyResult {
-  const normalizedText = normalizePastedText(text);
+  const normalizedText = removeChatDecoration(text);
   const label = KEY_LABEL.exec(normalizedText)?.[0] ?? '';
-  const keyText = normalizedText.slice(label.length).replace(/\.$/, '');
+  const keyText = normalizedText.slice(label.length).replace(/ ?[.!]$/, '');
   const candidates = [parseTaxIdKey, parsePhoneKey, parseEmailKey, parseRandomKey]
     .map(parseKey => parseKey(keyText))
     .filter(key => key !== null)
@@ -38,11 +41,16 @@ export function parsePixKey(text: string): PixKeyResult {
   return candidates.length > 0 ? { valid: true, candidates } : { valid: false };
 }
 
+function removeChatDecoration(text: string): string {
+  const plainText = normalizePastedText(text.normalize().replace(QUOTES_AND_EMOJI, ' '));
+  return plainText.replace(CHAT_FORMATTING, '$2');
+}
+
 function matchesLabel({ type }: PixKey, label: string): boolean {
   if (type === 'phone') {
     return !/cpf|cnpj/i.test(label);
   }
-  return type !== 'cpf' || !/celular|tel/i.test(label);
+  return type !== 'cpf' || !/cel|tel|whatsapp/i.test(label);
 }
 
 function parseTaxIdKey(text: string): PixKey | null {

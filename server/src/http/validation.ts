@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { removeInvisibleCharacters } from '../../../domain/pastedText';
 import { ApiError, errorCodeSchema } from './ApiError';
 
 /** A single line of user text. Pasted line breaks and repeated spaces become one space. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite(text => text.normalize().replace(/\s+/g, ' ').trim())
+    .overwrite(text => removeInvisibleCharacters(text).normalize().replace(/\s+/g, ' ').trim())
     .max(maxLength)
     .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not contain control characters');
 }

@@ -42,6 +42,11 @@ describe('parsePixCode', () => {
     ['a zero-width space', CODE.replace('@', '\u200b@')],
     ['a lower-case checksum', CODE.replace('558A', '558a')],
     ['a message around it', `Segue o Pix\n${CODE}\nObrigada!`],
+    ['a message whose line breaks were dropped', `Segue o Pix${CODE}Obrigada!`],
+    ["a chat app's italics", `_${CODE}_`],
+    ['a number that looks like a checksum after it', `${CODE} Pedido 63041234`],
+    ['a number that looks like a format indicator before it', `Pedido 000201\n${CODE}`],
+    ['a second copy', CODE + CODE],
   ])('accepts a code pasted with %s', (_description, text) => {
     expect(parsePixCode(text)).toMatchObject({ valid: true, merchantName: 'Flores da Conceicao' });
   });

@@ -17,9 +17,24 @@ it.each([
   ['Chave Pix: caixa@flores.example.', 'email', 'caixa@flores.example'],
   ['pix@flores.example', 'email', 'pix@flores.example'],
   ['CPF 21998765431', 'cpf', '21998765431'],
+  ['CPF/CNPJ: 21998765431', 'cpf', '21998765431'],
+  ['WhatsApp: 21998765431', 'phone', '+5521998765431'],
+  [`Chave aleato\u0301ria: ${RANDOM_KEY}`, 'random', RANDOM_KEY],
+  ['_caixa_@flores.example', 'email', '_caixa_@flores.example'],
+  ['pix-caixa@flores.example', 'email', 'pix-caixa@flores.example'],
   ['Celular: 21998765431', 'phone', '+5521998765431'],
 ])('reads %j as one %s key', (text, type, value) => {
   expect(parsePixKey(text)).toEqual({ valid: true, candidates: [{ type, value }] });
+});
+
+it.each([
+  '*caixa@flores.example*',
+  '*Chave Pix:* _caixa@flores.example_',
+  'Minha chave pix é “caixa@flores.example”.',
+  'Chave Pix (e-mail): <caixa@flores.example>',
+  '🔑 Pix - caixa@flores.example! 🙏🏽',
+])('reads the key of the message %j', text => {
+  expect(parsePixKey(text)).toMatchObject({ candidates: [{ value: 'caixa@flores.example' }] });
 });
 
 it('returns both keys for bare digits that are a CPF and a mobile number', () => {
@@ -46,6 +61,8 @@ it.each([
   ['a mistyped CPF whose digits are a mobile number', '219.987.654-32'],
   ['a mistyped phone whose digits are a CPF', '31 81234-5674'],
   ['a mistyped CPF with its label', 'CPF 21998765432'],
+  ['a masked e-mail address', '***xa@flores.example'],
+  ['a message with two keys', 'Pix: caixa@flores.example Tel: 21 99876-5431'],
   ['an e-mail address over 77 characters', `${'c'.repeat(63)}@flores.example`],
   ['a random key with a non-hexadecimal character', RANDOM_KEY.replace('c', 'g')],
 ])('rejects %s', (_description, text) => {

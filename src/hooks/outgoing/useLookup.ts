@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
 
 export interface Lookup<Input, Result> {
@@ -35,12 +36,18 @@ export function useLookup<Input, Result>(
     });
   }
 
+  function describeError(error: Error): string {
+    // Only its length can fail the validation of a lookup's text. Other faults have their own codes.
+    const isTooLong = hasErrorCode(error, 'validation_failed', 'payload_too_large');
+    return isTooLong ? t('common.pastedTextTooLong') : getErrorMessage(error, t);
+  }
+
   return {
     run,
     reset: mutation.reset,
     isPending: mutation.isPending,
     input: mutation.variables,
     result: mutation.data,
-    errorMessage: mutation.error ? getErrorMessage(mutation.error, t) : undefined,
+    errorMessage: mutation.error ? describeError(mutation.error) : undefined,
   };
 }

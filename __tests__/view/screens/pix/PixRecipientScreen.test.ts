@@ -54,3 +54,11 @@ it("shows the server's refusal beside the field", async () => {
     await screen.findByText("We couldn't find an account with these details."),
   ).toBeOnTheScreen();
 });
+
+it('says that a pasted text is over the length limit', async () => {
+  apiMock.onPost('/pix/lookup').reply(...buildProblem(422, 'validation_failed'));
+
+  await submitKey();
+
+  expect(await screen.findByText(/^This text is too long/)).toBeOnTheScreen();
+});

@@ -46,6 +46,7 @@ describe.each([
   ['03/2029', '03/2029'],
   ['122029', '12/2029'],
   [' 03 / 29 ', '03/29'],
+  ['Validade: 03/2029', '03/2029'],
 ])('the expiry %j', (text, expected) => {
   it(`is pasted as ${expected}`, () => {
     expect(applyMask(text, getExpiryMask)).toBe(expected);

@@ -3,6 +3,7 @@ export const common = {
   backToHome: 'Back to Home',
   cancel: 'Cancel',
   clipboardEmpty: 'There is nothing to paste.',
+  pastedTextTooLong: 'This text is too long. Paste only the key, code or number.',
   close: 'Close',
   continue: 'Continue',
   deleteDigit: 'Delete',

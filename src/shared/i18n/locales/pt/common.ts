@@ -6,6 +6,7 @@ export const common: Translation<typeof en.common> = {
   backToHome: 'Voltar ao início',
   cancel: 'Cancelar',
   clipboardEmpty: 'Não há nada para colar.',
+  pastedTextTooLong: 'Este texto é longo demais. Cole só a chave, o código ou o número.',
   close: 'Fechar',
   continue: 'Continuar',
   deleteDigit: 'Apagar',

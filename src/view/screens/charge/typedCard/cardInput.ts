@@ -50,7 +50,7 @@ export function getCardNumberMask(text?: string): MaskArray {
 
 /** A fixed `MM/YY` mask would turn a pasted `3/29` into `32/9`, and `03/2029` into `03/20`. */
 export function getExpiryMask(text = ''): MaskArray {
-  const expiry = normalizePastedText(text);
+  const expiry = normalizePastedText(text).replace(/^\D+/, '');
   const hasFullYear = /^\d{1,2}\D*20/.test(expiry);
   const yearMask = Array<RegExp>(hasFullYear ? 4 : 2).fill(DIGIT);
   if (/^\d\D/.test(expiry)) {
