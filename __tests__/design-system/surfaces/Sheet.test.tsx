@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Button, Sheet } from '../../../src/design-system';
 import { renderThemed } from '../../support/renderThemed';
 
@@ -24,4 +24,15 @@ it('exposes the screen again when it closes', () => {
   screen.rerender(<ScreenWithSheet isOpen={false} />);
 
   expect(screen.getByRole('button', { name: 'Charge' })).toBeOnTheScreen();
+});
+
+it.each([
+  [300, 1],
+  [400, 0],
+])('%i ms after opening has %i layers that absorb a second tap', (elapsedMs, expectedCount) => {
+  renderThemed(<ScreenWithSheet isOpen />);
+
+  act(() => jest.advanceTimersByTime(elapsedMs));
+
+  expect(screen.queryAllByTestId('double-tap-guard')).toHaveLength(expectedCount);
 });

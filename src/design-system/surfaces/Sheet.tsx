@@ -15,6 +15,7 @@ import { useAnnouncement } from '../behavior/useAnnouncement';
 import { getColor } from '../theme/themes';
 import { RADIUS, SIZES, SPACING } from '../tokens';
 import { BackgroundLayer } from './BackgroundLayer';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SelectedOptionContext } from './SelectedOptionContext';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useHideScreensBehindSheet } from './SheetProvider';
@@ -187,6 +188,7 @@ function OpenSheet({
         </TitleBlock>
         <Content ref={contentRef}>
           <SelectedOptionContext value={selectedOptionRef}>{children}</SelectedOptionContext>
+          <DoubleTapGuard />
         </Content>
       </BottomSheetScrollView>
     </BottomSheetModal>
