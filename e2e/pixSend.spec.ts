@@ -1,3 +1,4 @@
+import { postPix } from './flows/account';
 import { enterPixAmount, listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -7,11 +8,17 @@ const WRONG_PIN = '000000';
 
 test.use({ merchantOptions: { balanceCents: 5_000 } });
 
-test('acceptance check 8: insufficient balance', async ({ signedInPage: page, t, api }) => {
+test('acceptance check 8: insufficient balance', async ({
+  signedInPage: page,
+  t,
+  api,
+  merchant,
+}) => {
   await enterPixAmount(page, t, 8_000);
 
   await expect(page.getByText('Insufficient balance')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await expect(postPix(api, merchant, 8_000)).rejects.toThrow('insufficient_balance');
   expect(await listOutgoingMovements(api)).toEqual([]);
 });
 
@@ -35,8 +42,10 @@ test('acceptance check 9: PIN lock', async ({
   await device.restartApp();
   await openPixPinSheet(page, t, 1_000);
 
-  await expect(page.getByRole('dialog', { name: 'PIN locked' }).getByRole('timer')).toBeVisible();
-  await expect(api.post('/pin/verify', { pin: merchant.pin })).rejects.toThrow('pin_locked');
+  await expect(page.getByRole('dialog', { name: 'PIN locked' }).getByRole('timer')).toHaveText(
+    /^(28|29|30):\d\d$/,
+  );
+  await expect(postPix(api, merchant, 1_000)).rejects.toThrow('pin_locked');
   expect(await listOutgoingMovements(api)).toEqual([]);
 });
 

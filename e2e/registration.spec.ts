@@ -33,8 +33,17 @@ test('acceptance check 1: registration review', async ({ page, t, request }) => 
     pin: '135790',
     amountCents: 100,
     lookupId: randomUUID(),
+    recipientAccountId: randomUUID(),
+    bankCode: '341',
+    branch: '0123',
+    accountNumber: '45678-9',
+    accountType: 'checking',
+    holderName: 'Joana Ribeiro',
+    holderTaxId: '52998224725',
   };
-  await expect(api.post('/pix', transfer)).rejects.toThrow('merchant_not_active');
+  for (const path of ['/pix', '/ted', '/p2p', '/bills/pay']) {
+    await expect(api.post(path, transfer)).rejects.toThrow('merchant_not_active');
+  }
   await expect(createSale(api, { grossCents: 1_000 })).rejects.toThrow('merchant_not_active');
 });
 
