@@ -1,24 +1,13 @@
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import { getInitials } from '../../../domain/initials';
 import { BRAND_COLORS } from '../tokens';
 import { Disc } from './IconTile';
 import { Text } from './Text';
 
-const NAME_PARTICLES = ['da', 'das', 'de', 'do', 'dos', 'e'];
-
 const Ring = styled(Disc)`
   border: 2px solid ${BRAND_COLORS.gold};
 `;
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  return words
-    .filter(word => !NAME_PARTICLES.includes(word.toLowerCase()))
-    .slice(0, 2)
-    .map(word => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 interface AvatarProps {
   name: string;

@@ -70,7 +70,11 @@ export function PaymentStatusView({
   if (status.phase === 'canceled') {
     return (
       <Screen width="form" isCentered footer={<BackToHomeButton variant="primary" />}>
-        <EmptyState title={t('paymentStatus.canceledTitle')} message={message} />
+        <EmptyState
+          illustration="canceled"
+          title={t('paymentStatus.canceledTitle')}
+          message={message}
+        />
       </Screen>
     );
   }

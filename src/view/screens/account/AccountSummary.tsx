@@ -31,7 +31,7 @@ export function AccountSummary({ query }: { query: UseQueryResult<Account> }): R
           <Column flex>
             <StatPair
               left={{
-                label: t('account.available'),
+                label: t('account.availableShort'),
                 value: formatAmount(query, query.data?.availableCents),
               }}
               right={{

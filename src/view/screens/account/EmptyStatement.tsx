@@ -17,6 +17,7 @@ export function EmptyStatement({ filter, onChange }: StatementFilterProps): Reac
   if (!isFilterActive(filter)) {
     return (
       <EmptyState
+        isBelowContent
         title={t(`account.empty.${view}.title`)}
         message={t(`account.empty.${view}.message`)}
         action={{
@@ -29,6 +30,7 @@ export function EmptyStatement({ filter, onChange }: StatementFilterProps): Reac
   }
   return (
     <EmptyState
+      isBelowContent
       illustration="noMatch"
       title={t('account.noMatch.title')}
       message={t('account.noMatch.message')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, SegmentedControl } from '../../../design-system';
+import { ChipRow, SegmentedControl } from '../../../design-system';
 import {
   CATEGORIES_BY_VIEW,
   STATEMENT_VIEWS,
@@ -30,7 +30,7 @@ export function StatementControls({ filter, onChange }: StatementFilterProps): R
         value={filter.view}
         onChange={view => onChange(switchView(filter, view))}
       />
-      <Row wrap gap="sm">
+      <ChipRow>
         <PeriodChip value={filter.period} onChange={period => onChange({ ...filter, period })} />
         <FilterChip
           title={t('account.direction')}
@@ -46,7 +46,7 @@ export function StatementControls({ filter, onChange }: StatementFilterProps): R
           value={filter.category}
           onChange={category => onChange({ ...filter, category })}
         />
-      </Row>
+      </ChipRow>
     </>
   );
 }

@@ -32,6 +32,7 @@ export function MissingKeyView({ header }: { header: ReactElement }): ReactEleme
       }
     >
       <EmptyState
+        illustration="pixKey"
         title={t('pixReceive.missingKey.title')}
         message={t('pixReceive.missingKey.message')}
       />

@@ -41,8 +41,8 @@ function KeySelector({ pixKeys, selectedKey, onSelect }: KeySelectorProps): Reac
         closeLabel={t('common.close')}
         options={pixKeys.map(pixKey => ({
           value: pixKey.id,
-          label: formatPixKey(pixKey),
-          description: t(`pix.keyTypes.${pixKey.type}`),
+          label: t(`pix.keyTypes.${pixKey.type}`),
+          description: formatPixKey(pixKey),
         }))}
         value={selectedKey.id}
         onChange={onSelect}

@@ -42,7 +42,7 @@ export function RecoveryProgressView({ recovery }: { recovery: RecoveryProgress 
       <ErrorBanner error={withdraw.error} />
       {isExpired ? (
         <EmptyState
-          illustration="error"
+          illustration="expired"
           title={t('recovery.expired.title')}
           message={t('recovery.expired.message')}
         />

@@ -1,6 +1,7 @@
 export const account = {
   branchAndNumber: 'Branch {{branch}} · Account {{number}}',
-  available: 'Available',
+  available: 'Available balance',
+  availableShort: 'Available',
   blocked: 'Blocked',
   closingBalance: 'Balance {{amount}}',
   payBill: 'Pay bill',

@@ -3,7 +3,8 @@ import type * as en from '../en';
 
 export const account: Translation<typeof en.account> = {
   branchAndNumber: 'Ag. {{branch}} · Conta {{number}}',
-  available: 'Disponível',
+  available: 'Saldo disponível',
+  availableShort: 'Disponível',
   blocked: 'Bloqueado',
   closingBalance: 'Saldo {{amount}}',
   payBill: 'Pagar',

@@ -15,7 +15,7 @@ export const bills: Translation<typeof en.bills> = {
     description: 'Com a câmera do celular',
     hint: 'Vire o celular de lado e encaixe o código de barras inteiro na moldura.',
     permissionMessage:
-      'O Tilim usa a câmera para ler o código de barras. Você também pode digitar o código.',
+      'O Tilim usa a câmera para ler o código de barras. Se preferir, digite os números.',
     manualEntry: 'Digitar o código',
   },
   amount: 'Valor a pagar',

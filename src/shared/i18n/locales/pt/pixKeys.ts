@@ -44,7 +44,7 @@ export const pixKeys: Translation<typeof en.pixKeys> = {
   delete: {
     label: 'Excluir {{value}}',
     title: 'Excluir esta chave?',
-    message: 'A chave e os QR Codes criados com ela deixam de funcionar.',
+    message: 'Você não receberá mais Pix por ela, nem pelos QR\u00a0Codes criados com ela.',
     confirm: 'Excluir chave',
   },
 };
