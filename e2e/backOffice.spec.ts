@@ -61,7 +61,13 @@ test('signing out closes the back office', async ({ page }) => {
 test.describe('axe finds no violation on', () => {
   test.beforeEach(({ page }) => signInReviewer(page));
 
-  for (const path of ['/sign-in', '?saved=application_approved', '/merchants', '/audit-log']) {
+  for (const path of [
+    '/sign-in',
+    '?saved=application_approved',
+    '/merchants',
+    '/unclaimed-balances',
+    '/audit-log',
+  ]) {
     test(`/back-office${path}`, async ({ page }) => {
       await page.goto(`${BACK_OFFICE_URL}${path}`);
 

@@ -122,6 +122,8 @@ test('a full inbox and every deletion blocker', async ({
   await createLink(api, { grossCents: 15_800 });
   await api.post('/notifications/read', { firstSequenceNumber: 1, lastSequenceNumber: 3 });
 
+  // A cached statement would fill the receipt before its skeleton shows.
+  await page.route(/\/movements/, () => undefined);
   await device.launchUntilPolling(merchant);
   const bell = page.getByRole('button', { name: t('notifications.titleWithUnread', { count: 2 }) });
   await bell.waitFor();
@@ -131,8 +133,8 @@ test('a full inbox and every deletion blocker', async ({
   await device.setOffline(true);
   await captureScreen('inbox-offline');
   await device.setOffline(false);
-  await page.route(`${API_URL}/movements/*`, () => undefined);
   await page.getByRole('button', { name: 'Paulo Nogueira' }).click();
+  await page.getByRole('progressbar').waitFor();
   await captureScreen('movement-receipt-loading', { isLoading: true });
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await page.getByRole('progressbar').waitFor({ state: 'detached' });

@@ -53,7 +53,7 @@ test('TED without a connection', async ({ signedInPage: page, t, device, capture
 });
 
 test('TED', async ({ signedInPage: page, t, device, merchant, captureScreen }) => {
-  const continueButton = page.getByRole('button', { name: t('common.continue') });
+  const continueButton = page.getByRole('button', { name: t('common.continue'), exact: true });
   const searchField = page.getByRole('textbox', { name: t('ted.searchBank') });
   await device.setTime(getBusinessNoon(addDays(getFutureBusinessMonday(), -2)));
   await openTransfer(page, t, 'ted');
@@ -70,6 +70,7 @@ test('TED', async ({ signedInPage: page, t, device, merchant, captureScreen }) =
   await pressButton(page, t('common.back'));
   await captureScreen('ted-discard');
   await page.getByText(t('ted.discard.cancel')).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await continueButton.click();
   await submitAmount(page, t, 150_000);
   await captureScreen('ted-review-scheduled');

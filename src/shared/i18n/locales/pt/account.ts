@@ -35,7 +35,7 @@ export const account: Translation<typeof en.account> = {
     transfers: {
       title: 'Nenhuma transferência ainda',
       message: 'Seus Pix, TEDs e transferências Tilim aparecem aqui.',
-      action: 'Fazer uma transferência',
+      action: 'Fazer transferência',
     },
   },
   noMatch: {
