@@ -91,6 +91,6 @@ export async function reverseChargePayout(
   if (payout?.result.status !== 'completed') {
     return;
   }
-  payout.result = { ...payout.result, status: 'reversed', failureReason: 'rejected_by_bank' };
+  payout.result = { ...payout.result, status: 'reversed', failureReason: 'returned_by_recipient' };
   await simulator.sendWebhook('payout.updated', payout.result);
 }

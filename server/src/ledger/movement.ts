@@ -9,6 +9,7 @@ export const failureReasonSchema = z
     'account_closed',
     'holder_mismatch',
     'rejected_by_bank',
+    'returned_by_recipient',
     'already_paid',
     'merchant_not_active',
   ])
