@@ -10,7 +10,15 @@ export type QueuedJobName =
   | 'unpairCardMachine';
 
 /**
- * Queues one job for each of `subjectIds`, replacing a waiting job for the same subject.
+ * A lower value runs first, and periodic jobs have 0. Jobs that call the processor run last, so
+ * that their timeouts during its outage do not delay a settlement.
+ */
+function getPriority(jobName: QueuedJobName): number {
+  return jobName === 'settleDueSales' ? 0 : 1;
+}
+
+/**
+ * Queues one job for each of `subjectIds`. A job that is already waiting keeps its position.
  * Call it outside money transactions: it sends a NOTIFY, which serializes commits.
  */
 export async function enqueueJobs(
@@ -20,6 +28,7 @@ export async function enqueueJobs(
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
-      ${jobName}, json_build_object('subjectId', subject_id), job_key := ${jobName} || subject_id)
+      ${jobName}, json_build_object('subjectId', subject_id), job_key := ${jobName} || subject_id,
+      job_key_mode := 'preserve_run_at', priority := ${getPriority(jobName)})
     from unnest(${subjectIds}::text[]) as subject_id`.execute(database);
 }
