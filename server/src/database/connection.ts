@@ -37,6 +37,9 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a host that has disappeared would hold its connection forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: POOL_SIZE,
     pipeline: true,
     types,
