@@ -18,7 +18,7 @@ const EXPORT_BATCH_SIZE = 200;
 const CURSOR_PATTERN = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** The sort key of a list row. Lists are ordered by it, newest first. */
-export interface Cursor {
+interface Cursor {
   occurredAt: Date;
   id: string;
 }
@@ -51,7 +51,7 @@ export const periodSchema = z.object({
   startDate: isoDateSchema.optional(),
   endDate: isoDateSchema.optional(),
 });
-export type Period = Partial<DateRange>;
+type Period = Partial<DateRange>;
 
 /** Returns `filter` with the dates that its `period` preset has today. */
 export function resolvePeriod<Filter extends PeriodFilter>(filter: Filter, clock: Clock): Filter {

@@ -46,7 +46,7 @@ interface HandlerInput<Params, Query, Body> {
   response: Response;
 }
 
-export interface RouteDefinition<Params, Query, Body, Result, Caller> extends RouteContract<
+interface RouteDefinition<Params, Query, Body, Result, Caller> extends RouteContract<
   Params,
   Query,
   Body,

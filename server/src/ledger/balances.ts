@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { BUSINESS_TIME_ZONE, type IsoDate } from '../../../domain/isoDate';
 import type { Database } from '../database/connection';
 
-export interface ClosingBalance {
+interface ClosingBalance {
   date: IsoDate;
   balanceCents: number;
 }

@@ -6,15 +6,12 @@ import {
   requestAs,
   runInParallel,
 } from '../support/server';
-
-function signIn(email, password) {
-  return requestAs().post('/auth/login').send({ email, password });
-}
+import { postSignIn } from '../support/sessions';
 
 it('returns a token that identifies the merchant', async () => {
   const merchant = await createMerchant();
 
-  const { body: session } = await signIn(merchant.email, merchant.password);
+  const { body: session } = await postSignIn(merchant);
 
   expect((await requestAs(session).get('/me')).body.id).toBe(merchant.id);
 });
@@ -22,7 +19,10 @@ it('returns a token that identifies the merchant', async () => {
 it('accepts an e-mail with surrounding spaces and capitals', async () => {
   const merchant = await createMerchant({ email: 'ana@example.com' });
 
-  const response = await signIn('\u00a0Ana@Example.com\n', merchant.password);
+  const response = await postSignIn({
+    email: '\u00a0Ana@Example.com\n',
+    password: merchant.password,
+  });
 
   expect(response.status).toBe(200);
 });
@@ -30,8 +30,11 @@ it('accepts an e-mail with surrounding spaces and capitals', async () => {
 it('responds identically to a wrong password and an unknown e-mail', async () => {
   const merchant = await createMerchant();
 
-  const wrongPassword = await signIn(merchant.email, 'wrong-password');
-  const unknownEmail = await signIn('nobody@example.com', 'wrong-password');
+  const wrongPassword = await postSignIn({ email: merchant.email, password: 'wrong-password' });
+  const unknownEmail = await postSignIn({
+    email: 'nobody@example.com',
+    password: 'wrong-password',
+  });
 
   expect(wrongPassword.body.code).toBe('invalid_credentials');
   expect(unknownEmail.body).toEqual(wrongPassword.body);
@@ -40,7 +43,9 @@ it('responds identically to a wrong password and an unknown e-mail', async () =>
 it('limits parallel password guesses for one e-mail to ten', async () => {
   const merchant = await createMerchant();
 
-  const responses = await runInParallel(15, index => signIn(merchant.email, `guess-${index}`));
+  const responses = await runInParallel(15, index =>
+    postSignIn({ email: merchant.email, password: `guess-${index}` }),
+  );
 
   expect(countOutcomes(responses)).toEqual({ invalid_credentials: 10, rate_limited: 5 });
 });

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { setMerchantStatus } from '../support/merchants';
 import { getAccount, listMovements, postPix, preparePix, sendPix } from '../support/requests';
-import {
-  countOutcomes,
-  createMerchant,
-  database,
-  queueFault,
-  runInParallel,
-} from '../support/server';
+import { countOutcomes, createMerchant, queueFault, runInParallel } from '../support/server';
 
 it('debits a completed payment', async () => {
   const merchant = await createMerchant({ balanceCents: 10_000 });
@@ -49,11 +44,7 @@ it('moves no money on a wrong PIN', async () => {
 it('refuses a merchant who was blocked after the lookup', async () => {
   const merchant = await createMerchant({ balanceCents: 10_000 });
   const pixRequest = await preparePix(merchant);
-  await database
-    .updateTable('merchants')
-    .set({ status: 'blocked' })
-    .where('id', '=', merchant.id)
-    .execute();
+  await setMerchantStatus(merchant, 'blocked');
 
   expect((await postPix(merchant, pixRequest)).body.code).toBe('merchant_not_active');
 });
