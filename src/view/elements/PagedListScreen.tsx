@@ -12,6 +12,7 @@ import {
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenRefresh } from '../../hooks/useScreenRefresh';
 import { getErrorMessage } from '../../shared/i18n/getErrorMessage';
+import { OfflineBanner } from './OfflineBanner';
 import { QueryError } from './QueryError';
 import { StaleDataBanner } from './StaleDataBanner';
 
@@ -71,13 +72,22 @@ export function PagedListScreen<Row>({
   return (
     <ListScreen
       {...listProps}
-      banner={<StaleDataBanner refresh={refresh} />}
+      // The error card has its own retry.
+      banner={
+        query.isLoadingError ? (
+          <OfflineBanner updatedAt={refresh.updatedAt} />
+        ) : (
+          <StaleDataBanner refresh={refresh} />
+        )
+      }
       ListHeaderComponent={<Column gap="md">{summary}</Column>}
       ListEmptyComponent={
-        <Column paddingY="lg">
-          {query.isPending && <ListSkeleton label={t('common.loading')} rowCount={6} />}
+        <Column paddingY="md">
+          {query.isPending && (
+            <ListSkeleton label={t('common.loading')} rowCount={6} hasSectionLabel />
+          )}
           {query.isLoadingError && (
-            <QueryError error={query.error} onRetry={refresh.refetchQueries} />
+            <QueryError isCard error={query.error} onRetry={refresh.refetchQueries} />
           )}
           {query.data && emptyState}
         </Column>
