@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { changePin, verifyPin } from '../../services/api/security';
+import { changePin, verifyPin } from '../../services/api/pin';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useCredentialChange } from './useCredentialChange';
 

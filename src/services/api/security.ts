@@ -3,18 +3,9 @@ import type {
   ApplicationDeletionRequest,
   DeletionBlockerList,
   PasswordChangeRequest,
-  PinChangeRequest,
   PinRequest,
   SessionList,
 } from './schema.generated';
-
-export async function verifyPin(request: PinRequest): Promise<void> {
-  await apiClient.post('/pin/verify', request);
-}
-
-export async function changePin(request: PinChangeRequest): Promise<void> {
-  await apiClient.put('/pin', request);
-}
 
 export async function changePassword(request: PasswordChangeRequest): Promise<void> {
   await apiClient.put('/password', request);
