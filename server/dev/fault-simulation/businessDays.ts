@@ -15,8 +15,8 @@ const CLOSING_HOUR = 17;
 /** The TED window opens, and the previous day's sales are due. */
 const OPENING_HOUR = 6.5;
 const RACE_PERCENTAGE = 60;
-/** About as long as a server under load takes to reach a job that the opening queues. */
-const MAX_RACE_DELAY_MS = 1_500;
+/** A server reaches a queued job after milliseconds or after seconds, depending on its load. */
+const RACE_DELAYS_MS = [0, 10, 30, 100, 300, 1_000];
 const PERIODIC_JOB_INTERVAL_MS = 3_000;
 const OUTCOME_POLL_INTERVAL_MS = 250;
 
@@ -94,7 +94,7 @@ async function createDueRecord(race: Race, context: OperationContext): Promise<D
 
 async function runRace({ race, context, record }: DueRecord): Promise<void> {
   if (context.random.drawBoolean(RACE_PERCENTAGE)) {
-    await sleep(context.random.drawInteger(0, MAX_RACE_DELAY_MS));
+    await sleep(context.random.drawItem(RACE_DELAYS_MS));
     await race.sendCompetingRequest(context, record);
   }
   let outcome: string | undefined;
