@@ -1,4 +1,4 @@
-import { openAccountTab, waitUntilCached } from './flows/account';
+import { openAccountTab, waitUntilTabsCached } from './flows/account';
 import { getScreenText } from './flows/controls';
 import { getStatementRow } from './flows/outgoing';
 import { listOutgoingMovements, openPixPinSheet } from './flows/pixSend';
@@ -39,7 +39,7 @@ async function expectCachedTabs(page, updateText) {
 }
 
 test('acceptance check 10: offline', async ({ signedInPage: page, t, device }) => {
-  await waitUntilCached(page, 'Paulo Nogueira');
+  await waitUntilTabsCached(page);
   await device.setOffline(true);
 
   await openAccountTab(page, t);
@@ -62,7 +62,7 @@ test('a Pix confirmed while offline is not sent on reconnect', async ({
 
   await device.setOffline(false);
 
-  await expect(getScreenText(page, 'Offline')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeEnabled();
   await device.restartApp();
   await expect(getScreenText(page, 'R$1,000.00')).toBeVisible();
   expect(await listOutgoingMovements(api)).toEqual([]);
@@ -77,9 +77,7 @@ test.describe('after a sale and a visit to Home', () => {
     });
     await simulator.runControl('/charges/pay', { reference: sale.id });
     await device.launchSignedIn(merchant);
-    for (const text of [SALE_DESCRIPTION, 'Paulo Nogueira', 'availableCents', 'last7Days']) {
-      await waitUntilCached(page, text);
-    }
+    await waitUntilTabsCached(page);
   });
 
   test('the tabs have their data on a cold start days later with no network', async ({
