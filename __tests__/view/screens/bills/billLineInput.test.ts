@@ -13,6 +13,7 @@ describe('formatBillLine', () => {
     ['48 digits', '836400000011331201380002812884627116080136181551', UTILITY_LINE],
     ['a partial line', '001905009540', '00190.50095 40'],
     ['a line with a label and line breaks', `Linha digitável:\n${UTILITY_LINE}\n`, UTILITY_LINE],
+    ['a line below a due date', `Vencimento: 16/01/2027\n${BANK_LINE}`, BANK_LINE],
     ['non-breaking spaces', BANK_LINE.replace(/ /g, '\u00a0'), BANK_LINE],
   ])('groups %s', (_name, text, expectedLine) => {
     expect(formatBillLine(text)).toBe(expectedLine);
@@ -20,6 +21,10 @@ describe('formatBillLine', () => {
 
   it('keeps a digit beyond the length of the line', () => {
     expect(formatBillLine(`${BANK_LINE}7`)).toBe(`${BANK_LINE}7`);
+  });
+
+  it('keeps the last digit when one is inserted into a full line', () => {
+    expect(formatBillLine(UTILITY_LINE.replace('155-1', '1557-1'))).toMatch(/08013618155-71$/);
   });
 
   it('drops a trailing separator, so that backspace always deletes a digit', () => {

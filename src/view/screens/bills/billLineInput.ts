@@ -1,10 +1,10 @@
 import { formatWithMask } from 'react-native-mask-input';
+import { findBillCode } from './findBillCode';
 
 const BANK_SLIP_PATTERN = '#####.##### #####.###### #####.###### # ##############';
 const UTILITY_BILL_PATTERN = '###########-# ###########-# ###########-# ###########-#';
 // Longer than either pattern, so that inserting a digit into a full line does not drop the last one.
 const MASK_LENGTH = 80;
-const BILL_CODE_LENGTHS = [44, 47, 48];
 
 function getDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -12,12 +12,6 @@ function getDigits(text: string): string {
 
 function getPattern(text: string): string {
   return getDigits(text).startsWith('8') ? UTILITY_BILL_PATTERN : BANK_SLIP_PATTERN;
-}
-
-/** A pasted message also has the digits of an amount, a date or a link. */
-function findBillCode(text: string): string | undefined {
-  const digitRuns = text.match(/\d[\d.\s-]*/g) ?? [];
-  return digitRuns.map(getDigits).find(digits => BILL_CODE_LENGTHS.includes(digits.length));
 }
 
 /** Groups the digits as the bill prints them. A first digit of 8 marks a utility or tax bill. */

@@ -6,7 +6,7 @@ const BILL_CODE_LENGTHS = [44, 47, 48];
 
 const PRINTED_CODE_PATTERNS = GROUP_LENGTHS.map(lengths => {
   const groups = lengths.map(length => `\\d{${length}}`).join('[ .-]*');
-  return new RegExp(`(?:^|\\D)${groups}(?!\\d)`);
+  return new RegExp(`(?:^|\\D)${groups}(?!-?\\d)`);
 });
 
 /**
