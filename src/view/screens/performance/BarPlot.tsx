@@ -14,7 +14,7 @@ const BAR_GAP = 2;
 const BAR_WIDTH_RATIO = 0.32;
 const MIN_BAR_HEIGHT = 3;
 const MIN_LABELED_COLUMN_WIDTH = 26;
-const AXIS_LABEL_STYLE: ViewStyle = { alignItems: 'flex-end', paddingRight: SPACING.xs };
+const AXIS_LABEL_STYLE: ViewStyle = { justifyContent: 'flex-end', paddingRight: SPACING.xs };
 
 /** What the chart library adds to `PLOT_HEIGHT`, above the top rule and below the axis. */
 const CHART_MARGIN = 12;
