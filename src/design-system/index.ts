@@ -22,6 +22,7 @@ export * from './components/Keypad';
 export * from './components/ListRow';
 export * from './components/Note';
 export * from './components/PageTitle';
+export * from './components/PickerField';
 export * from './components/PinBoxes';
 export * from './components/Pulse';
 export * from './components/RadioRow';
