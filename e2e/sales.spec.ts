@@ -197,8 +197,9 @@ test.describe('on a phone in Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
   test('a sale at 21:30 on the last day of a month in São Paulo counts in that month', async ({
-    signedInPage: page,
+    page,
     device,
+    merchant,
     t,
   }) => {
     const saleTime = new Date(`${END_OF_NEXT_MONTH}T21:30:00-03:00`);
@@ -208,6 +209,7 @@ test.describe('on a phone in Tokyo', () => {
       timeZone: 'America/Sao_Paulo',
     });
     await device.setTime(saleTime);
+    await device.launchSignedIn(merchant);
     await openCardForm(page, t, 10_000);
     await submitCard(page, t, APPROVED_CARD_NUMBER);
     await page.getByRole('button', { name: 'Back to Home' }).click();

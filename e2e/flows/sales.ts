@@ -47,9 +47,9 @@ export async function searchSales(page: Page, t: TFunction, text: string): Promi
   await page.getByRole('textbox', { name: t('sales.search.open') }).fill(text);
 }
 
-/** The rows that show a time and an amount, on the screen in front. */
+/** The rows that show a time or date and an amount, on the screen in front. */
 export function getSaleRows(page: Page): Locator {
-  return page.getByRole('button', { name: /\d:\d\d.* · .*R\$/ });
+  return page.getByRole('button', { name: /\d[:/]\d\d.* · .*R\$/ });
 }
 
 export async function openMonthlyReport(page: Page, t: TFunction): Promise<void> {

@@ -103,19 +103,19 @@ test('refund', async ({ page, t, api, simulator, device, merchant, keypad, captu
   await submitButton.click();
   await captureScreen('refund-pin');
   await simulator.queueFault(merchant.id, 'decline');
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
   await page.getByText(t('refund.failedTitle')).waitFor();
   await captureScreen('refund-failed');
 
   await page.getByRole('button', { name: t('common.retry') }).click();
   await page.route(/\/refund$/, route => route.abort(), { times: 1 });
   await submitButton.click();
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
   const resendButton = page.getByRole('button', { name: t('paymentStatus.resend') });
   await resendButton.waitFor();
   await captureScreen('refund-status');
   await resendButton.click();
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
   await page.getByRole('heading', { name: t('sales.detail.event.refunded') }).waitFor();
   await captureScreen('refund-completed');
 });

@@ -111,7 +111,7 @@ it.each([
   expect(getPostedBodies('/charges')).toEqual([]);
 });
 
-it('stops waiting after 60 seconds', async () => {
+it('stops waiting for a card 60 seconds after "Try again"', async () => {
   const { device } = await renderReader();
   await presentCard(device, FAKE_CARDS['Transit pass']());
   await pressButton('Try again');

@@ -95,13 +95,13 @@ it('keeps the card out of storage and navigation while the outcome is unknown', 
   expect(retainedData).not.toMatch(/5555.?5555|cvv|ANA SOUZA/);
 });
 
-it('shows the new total after buyer_total_changed, and charges it on the next submit', async () => {
+it('charges the new total that it showed after buyer_total_changed', async () => {
   apiMock.onPost('/charges').reply(...buildProblem(409, 'buyer_total_changed'));
   await renderCardForm({ ...buildPricing(), rates: RAISED_RATES });
-
   await submitCard();
   await screen.findByText('Customer pays R$1,200.00 · 12 × R$100.00');
   mockChargeResult(buildSale());
+
   await pressButton('Submit');
   await waitForReceipt();
 
