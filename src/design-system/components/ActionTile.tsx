@@ -24,6 +24,7 @@ const InlineTile = styled(StackedTile)`
   flex-wrap: wrap;
   align-content: center;
   justify-content: center;
+  gap: 6px;
   min-height: ${SIZES.touchTarget}px;
   border-radius: ${RADIUS.input}px;
 `;

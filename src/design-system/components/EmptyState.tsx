@@ -24,7 +24,7 @@ export function EmptyState({ isBelowContent = false, ...content }: EmptyStatePro
     return <StateCard {...content} />;
   }
   return (
-    <Column align="center" gap="lg" padding="lg">
+    <Column align="center" gap="lg" paddingY="lg">
       <Illustration name={illustration} />
       <TextBlock gap="xs">
         <Text role="heading" variant="heading" align="center">

@@ -21,7 +21,7 @@ export function SectionLabel({ label, trailing }: SectionLabelProps): ReactEleme
         {label}
       </WrappingText>
       {typeof trailing === 'string' ? (
-        <Text variant="section" color="textSecondary">
+        <Text variant="section" color="textSecondary" align="right">
           {trailing}
         </Text>
       ) : (

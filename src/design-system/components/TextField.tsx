@@ -15,6 +15,7 @@ import { Text } from './Text';
 
 const Box = styled(Row)<{ $borderColor: ColorRole; $borderWidth: number }>`
   min-height: ${SIZES.input}px;
+  padding-vertical: ${({ $borderWidth }) => SPACING.xxs - $borderWidth}px;
   padding-left: ${({ $borderWidth }) => SPACING.lg - $borderWidth}px;
   padding-right: ${({ $borderWidth }) => SPACING.xs - $borderWidth}px;
   border-width: ${({ $borderWidth }) => $borderWidth}px;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import {
   Amount,
@@ -12,10 +13,11 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Reserves two lines of message, so that the mark stays still while the text changes. */
+const MIN_TEXT_HEIGHT = 76;
+
 const TextBlock = styled(Column)`
   align-self: center;
   max-width: 300px;
-  min-height: 76px;
 `;
 
 interface CardPromptProps {
@@ -36,6 +38,7 @@ export function CardPrompt({
 }: CardPromptProps): ReactElement {
   const { formatMoney } = useFormatters();
   const isCompactHeight = useIsCompactHeight();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(title);
 
   return (
@@ -45,7 +48,7 @@ export function CardPrompt({
         <Amount variant="keypad" align="center">
           {formatMoney(amountCents)}
         </Amount>
-        <TextBlock gap="xs">
+        <TextBlock gap="xs" style={{ minHeight: MIN_TEXT_HEIGHT * fontScale }}>
           <Text
             role="heading"
             variant="heading"

@@ -1,14 +1,16 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import QrCodeSvg from 'react-native-qrcode-svg';
 import styled from 'styled-components/native';
 import {
   BRAND_COLORS,
+  Column,
   getColor,
   RADIUS,
-  Skeleton,
   SPACING,
   useIsCompactHeight,
+  WaitingMark,
 } from '../../design-system';
 
 // Scanners need dark modules inside a light margin, so the frame is white in both themes.
@@ -18,10 +20,6 @@ const Frame = styled.View`
   border: 1px solid ${getColor('divider')};
   border-radius: ${RADIUS.card}px;
   background-color: ${BRAND_COLORS.white};
-`;
-
-const EmptyFrame = styled(Frame)`
-  background-color: ${getColor('card')};
 `;
 
 function useQrCodeSize(): number {
@@ -38,12 +36,13 @@ export function QrCode({ value }: { value: string }): ReactElement {
   );
 }
 
-export function QrCodeSkeleton(): ReactElement {
+/** Takes the height of a `QrCode` that the processor has not issued yet. */
+export function QrCodePlaceholder(): ReactElement {
   const { t } = useTranslation();
   const size = useQrCodeSize();
   return (
-    <EmptyFrame accessible role="progressbar" aria-label={t('common.loading')}>
-      <Skeleton width={size} height={size} />
-    </EmptyFrame>
+    <Column paddingY="lg" accessible role="progressbar" aria-label={t('common.loading')}>
+      <WaitingMark icon={Hourglass} size={size} />
+    </Column>
   );
 }

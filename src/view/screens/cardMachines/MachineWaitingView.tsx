@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Screen } from '../../../design-system';
 import { useCardMachines } from '../../../hooks/cardMachines/useCardMachines';
 import type { SaleCancellation } from '../../../hooks/cardMachines/useMachineSale';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { usePreventBack } from '../../../hooks/usePreventBack';
 import type { Sale } from '../../../services/api/schema.generated';
 import { CardPaymentHeader } from '../../elements/CardPaymentHeader';
 import { CardPrompt } from '../../elements/CardPrompt';
@@ -20,19 +20,12 @@ interface MachineWaitingViewProps {
 
 export function MachineWaitingView({ sale, cancellation }: MachineWaitingViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const machine = useCardMachines().data?.find(({ id }) => id === sale.charge?.cardMachineId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   // Going back would leave the charge on the machine. That is allowed when it cannot be canceled.
-  usePreventRemove(!isOffline && !cancellation.isError, ({ data: { action } }) => {
-    if (action.type === 'RESET') {
-      navigation.dispatch(action);
-    } else {
-      setIsSheetOpen(true);
-    }
-  });
+  usePreventBack(!isOffline && !cancellation.isError, () => setIsSheetOpen(true));
 
   function cancelSale(): void {
     setIsSheetOpen(false);

@@ -50,6 +50,7 @@ export function ReceivablesRow({
       <ListRow
         {...text}
         icon={CalendarClock}
+        numberOfLines={2}
         hasChevron
         onPress={() => navigation.navigate('Receivables')}
       />

@@ -2,10 +2,20 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconTile, Row, StatPair, Text } from '../../../design-system';
+import {
+  Card,
+  Column,
+  IconTile,
+  Row,
+  StatPair,
+  Text,
+  TextSkeleton,
+  useIsLargeText,
+} from '../../../design-system';
 import { useSaleCountFormatter } from '../../../hooks/sales/useSaleCountFormatter';
 import { useQueryAmountFormatter } from '../../../hooks/useQueryAmountFormatter';
 import type { SaleStatus, SalesTotals } from '../../../services/api/schema.generated';
+import { capitalizeText } from '../../../shared/formatting/capitalizeText';
 
 interface SalesTotalsCardProps {
   query: UseQueryResult<SalesTotals>;
@@ -16,6 +26,7 @@ export function SalesTotalsCard({ query, status }: SalesTotalsCardProps): ReactE
   const { t } = useTranslation();
   const formatQueryAmount = useQueryAmountFormatter();
   const formatSaleCount = useSaleCountFormatter();
+  const isLargeText = useIsLargeText();
   const totals = query.data;
 
   if (totals?.grossCents === null || totals?.netCents === null) {
@@ -39,10 +50,16 @@ export function SalesTotalsCard({ query, status }: SalesTotalsCardProps): ReactE
   // "Gross" always means approved and paid sales, so the sum of another status takes its name.
   const isGross = status === undefined || status === 'approved' || status === 'paid';
   const name = isGross ? t('sales.gross') : t(`sales.status.${status}`);
-  const label = totals?.saleCount ? `${name} · ${formatSaleCount(totals.saleCount)}` : name;
+  // With large text the count has its own line: in the label it would wrap, and move the list.
+  const label =
+    totals?.saleCount && !isLargeText ? `${name} · ${formatSaleCount(totals.saleCount)}` : name;
 
   return (
-    <Card>
+    <Card gap="xs" paddingY={isLargeText ? 'md' : 'lg'}>
+      {isLargeText && query.isPending && <TextSkeleton variant="label" width="30%" />}
+      {isLargeText && totals && (
+        <Text variant="label">{capitalizeText(formatSaleCount(totals.saleCount))}</Text>
+      )}
       <StatPair
         left={{ label, value: formatQueryAmount(query, totals?.grossCents) }}
         right={{ label: t('sales.net'), value: formatQueryAmount(query, totals?.netCents) }}

@@ -44,7 +44,7 @@ export const charge: Translation<typeof en.charge> = {
     rate: 'Taxa de {{rate}}',
     rateAndNet: 'Taxa {{rate}} · líquido {{amount}}',
     buyerTotal: 'cliente paga',
-    belowMinimum: 'Abaixo da parcela mínima de {{amount}}',
+    belowMinimum: 'Abaixo do mínimo de {{amount}}',
   },
   card: {
     title: 'Dados do cartão',

@@ -19,7 +19,7 @@ import { getPayableCode, type OpenChargeSale } from '../../../../hooks/charge/op
 import { useChargeTexts } from '../../../../hooks/charge/useChargeTexts';
 import { useCopyText } from '../../../../hooks/useCopyText';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { QrCode, QrCodeSkeleton } from '../../../elements/QrCode';
+import { QrCode, QrCodePlaceholder } from '../../../elements/QrCode';
 import { SALE_STATUS_TONES } from '../../../elements/saleDisplay';
 import { formatBillLine } from '../../bills/billLineInput';
 
@@ -79,7 +79,7 @@ function PaymentDetails({ sale }: SaleProps): ReactElement {
   if (!code) {
     return (
       <>
-        <QrCodeSkeleton />
+        <QrCodePlaceholder />
         <Note align="center">{t('openCharge.issuing')}</Note>
       </>
     );
