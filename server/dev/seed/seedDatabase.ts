@@ -4,6 +4,10 @@ import { getStartOfDay } from '../../src/clock';
 import type { Dependencies } from '../../src/dependencies';
 import { findReviewerByEmail } from '../../src/features/backOffice/reviewerQueries';
 import { saveReviewer } from '../../src/features/backOffice/reviewerService';
+import {
+  getLastSequenceNumber,
+  markNotificationsRead,
+} from '../../src/features/notifications/queries';
 import { listFeeRates } from '../../src/features/settings/queries';
 import { pairSampleCardMachine } from './charges';
 import { listExpenseEvents } from './expenses';
@@ -13,6 +17,17 @@ import { runWithSeedMarker } from './seedMarker';
 import { replayEvents } from './timeline';
 
 const HISTORY_DAY_COUNT = 110;
+const UNREAD_NOTIFICATION_COUNT = 3;
+
+async function markOlderNotificationsRead(
+  { database, clock }: Dependencies,
+  accountId: string,
+): Promise<void> {
+  const lastSequenceNumber =
+    (await getLastSequenceNumber(database, accountId)) - UNREAD_NOTIFICATION_COUNT;
+  const range = { firstSequenceNumber: 1, lastSequenceNumber };
+  await markNotificationsRead(database, accountId, range, clock.now());
+}
 
 async function seedActiveMerchant(dependencies: Dependencies): Promise<void> {
   const firstDate = addDays(getBusinessDate(dependencies.clock.now()), 1 - HISTORY_DAY_COUNT);
@@ -33,6 +48,7 @@ async function seedActiveMerchant(dependencies: Dependencies): Promise<void> {
     ...listExpenseEvents(merchant.id, date),
   ]);
   await replayEvents(dependencies, events);
+  await markOlderNotificationsRead(dependencies, merchant.accountId);
 }
 
 async function seedReviewer({ database }: Dependencies): Promise<void> {

@@ -26,6 +26,12 @@ it('leaves the active merchant several thousand reais', async () => {
   expect(account.availableCents).toBeGreaterThan(300_000);
 });
 
+it('leaves the active merchant three unread notifications', async () => {
+  const { unreadCount } = await getResource(await signIn('activeMerchant'), '/notifications');
+
+  expect(unreadCount).toBe(3);
+});
+
 it('adds nothing on a second run', async () => {
   const sales = await database.selectFrom('sales').select('id').execute();
 
