@@ -5,7 +5,7 @@ export type EmvFields = Map<string, string>;
 
 export type EmvQrCodeError = 'unknown_format' | 'incomplete' | 'wrong_checksum' | 'malformed';
 
-export type EmvQrCodeResult =
+type EmvQrCodeResult =
   { valid: true; fields: EmvFields } | { valid: false; reason: EmvQrCodeError };
 
 /** A payload has at most 512 characters; the rest is room for a message around it. */

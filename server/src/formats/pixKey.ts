@@ -3,8 +3,7 @@ import { normalizePastedText, removeSeparators } from '../../../domain/pastedTex
 import { parsePhone } from './phone';
 import { parseTaxId } from './taxId';
 
-export const PIX_KEY_TYPES = ['cpf', 'cnpj', 'phone', 'email', 'random'] as const;
-export type PixKeyType = (typeof PIX_KEY_TYPES)[number];
+export type PixKeyType = 'cpf' | 'cnpj' | 'phone' | 'email' | 'random';
 
 /** `value` is in the form that the Central Bank's key directory (DICT) stores. */
 export interface PixKey {
@@ -12,7 +11,7 @@ export interface PixKey {
   value: string;
 }
 
-export type PixKeyResult = { valid: true; candidates: PixKey[] } | { valid: false };
+type PixKeyResult = { valid: true; candidates: PixKey[] } | { valid: false };
 
 /** Matches `529.982.247-25` and `529982247-25`. */
 const CPF_GROUPING = /^(\d{3}\D\d{3}|\d{9})\D/;
