@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { getBusinessDate, getDaysBetween, type IsoDate } from '../../../domain/isoDate';
+import { useIsLargeText } from '../../design-system';
 import { useFormatters } from '../useFormatters';
 
-/** Formats the end of a sentence: `today`, `tomorrow` or `Monday, January 11`. */
+/**
+ * Formats the end of a sentence: `today`, `tomorrow` or `Monday, January 11`. With large text the
+ * date is `on 01/11`, which keeps a row to one line.
+ */
 export function useDueDateFormatter(): (date: IsoDate) => string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return date => {
     switch (getDaysBetween(getBusinessDate(new Date()), date)) {
@@ -14,7 +19,9 @@ export function useDueDateFormatter(): (date: IsoDate) => string {
       case 1:
         return t('receivables.when.tomorrow');
       default:
-        return t('receivables.when.onDate', { date: formatDate(date, 'weekdayDayMonth') });
+        return isLargeText
+          ? t('receivables.when.onShortDate', { date: formatDate(date, 'numericDayMonth') })
+          : t('receivables.when.onDate', { date: formatDate(date, 'weekdayDayMonth') });
     }
   };
 }

@@ -32,7 +32,7 @@ function PointValues({
   return (
     <Column accessible gap="xs" paddingY="sm">
       <Text variant="label">{`${formatPointName(point)} · ${formatSaleCount(point.saleCount)}`}</Text>
-      <Row wrap gap="sm">
+      <Row wrap gap="xs">
         <LegendLabel
           color={colors.chartPrimary}
           label={`${t('sales.gross')} ${formatMoney(point.grossCents)}`}

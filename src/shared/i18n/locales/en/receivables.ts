@@ -5,7 +5,7 @@ export const receivables = {
   seePast: 'See past deposits',
   arrives: 'Arrives {{when}}',
   partArrives: '{{amount}} arrives {{when}}',
-  when: { today: 'today', tomorrow: 'tomorrow', onDate: '{{date}}' },
+  when: { today: 'today', tomorrow: 'tomorrow', onDate: '{{date}}', onShortDate: 'on {{date}}' },
   total: 'Still to arrive',
   schedule: 'Card, link and slip sales arrive at 6 AM on the next business day. Pix is instant.',
   upcoming: 'Upcoming deposits',

@@ -20,7 +20,7 @@ export const sales = {
   },
   tooManyMatches: {
     title: 'More than {{sales}}',
-    message: 'Choose a shorter period to see their total.',
+    message: 'Shorten the period to see the total.',
   },
   noMatch: {
     title: 'Nothing matches',

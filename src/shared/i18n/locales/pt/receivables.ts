@@ -8,7 +8,7 @@ export const receivables: Translation<typeof en.receivables> = {
   seePast: 'Ver depósitos anteriores',
   arrives: 'Cai {{when}}',
   partArrives: '{{amount}} cai {{when}}',
-  when: { today: 'hoje', tomorrow: 'amanhã', onDate: 'na {{date}}' },
+  when: { today: 'hoje', tomorrow: 'amanhã', onDate: 'na {{date}}', onShortDate: 'em {{date}}' },
   total: 'Ainda vai cair',
   schedule: 'Cartão, link e boleto caem às 6h do próximo dia útil. Pix cai na hora.',
   upcoming: 'Próximos depósitos',

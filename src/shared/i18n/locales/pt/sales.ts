@@ -23,7 +23,7 @@ export const sales: Translation<typeof en.sales> = {
   },
   tooManyMatches: {
     title: 'Mais de {{sales}}',
-    message: 'Escolha um período menor para ver o total.',
+    message: 'Reduza o período para ver o total.',
   },
   noMatch: {
     title: 'Nada encontrado',
