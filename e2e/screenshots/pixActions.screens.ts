@@ -1,4 +1,4 @@
-import type { PixLookup } from '../../src/services/api/schema.generated';
+import { postPix } from '../flows/account';
 import { getStatementRow, openStatement } from '../flows/outgoing';
 import { createExternalPixCode, deleteAllPixKeys, openPixAction } from '../flows/pix';
 import { EXTERNAL_PIX_KEY } from '../flows/pixSend';
@@ -19,9 +19,7 @@ test('Pix recent recipients and scanner', async ({
   captureScreen,
 }) => {
   for (const pixKeyOrCode of RECENT_PIX_KEYS) {
-    const { items } = await api.post<{ items: PixLookup[] }>('/pix/lookup', { pixKeyOrCode });
-    const payment = { pin: merchant.pin, amountCents: 1_000, lookupId: items[0]?.lookupId };
-    await api.post('/pix', { ...payment, idempotencyKey: crypto.randomUUID() });
+    await postPix(api, merchant, 1_000, pixKeyOrCode);
   }
   await page.getByRole('button', { name: 'Pix', exact: true }).click();
   await page.getByText(t('pix.recents')).waitFor();

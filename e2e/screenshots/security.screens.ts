@@ -1,49 +1,40 @@
-import { randomUUID } from 'node:crypto';
-import type { SampleMerchant } from '../../server/dev/seed/sampleMerchant';
+import { postPix } from '../flows/account';
 import { createLink } from '../flows/checkout';
-import { EXTERNAL_PIX_KEY } from '../flows/pixSend';
+import { pressButton } from '../flows/controls';
 import {
   openProfileItem,
   receivePix,
   signInOtherDevice,
   submitPasswordChange,
 } from '../flows/security';
-import type { ApiClient } from '../support/ApiClient';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 
-async function sendPix(api: ApiClient, { pin }: SampleMerchant): Promise<void> {
-  const { items } = await api.post<{ items: { lookupId: string }[] }>('/pix/lookup', {
-    pixKeyOrCode: EXTERNAL_PIX_KEY,
-  });
-  await api.post('/pix', {
-    idempotencyKey: randomUUID(),
-    pin,
-    amountCents: 4_800,
-    lookupId: items[0]?.lookupId,
-  });
-}
-
-test('Profile and credentials', async ({ signedInPage: page, t, keypad, captureScreen }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
-  await pressButton(t('profile.title'));
+test('Profile and credentials', async ({
+  signedInPage: page,
+  t,
+  merchant,
+  keypad,
+  captureScreen,
+}) => {
+  await page.getByRole('button', { name: t('profile.title') }).click();
   await captureScreen('profile');
-  await pressButton(t('profile.details.title'));
+  await page.getByRole('button', { name: t('profile.details.title') }).click();
   await captureScreen('profile-details');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await pressButton(t('security.password.title'));
+  await pressButton(page, t('security.password.title'));
   await captureScreen('security-password');
   await submitPasswordChange(page, t, '', 'short');
   await captureScreen('security-password-invalid');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await pressButton(t('security.pin.title'));
+  await pressButton(page, t('security.pin.title'));
   await captureScreen('security-pin');
-  await pressButton(t('common.continue'));
-  await keypad.enterPin('482');
+  await pressButton(page, t('common.continue'));
+  await keypad.enterPin(merchant.pin.slice(0, 3));
   await captureScreen('security-pin-current');
-  await keypad.pressDigits('913');
+  await keypad.pressDigits(merchant.pin.slice(3));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen('security-pin-new');
   await keypad.enterPin('905172');
@@ -82,7 +73,7 @@ test.describe(() => {
   });
 });
 
-test('deletion', async ({ signedInPage: page, t, keypad, captureScreen }) => {
+test('deletion', async ({ signedInPage: page, t, merchant, keypad, captureScreen }) => {
   await page.route(`${API_URL}/me/deletion-blockers`, route => route.abort());
   await openProfileItem(page, t, t('deletion.title'));
   await page.getByText(t('common.loadFailed')).waitFor();
@@ -93,7 +84,7 @@ test('deletion', async ({ signedInPage: page, t, keypad, captureScreen }) => {
   await captureScreen('deletion-allowed');
   await page.getByRole('button', { name: t('deletion.submit') }).click();
   await captureScreen('deletion-pin');
-  await keypad.enterPin('482913');
+  await keypad.enterPin(merchant.pin);
   await page.getByText(t('deletion.done.title')).waitFor();
   await captureScreen('deletion-done');
 });
@@ -115,7 +106,7 @@ test('a full inbox and every deletion blocker', async ({
   await simulator.settleSales(merchant.id);
   for (const fault of ['decline', 'pending'] as const) {
     await simulator.queueFault(merchant.id, fault, '/payouts');
-    await sendPix(api, merchant);
+    await postPix(api, merchant, 4_800);
   }
   await receivePix(simulator, merchant, 64_000);
   await payLink(28_990, 'Vestido de linho');

@@ -25,26 +25,15 @@ test('sign in, PIN creation and Profile', async ({ page, t, merchant, keypad, ca
   await keypad.enterPin('135790');
 
   await page.getByRole('button', { name: t('profile.title') }).click();
-  await captureScreen('profile');
   await page.getByRole('button', { name: t('profile.signOut') }).click();
   await captureScreen('profile-sign-out');
 });
 
-test('a session that cannot load, then its status', async ({
-  page,
-  t,
-  simulator,
-  device,
-  captureScreen,
-}) => {
+test('a session that cannot load', async ({ page, t, simulator, device, captureScreen }) => {
   await page.route(`${API_URL}/**`, route => route.abort());
   await device.launchSignedIn(await simulator.createMerchant({ status: 'pending_review' }));
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen('launch-offline');
-
-  await page.unrouteAll();
-  await page.getByRole('heading', { name: t('status.underReview.title') }).waitFor();
-  await captureScreen('status-under-review');
 });
 
 test('a revoked session', async ({ page, t, device, captureScreen }) => {
