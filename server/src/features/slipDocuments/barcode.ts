@@ -4,7 +4,7 @@ import bwipjs from 'bwip-js/node';
 const WIDE_ELEMENT_WIDTH = 3;
 
 /** Positions and widths are in narrow-bar widths. */
-export interface BarcodeGeometry {
+interface BarcodeGeometry {
   width: number;
   bars: { x: number; width: number }[];
 }

@@ -9,7 +9,7 @@ import { findPayableSlip } from './slip';
 import { buildSlipFields } from './slipFields';
 import { renderSlipPdf } from './slipPdf';
 
-export interface SlipFile {
+interface SlipFile {
   fileName: string;
   content: Buffer;
 }

@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../../design-system';
-import { PickerField } from '../../../design-system/components/PickerField';
+import { PickerField, SearchField } from '../../../design-system';
 import type { BankAccount } from '../../../hooks/outgoing/outgoingPayment';
 import type { Bank } from '../../../services/api/schema.generated';
 import { filterBanks } from './filterBanks';
