@@ -78,7 +78,7 @@ test.describe('axe finds no violation on', () => {
   test('an application with a missing reason', async ({ page, merchant }) => {
     await page.goto(`${BACK_OFFICE_URL}/merchants/${merchant.id}`);
     await page.getByRole('button', { name: 'Reject application' }).click();
-    await expect(page.getByText('Write a reason')).toBeVisible();
+    await expect(page.getByText('Fill this in')).toBeVisible();
 
     expect(await listAccessibilityViolations(page)).toEqual([]);
   });

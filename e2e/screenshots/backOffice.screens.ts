@@ -96,6 +96,11 @@ for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
 
         await openRow(page, merchant.email);
         await captureScreen(`${prefix}-unclaimed-merchant`, WEB_PAGE);
+
+        await page.locator('[name=reason]').fill('Pix marina@example.com');
+        await page.getByRole('main').getByRole('button').click();
+        await page.waitForURL(/saved=balance_returned/);
+        await captureScreen(`${prefix}-unclaimed-returned`, WEB_PAGE);
       });
     });
   });

@@ -73,6 +73,11 @@ const POST_REVERSAL = `${buildPostingSql(
   'unclaimed_cents = unclaimed_cents + case when closed_at is null then 0 else $3 end',
 )} ${INSERT_MOVEMENT}`;
 
+const POST_UNCLAIMED_RETURN = `${buildPostingSql(
+  "'clearing'",
+  'unclaimed_cents = unclaimed_cents + $3',
+)} ${INSERT_MOVEMENT}`;
+
 const COMPLETE_MOVEMENT = `${buildPostingSql("'clearing'", 'blocked_cents = blocked_cents + $3')}
   update movements set status = 'completed', occurred_at = (select occurred_at from account)
   where id = $1`;
@@ -136,7 +141,7 @@ export function buildRelease(
 /**
  * Credits back `movement`, which the caller has locked and found completed. The credit is a second
  * `reversed` movement dated `now`, so that each day of the statement still adds up. It is the only
- * posting that a closed account accepts.
+ * credit that a closed account accepts.
  */
 export function buildReversal(
   movement: MovementRow,
@@ -163,4 +168,19 @@ export function buildReversal(
       values: [movement.id, failureReason],
     },
   ];
+}
+
+/** Debits `amountCents` of a closed account's unclaimed balance, which the operator pays out. */
+export function buildUnclaimedReturn(accountId: string, amountCents: number, now: Date): Statement {
+  const debit = buildMovement({
+    accountId,
+    type: 'refund',
+    amountCents: -amountCents,
+    createdAt: now,
+  });
+  return {
+    name: 'postUnclaimedReturn',
+    text: POST_UNCLAIMED_RETURN,
+    values: listMovementValues(debit),
+  };
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createSampleRecovery } from '../../dev/seed/sampleDocuments';
-import { getApplicationVersion } from '../../src/features/backOffice/decisionService';
+import {
+  getSubjectVersion,
+  loadReviewSubject,
+} from '../../src/features/backOffice/decisionService';
 import { findMatchedRecovery } from '../../src/features/backOffice/recoveryQueries';
 import { getMerchant } from '../../src/features/merchants/queries';
 import { openMerchantPage, SIGN_IN_PATH, signInNewReviewer } from '../support/backOffice';
@@ -119,7 +122,8 @@ describe('decisions', () => {
 
   it('refuses to approve a draft', async () => {
     const { id } = await createMerchant({ status: 'draft' });
-    const version = getApplicationVersion(await getMerchant(database, id), []);
+    const subject = await loadReviewSubject(database, await getMerchant(database, id));
+    const version = getSubjectVersion(subject);
 
     const response = await reviewer.postForm(`/back-office/merchants/${id}`, {
       decision: 'application_approved',

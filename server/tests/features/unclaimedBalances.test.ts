@@ -1,9 +1,16 @@
 import { beforeEach, expect, it } from 'vitest';
-import { signInNewReviewer } from '../support/backOffice';
+import { openMerchantPage, signInNewReviewer } from '../support/backOffice';
 import { sendPix } from '../support/requests';
-import { createMerchant, requestAs, runControl } from '../support/server';
+import {
+  countOutcomes,
+  createMerchant,
+  requestAs,
+  runControl,
+  runInParallel,
+} from '../support/server';
 
 const LIST_PATH = '/back-office/unclaimed-balances';
+const DESTINATION = { reason: 'Pix key ana@example.com' };
 
 let reviewer;
 
@@ -65,4 +72,44 @@ it("shows the amount on the merchant's page", async () => {
   const { text } = await reviewer.getPage(`/back-office/merchants/${merchant.id}`);
 
   expect(text).toContain('R$80.15 to return to this merchant');
+});
+
+it('omits a balance whose return was recorded', async () => {
+  const merchant = await createUnclaimedBalance(8_015);
+  const submitDecision = await openMerchantPage(reviewer, merchant);
+
+  await submitDecision('balance_returned', DESTINATION).expect(303);
+
+  expect((await reviewer.getPage(LIST_PATH)).text).not.toContain(merchant.email);
+});
+
+it('enters the returned amount in the audit log', async () => {
+  const submitDecision = await openMerchantPage(reviewer, await createUnclaimedBalance(7_325));
+
+  await submitDecision('balance_returned', DESTINATION).expect(303);
+
+  const { text } = await reviewer.getPage('/back-office/audit-log');
+  expect(text).toContain('Return recorded: R$73.25');
+});
+
+it('records one of 10 parallel returns', async () => {
+  const submitDecision = await openMerchantPage(reviewer, await createUnclaimedBalance(8_015));
+
+  const responses = await runInParallel(10, () => submitDecision('balance_returned', DESTINATION));
+
+  expect(countOutcomes(responses)).toEqual({ 303: 1, 409: 9 });
+});
+
+it('refuses a return when another reversal arrived after the page was opened', async () => {
+  const merchant = await createMerchant({ balanceCents: 8_000 });
+  const { body: firstPix } = await sendPix(merchant, { amountCents: 5_000 });
+  const { body: secondPix } = await sendPix(merchant, { amountCents: 3_000 });
+  await deleteAccount(merchant);
+  await runControl('/payouts', { reference: firstPix.id, status: 'reversed' });
+  const submitDecision = await openMerchantPage(reviewer, merchant);
+  await runControl('/payouts', { reference: secondPix.id, status: 'reversed' });
+
+  const response = await submitDecision('balance_returned', DESTINATION);
+
+  expect(response.status).toBe(409);
 });

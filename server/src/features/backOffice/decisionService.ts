@@ -1,7 +1,10 @@
 import { hash } from 'node:crypto';
-import type { MerchantStatus } from '../../database/schema.generated';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Accounts, MerchantStatus } from '../../database/schema.generated';
 import { executeStatement } from '../../database/statements';
 import type { Dependencies } from '../../dependencies';
+import { buildUnclaimedReturn } from '../../ledger/postings';
 import { getAccount } from '../accounts/queries';
 import { listDocuments, type DocumentRow } from '../documents/queries';
 import { lockMerchant, updateMerchant, type MerchantRow } from '../merchants/queries';
@@ -28,52 +31,83 @@ const TRANSITIONS: Record<MerchantDecision, Transition> = {
   application_rejected: { fromStatus: 'pending_review', toStatus: 'rejected', needsReason: true },
   account_blocked: { fromStatus: 'active', toStatus: 'blocked', needsReason: true },
   account_unblocked: { fromStatus: 'blocked', toStatus: 'active', needsReason: false },
+  balance_returned: { fromStatus: 'deleted', toStatus: 'deleted', needsReason: true },
 };
 
-export function listAvailableDecisions(
-  status: MerchantStatus,
-): { decision: string; needsReason: boolean }[] {
+/** What a reviewer sees, and so decides on. */
+interface ReviewSubject {
+  merchant: MerchantRow;
+  documents: DocumentRow[];
+  account: Selectable<Accounts>;
+}
+
+export async function loadReviewSubject(
+  database: Database,
+  merchant: MerchantRow,
+): Promise<ReviewSubject> {
+  return {
+    merchant,
+    documents: await listDocuments(database, merchant.id),
+    account: await getAccount(database, merchant.id),
+  };
+}
+
+export function listAvailableDecisions({
+  merchant,
+  account,
+}: ReviewSubject): { decision: string; needsReason: boolean }[] {
   return Object.entries(TRANSITIONS)
-    .filter(([, { fromStatus }]) => fromStatus === status)
+    .filter(([, { fromStatus }]) => fromStatus === merchant.status)
+    .filter(([decision]) => decision !== 'balance_returned' || account.unclaimedCents > 0)
     .map(([decision, { needsReason }]) => ({ decision, needsReason }));
 }
 
-/** Changes with the merchant's data, status or photos. A replaced photo has a new ID. */
-export function getApplicationVersion(merchant: MerchantRow, documents: DocumentRow[]): string {
-  return hash('sha256', JSON.stringify([merchant, documents.map(document => document.id)]));
+/**
+ * Changes with the merchant's data, status or photos, and with each posting to a closed account.
+ * A replaced photo has a new ID.
+ */
+export function getSubjectVersion({ merchant, documents, account }: ReviewSubject): string {
+  const documentIds = documents.map(document => document.id);
+  return hash('sha256', JSON.stringify([merchant, documentIds, account.closedAt ? account : null]));
 }
 
-/** Saves the status, the audit entry and the notification together, or none of them. */
+/** Saves the status, the audit entry and the notification or posting together, or none of them. */
 export function saveMerchantDecision(
   { database, clock }: Dependencies,
   { reviewerId, merchantId }: { reviewerId: string; merchantId: string },
   form: MerchantDecisionForm,
 ): Promise<DecisionOutcome> {
-  const { fromStatus, toStatus, needsReason } = TRANSITIONS[form.decision];
+  const { decision } = form;
+  const { toStatus, needsReason } = TRANSITIONS[decision];
   const reason = needsReason ? reasonSchema.safeParse(form.reason).data : null;
   return database.transaction().execute(async transaction => {
-    const merchant = await lockMerchant(transaction, merchantId);
-    const version = getApplicationVersion(merchant, await listDocuments(transaction, merchantId));
-    if (version !== form.version || merchant.status !== fromStatus) {
+    const subject = await loadReviewSubject(
+      transaction,
+      await lockMerchant(transaction, merchantId),
+    );
+    const isAvailable = listAvailableDecisions(subject).some(
+      option => option.decision === decision,
+    );
+    if (getSubjectVersion(subject) !== form.version || !isAvailable) {
       return 'staleVersion';
     }
     if (reason === undefined) {
       return 'invalidReason';
     }
     const now = clock.now();
+    const { id: accountId, unclaimedCents } = subject.account;
+    const auditEntry = { reviewerId, merchantId, action: decision, reason, occurredAt: now };
+    if (decision === 'balance_returned') {
+      await insertAuditEntry(transaction, { ...auditEntry, amountCents: unclaimedCents });
+      await executeStatement(transaction, buildUnclaimedReturn(accountId, unclaimedCents, now));
+      return 'saved';
+    }
     const rejectReason = toStatus === 'rejected' ? reason : null;
     await updateMerchant(transaction, merchantId, { status: toStatus, rejectReason });
-    await insertAuditEntry(transaction, {
-      reviewerId,
-      merchantId,
-      action: form.decision,
-      reason,
-      occurredAt: now,
-    });
-    const account = await getAccount(transaction, merchantId);
+    await insertAuditEntry(transaction, auditEntry);
     await executeStatement(
       transaction,
-      buildNotificationInsert({ accountId: account.id, type: form.decision, createdAt: now }),
+      buildNotificationInsert({ accountId, type: decision, createdAt: now }),
     );
     return 'saved';
   });

@@ -4,14 +4,14 @@ import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../http/ApiError';
 import { parseInput } from '../../http/validation';
 import { formatPhone, formatStreetAddress } from '../../web/identityFormatting';
-import { getAccount } from '../accounts/queries';
 import { listDocuments } from '../documents/queries';
 import type { MerchantRow } from '../merchants/queries';
 import { addressSchema } from '../merchants/schemas';
 import { listAuditEntries } from './auditQueries';
 import {
-  getApplicationVersion,
+  getSubjectVersion,
   listAvailableDecisions,
+  loadReviewSubject,
   saveMerchantDecision,
   type DecisionOutcome,
 } from './decisionService';
@@ -40,18 +40,17 @@ async function renderMerchantPage(
 ): Promise<void> {
   const { database } = dependencies;
   const merchant = await requireMerchant(dependencies, merchantId);
-  const documents = await listDocuments(database, merchantId);
+  const subject = await loadReviewSubject(database, merchant);
   const address = addressSchema.parse(merchant.address);
-  const { unclaimedCents } = await getAccount(database, merchantId);
   await renderReviewerPage(dependencies, response, 'merchant', {
     merchant,
-    documents,
-    unclaimedCents,
+    documents: subject.documents,
+    unclaimedCents: subject.account.unclaimedCents,
     phone: formatPhone(merchant.phone),
     address: formatStreetAddress(address),
     postalCode: formatCep(address.postalCode),
-    version: getApplicationVersion(merchant, documents),
-    decisions: listAvailableDecisions(merchant.status),
+    version: getSubjectVersion(subject),
+    decisions: listAvailableDecisions(subject),
     history: await listAuditEntries(database, { merchantId, limit: MAX_ROW_COUNT }),
     maxReasonLength: MAX_REASON_LENGTH,
     refusedForm,

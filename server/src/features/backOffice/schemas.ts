@@ -20,12 +20,13 @@ export const newReviewerSchema = credentialsSchema.extend({
 
 export const signInFormSchema = z.object({ email: z.string(), password: z.string() });
 
-/** Each value is also the audit action and the type of the merchant's notification. */
+/** Each value is also the audit action and, but for the last, the type of a notification. */
 const merchantDecisionSchema = z.enum([
   'application_approved',
   'application_rejected',
   'account_blocked',
   'account_unblocked',
+  'balance_returned',
 ]);
 export type MerchantDecision = z.infer<typeof merchantDecisionSchema>;
 

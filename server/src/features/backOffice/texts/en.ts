@@ -97,7 +97,7 @@ export const en = {
     guidance: {
       title: 'These payments came back after the account was deleted',
       message:
-        'Contact the merchant and have the finance team pay them outside Tilim. That payment is not recorded here, so check first that it has not been made.',
+        'Ask the merchant where to send the money, record the return, and then have the finance team pay it.',
     },
     empty: {
       title: 'Nothing to return',
@@ -131,9 +131,13 @@ export const en = {
         label: 'Reason for rejecting',
         hint: 'The merchant reads this in the app. Say what to fix.',
       },
+      balance_returned: {
+        label: 'Where the money goes',
+        hint: 'A Pix key or bank account in the merchant’s name. Record it before it is paid.',
+      },
       account_blocked: { label: 'Reason for blocking', hint: 'Only reviewers see this.' },
     },
-    formatReasonError: (maxLength: number) => `Write a reason of up to ${maxLength} characters.`,
+    formatReasonError: (maxLength: number) => `Fill this in, with up to ${maxLength} characters.`,
   },
   recovery: {
     title: 'Access recovery',
@@ -165,6 +169,7 @@ export const en = {
     application_rejected: 'Reject application',
     account_blocked: 'Block account',
     account_unblocked: 'Unblock account',
+    balance_returned: 'Record the return',
     recovery_approved: 'Approve recovery',
     recovery_rejected: 'Reject recovery',
   } satisfies DecisionTexts,
@@ -174,6 +179,7 @@ export const en = {
     application_rejected: 'Application rejected',
     account_blocked: 'Account blocked',
     account_unblocked: 'Account unblocked',
+    balance_returned: 'Return recorded',
     recovery_approved: 'Recovery approved',
     recovery_rejected: 'Recovery rejected',
   } satisfies Record<AuditAction, string>,

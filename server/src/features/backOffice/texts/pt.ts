@@ -90,7 +90,7 @@ export const pt: typeof en = {
     guidance: {
       title: 'Estes pagamentos voltaram depois da exclusão da conta',
       message:
-        'Fale com o lojista e peça ao financeiro que faça a devolução fora do Tilim. Ela não fica registrada aqui, então confira antes se já foi feita.',
+        'Pergunte ao lojista para onde enviar o valor, registre a devolução e só então peça o pagamento ao financeiro.',
     },
     empty: {
       title: 'Nada a devolver',
@@ -124,9 +124,13 @@ export const pt: typeof en = {
         label: 'Motivo da recusa',
         hint: 'O lojista lê este texto no app. Diga o que corrigir.',
       },
+      balance_returned: {
+        label: 'Destino do valor',
+        hint: 'Chave Pix ou conta em nome do lojista. Registre antes de pagar.',
+      },
       account_blocked: { label: 'Motivo do bloqueio', hint: 'Só analistas veem este texto.' },
     },
-    formatReasonError: maxLength => `Escreva um motivo de até ${maxLength} caracteres.`,
+    formatReasonError: maxLength => `Preencha este campo com até ${maxLength} caracteres.`,
   },
   recovery: {
     title: 'Recuperação de acesso',
@@ -158,6 +162,7 @@ export const pt: typeof en = {
     application_rejected: 'Recusar cadastro',
     account_blocked: 'Bloquear conta',
     account_unblocked: 'Desbloquear conta',
+    balance_returned: 'Registrar devolução',
     recovery_approved: 'Aprovar recuperação',
     recovery_rejected: 'Recusar recuperação',
   },
@@ -167,6 +172,7 @@ export const pt: typeof en = {
     application_rejected: 'Cadastro recusado',
     account_blocked: 'Conta bloqueada',
     account_unblocked: 'Conta desbloqueada',
+    balance_returned: 'Devolução registrada',
     recovery_approved: 'Recuperação aprovada',
     recovery_rejected: 'Recuperação recusada',
   },
