@@ -34,3 +34,7 @@ from sales where search_text <> '' group by 1, 2;
 create index on sale_search_texts (merchant_id, used_until);
 create index on sale_search_texts using gin (merchant_id, search_text gin_trgm_ops)
   with (gin_pending_list_limit = 128);
+
+-- With the default 100 samples, one that matches by chance makes a rare text look common, and the
+-- planner then reads the sales in order instead of using the trigram index.
+alter table sales alter search_text set statistics 1000;
