@@ -18,14 +18,12 @@ async function selectEachOption(chipLabel, optionLabels) {
 it("keeps Home's sales in the offline cache after many filters", async () => {
   const items = [buildSale({ description: 'Linen dress' })];
   apiMock.onGet('/sales').reply(200, { items, nextCursor: null, dayTotals: [] });
-  apiMock
-    .onGet('/sales/totals')
-    .reply(200, {
-      saleCount: 1,
-      grossCents: 90_000,
-      netCents: 90_000,
-      firstSaleDate: '2027-01-08',
-    });
+  apiMock.onGet('/sales/totals').reply(200, {
+    saleCount: 1,
+    grossCents: 90_000,
+    netCents: 90_000,
+    firstSaleDate: '2027-01-08',
+  });
   const { device } = await renderApp();
   await pressTab('Sales');
   await selectEachOption('7 days', ['Today', 'Yesterday', '30 days', 'This month', 'Last month']);
